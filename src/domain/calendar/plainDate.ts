@@ -1,0 +1,26 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day as `YYYY-MM-DD`, without a time zone. Plain dates compare correctly as strings. */
+export type PlainDate = string;
+
+/** Returns the local calendar day of `instant`; `toISOString` would give the UTC day. */
+export function toPlainDate(instant: number | Date): PlainDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns local midnight at the start of `date`. */
+export function parsePlainDate(date: PlainDate): Date {
+  return parseISO(date);
+}
+
+export function addPlainDays(date: PlainDate, dayCount: number): PlainDate {
+  return toPlainDate(addDays(parsePlainDate(date), dayCount));
+}
+
+/** The result is negative when `to` precedes `from`. */
+export function countDaysBetween(from: PlainDate, to: PlainDate): number {
+  return differenceInCalendarDays(parsePlainDate(to), parsePlainDate(from));
+}

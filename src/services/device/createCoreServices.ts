@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import * as Linking from 'expo-linking';
+
+import { appStateMonitor, createNetworkMonitor } from './monitors';
+import type { Services } from './services';
+
+type CoreServices = Omit<Services, 'tokenStore' | 'notifier' | 'documents' | 'attachments'>;
+
+/** Creates the services that need no keychain, notification centre or file system. */
+export function createCoreServices(apiUrl: string): CoreServices {
+  return {
+    apiUrl,
+    fetch: (request) => fetch(request),
+    createWebSocket: (url) => new WebSocket(url),
+    createId: randomUUID,
+    async openUrl(url) {
+      await Linking.openURL(url);
+    },
+    storage: AsyncStorage,
+    clock: { now: () => Date.now() },
+    network: createNetworkMonitor(apiUrl),
+    appState: appStateMonitor,
+  };
+}
