@@ -1,0 +1,8 @@
+/** Returns undefined when `text` is absent or is not JSON. */
+export function parseJson(text: string | null | undefined): unknown {
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}

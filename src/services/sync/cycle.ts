@@ -1,0 +1,26 @@
+import type { SyncDependencies } from './changes';
+import { pullChanges } from './pull';
+import { flagOrphans, pushPendingChanges } from './push';
+import { refreshRuleSet } from './ruleSet';
+
+/** Enough for a restamp, for each level of a missing parent, and for the deletions held back meanwhile. */
+const MAX_ROUND_COUNT = 5;
+
+async function sendPendingChanges(dependencies: SyncDependencies): Promise<void> {
+  const { store } = dependencies;
+  for (let round = 0; round < MAX_ROUND_COUNT && store.listPendingRecords().length > 0; round++) {
+    const deferrals = await pushPendingChanges(dependencies);
+    await pullChanges(dependencies);
+    await flagOrphans(store, deferrals);
+  }
+}
+
+/** A pull precedes each push, so that a database restore and the server's time are known before it. */
+export async function runSyncCycle(dependencies: SyncDependencies): Promise<void> {
+  const page = await pullChanges(dependencies);
+  try {
+    await sendPendingChanges(dependencies);
+  } finally {
+    await refreshRuleSet(dependencies, page);
+  }
+}
