@@ -23,5 +23,6 @@ export const palette = {
   pencil: '#B9B09A',
   steam: '#9C98B8',
   ink: '#14121F',
+  shadow: '#03001A',
   white: '#FFFFFF',
 } as const;

@@ -31,7 +31,7 @@ export function Sprout({ x, y, color, scale = 1 }: PlacedShapeProps): ReactEleme
 }
 
 export function GroundShadow({ y, radius }: { y: number; radius: number }): ReactElement {
-  return <Ellipse cx={100} cy={y} rx={radius} ry={radius / 6} fill={palette.ink} opacity={0.2} />;
+  return <Ellipse cx={100} cy={y} rx={radius} ry={radius / 6} fill={palette.shadow} opacity={0.18} />;
 }
 
 /** Lines of handwriting; `d` is their path data. */
