@@ -1,0 +1,135 @@
+import type { StudySession } from '@/domain/records';
+import { getTickDelayMs } from '@/domain/sessions/countdown';
+import { reduceSession, type SessionEvent } from '@/domain/sessions/reducer';
+import {
+  createRunningSession,
+  type RunningSession,
+  type SessionPlan,
+} from '@/domain/sessions/runningSession';
+import { createSessionRecord } from '@/domain/sessions/sessionRecord';
+import type { Services, Unsubscribe } from '@/services/device/services';
+
+/** Bounds the focus time that a Strict session loses when the process dies without a background event. */
+const CHECKPOINT_INTERVAL_MS = 10_000;
+
+export interface RunnerState {
+  session: RunningSession | null;
+  /** True once an ended session is recorded, or discarded if it was cancelled. */
+  isFinalized: boolean;
+  hasSaveFailed: boolean;
+}
+
+interface RunnerDependencies extends Pick<Services, 'clock' | 'appState' | 'createId'> {
+  storedSession: RunningSession | null;
+  persistSession: (session: RunningSession | null) => Promise<void>;
+  saveRecord: (record: StudySession) => Promise<void>;
+  scheduleAlerts: (session: RunningSession) => void;
+}
+
+const IDLE_STATE: RunnerState = { session: null, isFinalized: false, hasSaveFailed: false };
+
+/**
+ * Runs the session reducer against the clock, storage and notifications. The state lives outside React, so
+ * that a tick re-renders only the components whose selected value changed.
+ */
+export class SessionRunner {
+  private state: RunnerState;
+  private readonly listeners = new Set<() => void>();
+  private tickTimeout: ReturnType<typeof setTimeout> | undefined;
+  private checkpointAt = 0;
+  private isFinalizing = false;
+
+  constructor(private readonly dependencies: RunnerDependencies) {
+    this.state = { ...IDLE_STATE, session: dependencies.storedSession };
+  }
+
+  getState = (): RunnerState => this.state;
+
+  subscribe = (listener: () => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Resumes or finalises the stored session, and follows the app state until the returned function is called. */
+  connect(): Unsubscribe {
+    if (this.state.session?.end) void this.save();
+    else this.dispatch({ type: 'launch' });
+
+    const unsubscribe = this.dependencies.appState.subscribe((isForeground) =>
+      this.dispatch({ type: isForeground ? 'foreground' : 'background' }),
+    );
+    return () => {
+      unsubscribe();
+      clearTimeout(this.tickTimeout);
+    };
+  }
+
+  /** Ignored while another session exists, so that a double tap starts one session. */
+  start(plan: SessionPlan): void {
+    if (this.state.session) return;
+    const { createId, clock, scheduleAlerts } = this.dependencies;
+    const session = createRunningSession(createId(), plan, clock.now());
+    this.setSession(session);
+    scheduleAlerts(session);
+    void this.save();
+  }
+
+  dispatch(event: SessionEvent): void {
+    const previous = this.state.session;
+    if (!previous || previous.end) return;
+    const session = reduceSession(previous, event, this.dependencies.clock.now());
+    this.setSession(session);
+
+    // What a tick causes is already scheduled, and rescheduling could cancel the notification that is due now.
+    const hasScheduleChanged = event.type !== 'tick' || session.clockOffsetMs !== previous.clockOffsetMs;
+    if (hasScheduleChanged) this.dependencies.scheduleAlerts(session);
+
+    const hasTransitioned =
+      session.end !== null ||
+      session.phaseIndex !== previous.phaseIndex ||
+      session.pausedAt !== previous.pausedAt;
+    const isCheckpointDue = session.accountedAt - this.checkpointAt >= CHECKPOINT_INTERVAL_MS;
+    if (hasScheduleChanged || hasTransitioned || isCheckpointDue) void this.save();
+  }
+
+  /** Persists the session and finalises it if it has ended. Reports a failure through `hasSaveFailed`. */
+  async save(): Promise<void> {
+    const { session, isFinalized } = this.state;
+    if (!session || isFinalized || this.isFinalizing) return;
+    const { persistSession, saveRecord } = this.dependencies;
+    this.isFinalizing = session.end !== null;
+    this.checkpointAt = session.accountedAt;
+    try {
+      // The ended state is stored before its record, so a kill at any step repeats the same record.
+      await persistSession(session);
+      if (session.end) {
+        const record = createSessionRecord(session);
+        if (record) await saveRecord(record);
+        await persistSession(null);
+        this.setState({ isFinalized: true });
+      }
+      this.setState({ hasSaveFailed: false });
+    } catch {
+      this.setState({ hasSaveFailed: true });
+    } finally {
+      if (session.end) this.isFinalizing = false;
+    }
+  }
+
+  /** Forgets a finalised session, once the interface has left the run screen. */
+  dismiss(): void {
+    if (this.state.isFinalized) this.setState(IDLE_STATE);
+  }
+
+  private setSession(session: RunningSession): void {
+    clearTimeout(this.tickTimeout);
+    if (!session.end)
+      this.tickTimeout = setTimeout(() => this.dispatch({ type: 'tick' }), getTickDelayMs(session));
+    this.setState({ session });
+  }
+
+  private setState(changes: Partial<RunnerState>): void {
+    this.state = { ...this.state, ...changes };
+    this.listeners.forEach((listener) => listener());
+  }
+}
