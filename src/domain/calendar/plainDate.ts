@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar day as `YYYY-MM-DD`, without a time zone. Plain dates compare correctly as strings. */
@@ -23,4 +24,8 @@ export function addPlainDays(date: PlainDate, dayCount: number): PlainDate {
 /** The result is negative when `to` precedes `from`. */
 export function countDaysBetween(from: PlainDate, to: PlainDate): number {
   return differenceInCalendarDays(parsePlainDate(to), parsePlainDate(from));
+}
+
+export function isPlainDate(text: string): boolean {
+  return /^(19|20)\d\d-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 }

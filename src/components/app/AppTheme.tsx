@@ -1,0 +1,28 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { usePreferences } from '@/contexts/PreferencesContext';
+import { COLORS } from '@/theme/tokens';
+
+// The splash screen stays until the fonts and the preferred theme are known.
+void SplashScreen.preventAutoHideAsync();
+
+/** Applies the preferred theme to the app and to the system bars around it. */
+export function AppTheme({ children }: PropsWithChildren): ReactNode {
+  const { themeName } = usePreferences();
+
+  useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(COLORS[themeName].background);
+  }, [themeName]);
+
+  return (
+    <ThemeScope name={themeName}>
+      <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ThemeScope>
+  );
+}

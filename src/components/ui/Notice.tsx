@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Tile } from './Tile';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+/** A remark or a warning. Its children are links or buttons below the message. */
+export function Notice({
+  message,
+  title,
+  icon = 'information-circle-outline',
+  tone = 'link',
+  children,
+}: PropsWithChildren<NoticeProps>): ReactNode {
+  return (
+    <Tile className="flex-row gap-3">
+      <Icon name={icon} size={22} color={tone} />
+      <View className="flex-1 gap-1">
+        {title !== undefined && <Text weight="semibold">{title}</Text>}
+        <Text color={title === undefined ? 'onSurface' : 'onSurfaceVariant'}>{message}</Text>
+        {children}
+      </View>
+    </Tile>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import type { ColorName } from '@/theme/tokens';
+
+export function Spinner({
+  color = 'link',
+  size,
+}: {
+  color?: ColorName;
+  size?: 'small' | 'large';
+}): ReactNode {
+  const { t } = useTranslation();
+  return <ActivityIndicator color={useTheme().colors[color]} size={size} aria-label={t('loading')} />;
+}

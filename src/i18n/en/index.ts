@@ -1,0 +1,14 @@
+export { admin } from './admin';
+export { auth } from './auth';
+export { common } from './common';
+export { courses } from './courses';
+export { deadlines } from './deadlines';
+export { library } from './library';
+export { path } from './path';
+export { recovery } from './recovery';
+export { reports } from './reports';
+export { sessions } from './sessions';
+export { settings } from './settings';
+export { statistics } from './statistics';
+export { verdict } from './verdict';
+export { whatIf } from './whatIf';

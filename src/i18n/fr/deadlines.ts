@@ -1,0 +1,1 @@
+export const deadlines = { reminders: { title: 'Rappels' } };

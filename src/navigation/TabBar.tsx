@@ -1,0 +1,58 @@
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { playTapHaptic } from '@/services/device/haptics';
+
+const TAB_ICONS = {
+  Home: 'home',
+  Courses: 'book',
+  Study: 'play-circle',
+  Statistics: 'stats-chart',
+  Library: 'cube',
+} as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-surface bg-background px-1"
+      style={{ paddingBottom: insets.bottom }}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof typeof TAB_ICONS;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'link' : 'onSurfaceVariant';
+        return (
+          <Pressable
+            key={route.key}
+            role="tab"
+            aria-label={t(`tabs.${name}`)}
+            aria-selected={isSelected}
+            onPress={() => {
+              playTapHaptic();
+              navigation.navigate(name);
+            }}
+            className="min-h-14 min-w-14 grow items-center justify-center gap-0.5 pt-2 active:opacity-60"
+          >
+            <Icon
+              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+              size={24}
+              color={color}
+            />
+            {/* Five labels must fit side by side, so they keep their size, as in the system tab bars. */}
+            <Text variant="caption" weight="medium" color={color} allowFontScaling={false} testID="tab-label">
+              {t(`tabs.${name}`)}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export const coursesTabs = {};
+
+export const coursesScreens = {};

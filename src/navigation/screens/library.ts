@@ -1,0 +1,3 @@
+export const libraryTabs = {};
+
+export const libraryScreens = {};

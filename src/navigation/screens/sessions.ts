@@ -1,0 +1,3 @@
+export const sessionsTabs = {};
+
+export const sessionsScreens = {};

@@ -1,0 +1,3 @@
+export const verdictTabs = {};
+
+export const verdictScreens = {};
