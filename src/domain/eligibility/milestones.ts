@@ -96,7 +96,7 @@ export function listUnmetMilestones(milestones: MilestoneResult[], credits: Cred
 }
 
 /** On equal shortfalls, the later one. */
-function findLargestShortfall(milestones: MilestoneResult[]): MilestoneResult | null {
+export function findLargestShortfall(milestones: MilestoneResult[]): MilestoneResult | null {
   return milestones.reduce<MilestoneResult | null>(
     (largest, milestone) => (largest && largest.missing > milestone.missing ? largest : milestone),
     null,

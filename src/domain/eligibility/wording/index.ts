@@ -1,0 +1,9 @@
+export { describeNeed } from './need';
+export {
+  describeExtraEnrolment,
+  describeMilestone,
+  describeNotice,
+  describeReason,
+  describeSourceState,
+  describeYearTrace,
+} from './trace';
