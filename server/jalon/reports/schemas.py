@@ -2,14 +2,21 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import Field, StringConstraints
+from pydantic import BeforeValidator, Field
 
 from jalon.schemas import Code, Instant, Schema, Text
 
 ReportKind = Literal["question", "error"]
 ReportStatus = Literal["open", "answered", "closed"]
+
+
+def _normalize_text(value: object) -> object:
+    """A multipart encoder turns each line break into CRLF, which would count twice."""
+    return value.replace("\r\n", "\n").strip() if isinstance(value, str) else value
+
+
 ReportText = Annotated[
-    Text, StringConstraints(strip_whitespace=True, min_length=1, max_length=4_000)
+    Text, Field(min_length=1, max_length=4_000), BeforeValidator(_normalize_text)
 ]
 
 

@@ -53,7 +53,7 @@ class PushResult(Schema):
     outcome: Outcome
     reason: Reason | None
     record: Change | None = Field(
-        description="The server's copy for `superseded` and `rejected`, if it has one"
+        description="Unless the outcome is `applied`, the server's copy if it has one"
     )
 
 

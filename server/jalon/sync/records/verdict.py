@@ -11,8 +11,9 @@ from jalon.sync.records.base import BaseChange, RecordRow, RecordType
 Count = Annotated[int, Field(ge=0, le=1_000_000)]
 
 
-class StoredVerdict(Schema):
-    rule_set_version: Count
+class VerdictResult(Schema):
+    """The part of a verdict whose change adds an entry to the history."""
+
     status: VerdictStatus
     reason: VerdictReason
     target_year: AcademicYearLabel
@@ -21,6 +22,10 @@ class StoredVerdict(Schema):
     credits_required: Count
     article_ref: Text | None
     missing: Count
+
+
+class StoredVerdict(VerdictResult):
+    rule_set_version: Count
     computed_at: Instant
 
 

@@ -1,0 +1,85 @@
+"""A token is a signed reference to a row of auth_sessions, which decides whether it is valid."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from jalon.accounts.models import User
+from jalon.accounts.service import build_authentication_error
+from jalon.auth.models import AuthSession
+from jalon.enums import Role
+from jalon.errors import ApiError
+from jalon.settings import Settings
+
+ALGORITHM = "HS256"
+SESSION_IDLE_LIFETIME = timedelta(days=90)
+# Recording every use would turn each read into a write.
+LAST_USE_PRECISION = timedelta(days=1)
+
+
+@dataclass(frozen=True)
+class AuthenticatedUser:
+    id: UUID
+    email: str
+    role: Role
+    sync_cursor: int
+    sync_epoch: UUID
+    auth_session_id: UUID
+
+
+# Built once, because it runs on every request.
+_SELECT_USER = (
+    select(
+        User.email,
+        User.role,
+        User.sync_cursor,
+        User.sync_epoch,
+        (func.now() - AuthSession.last_used_at).label("idle_duration"),
+    )
+    .join_from(AuthSession, User)
+    .where(AuthSession.id == bindparam("auth_session_id"), User.id == bindparam("user_id"))
+)
+
+
+def issue_token(settings: Settings, user_id: UUID, auth_session_id: UUID) -> str:
+    claims = {"sub": str(user_id), "sid": str(auth_session_id)}
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+def _decode_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
+    try:
+        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [ALGORITHM])
+    except jwt.InvalidTokenError:
+        raise ApiError("unauthorized", "the token is not valid") from None
+    return UUID(claims["sub"]), UUID(claims["sid"])
+
+
+async def authenticate_token(
+    session: AsyncSession, settings: Settings, token: str
+) -> AuthenticatedUser:
+    user_id, auth_session_id = _decode_token(settings, token)
+    result = await session.execute(
+        _SELECT_USER, {"auth_session_id": auth_session_id, "user_id": user_id}
+    )
+    row = result.first()
+    if row is None or row.idle_duration > SESSION_IDLE_LIFETIME:
+        raise await build_authentication_error(session, user_id)
+    if row.idle_duration > LAST_USE_PRECISION:
+        await session.execute(
+            update(AuthSession)
+            .where(AuthSession.id == auth_session_id)
+            .values(last_used_at=func.now())
+        )
+        await session.commit()
+    return AuthenticatedUser(
+        user_id, row.email, row.role, row.sync_cursor, row.sync_epoch, auth_session_id
+    )
+
+
+async def revoke_token(session: AsyncSession, user: AuthenticatedUser) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.id == user.auth_session_id))
+    await session.commit()

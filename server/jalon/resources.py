@@ -1,0 +1,55 @@
+"""The connections of one process, and the dependencies that hand them to routes."""
+
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+
+from jalon.database import create_database_engine
+from jalon.jobs import JobQueue
+from jalon.mail import Mailer
+from jalon.realtime.signals import SignalBus
+from jalon.settings import Settings
+
+
+@dataclass(frozen=True)
+class Resources:
+    settings: Settings
+    session_factory: async_sessionmaker[AsyncSession]
+    mailer: Mailer
+    signals: SignalBus
+    jobs: JobQueue
+
+
+@asynccontextmanager
+async def open_resources(settings: Settings, *, is_pooled: bool) -> AsyncIterator[Resources]:
+    async with AsyncExitStack() as stack:
+        engine = create_database_engine(settings, is_pooled=is_pooled)
+        stack.push_async_callback(engine.dispose)
+        signals = SignalBus(settings)
+        stack.push_async_callback(signals.close)
+        jobs = JobQueue(settings)
+        stack.callback(jobs.close)
+        session_factory = async_sessionmaker(engine, expire_on_commit=False)
+        yield Resources(settings, session_factory, Mailer(settings), signals, jobs)
+
+
+async def get_resources(connection: HTTPConnection) -> Resources:
+    resources: Resources = connection.state.resources
+    return resources
+
+
+ResourcesDep = Annotated[Resources, Depends(get_resources)]
+
+
+async def open_session(resources: ResourcesDep) -> AsyncIterator[AsyncSession]:
+    async with resources.session_factory() as session:
+        yield session
+
+
+# The function scope returns the connection to the pool before the response is sent.
+SessionDep = Annotated[AsyncSession, Depends(open_session, scope="function")]
