@@ -4,7 +4,7 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 
 import { createApiClient, type ApiClient } from '@/services/api/client';
 import type { Services } from '@/services/device/services';
-import { LocalValueStore } from '@/services/storage/localValueStore';
+import { INTERNAL_KEY_PREFIX, LocalValueStore } from '@/services/storage/localValueStore';
 import { RecordStore } from '@/services/storage/recordStore';
 import { UserStorage } from '@/services/storage/userStorage';
 import { readCheckpoint } from '@/services/sync/checkpoint';
@@ -37,7 +37,7 @@ function createPersistOptions(localValues: LocalValueStore): AccountScope['persi
     removeItem: (key: string) => localValues.set(key, null),
   };
   return {
-    persister: createAsyncStoragePersister({ storage, key: 'queryCache' }),
+    persister: createAsyncStoragePersister({ storage, key: `${INTERNAL_KEY_PREFIX}queryCache` }),
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => query.meta?.isPersisted === true && query.state.status === 'success',
       shouldDehydrateMutation: () => false,

@@ -4,6 +4,8 @@ import { parseJson } from './parseJson';
 import type { UserStorage } from './userStorage';
 
 const KEY_PREFIX = 'value/';
+/** Marks caches and bookkeeping, as opposed to the student's own data. */
+export const INTERNAL_KEY_PREFIX = 'internal/';
 
 /** JSON values that belong to one user and stay on this device. An unreadable value counts as absent. */
 export class LocalValueStore {
@@ -21,6 +23,11 @@ export class LocalValueStore {
 
   get<Value>(key: string): Value | undefined {
     return this.values.get()[key] as Value | undefined;
+  }
+
+  getPersonalValues(): Record<string, unknown> {
+    const entries = Object.entries(this.values.get());
+    return Object.fromEntries(entries.filter(([key]) => !key.startsWith(INTERNAL_KEY_PREFIX)));
   }
 
   set(key: string, value: unknown): Promise<void> {

@@ -18,6 +18,7 @@ import {
   RECORD_KEY_PREFIX,
   serializeRecord,
   toTypedEntity,
+  type FlaggedRecord,
   type StoredRecord,
 } from './storedRecord';
 import { splitKeys, type UserStorage } from './userStorage';
@@ -32,7 +33,8 @@ export class RecordStore {
   private readonly recordsByType = new Map<RecordType, Map<string, StoredRecord>>();
   private readonly entityLists = new Map<RecordType, { id: string }[]>();
   private readonly unsyncedRecords = new Map<string, StoredRecord>();
-  private readonly revision = createObservable(0);
+  /** Changes with each write or load. */
+  readonly revision = createObservable(0);
   /** Counts local edits, as opposed to changes made by synchronisation. */
   readonly editCount = createObservable(0);
   readonly subscribe = this.revision.subscribe;
@@ -89,8 +91,8 @@ export class RecordStore {
     return [...this.unsyncedRecords.values()].filter((record) => record.syncState === 'pending');
   }
 
-  listFlaggedRecords(): StoredRecord[] {
-    return [...this.unsyncedRecords.values()].filter((record) => record.rejection);
+  listFlaggedRecords(): FlaggedRecord[] {
+    return [...this.unsyncedRecords.values()].filter((record): record is FlaggedRecord => !!record.rejection);
   }
 
   listRecordsToRefetch(): StoredRecord[] {

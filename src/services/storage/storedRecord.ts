@@ -29,6 +29,8 @@ export interface StoredRecord extends RecordReference {
   needsRefetch?: boolean;
 }
 
+export type FlaggedRecord = StoredRecord & { rejection: Rejection };
+
 export function getRecordKey({ type, id }: RecordReference): string {
   return `${RECORD_KEY_PREFIX}${type}/${id}`;
 }

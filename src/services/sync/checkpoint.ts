@@ -1,6 +1,6 @@
-import type { LocalValueStore } from '@/services/storage/localValueStore';
+import { INTERNAL_KEY_PREFIX, type LocalValueStore } from '@/services/storage/localValueStore';
 
-const CHECKPOINT_KEY = 'syncCheckpoint';
+const CHECKPOINT_KEY = `${INTERNAL_KEY_PREFIX}checkpoint`;
 export const INITIAL_CURSOR = 0;
 
 /** How far this device has synchronised. */

@@ -1,12 +1,12 @@
 import type { PullResponse, RuleSet } from '@/domain/records';
 import { unwrapResponse } from '@/services/api/client';
-import type { LocalValueStore } from '@/services/storage/localValueStore';
+import { INTERNAL_KEY_PREFIX, type LocalValueStore } from '@/services/storage/localValueStore';
 
 import type { SyncDependencies } from './changes';
 
 const SUPPORTED_SCHEMA_VERSION = 1;
-const RULE_SET_KEY = 'ruleSet';
-const LAST_FETCH_KEY = 'lastRuleSetFetch';
+const RULE_SET_KEY = `${INTERNAL_KEY_PREFIX}ruleSet`;
+const LAST_FETCH_KEY = `${INTERNAL_KEY_PREFIX}lastRuleSetFetch`;
 
 interface RuleSetFetch extends Pick<RuleSet, 'version' | 'schemaVersion'> {
   /** A restored database can reuse a version number. */

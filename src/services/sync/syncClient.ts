@@ -13,6 +13,8 @@ const EDIT_DELAY_MS = 500;
 export interface SyncStatus {
   isOnline: boolean;
   isSyncing: boolean;
+  /** Device time of the last successful cycle since the launch. */
+  lastSyncedAt: number | null;
   /** Why the last cycle failed, or null if it succeeded. */
   failure: 'server' | 'recordLimit' | 'device' | null;
 }
@@ -31,7 +33,12 @@ function classifyFailure(apiError: ApiError | null): SyncStatus['failure'] {
 
 /** Decides when to synchronise, and runs one cycle at a time. */
 export class SyncClient {
-  readonly status = createObservable<SyncStatus>({ isOnline: true, isSyncing: false, failure: null });
+  readonly status = createObservable<SyncStatus>({
+    isOnline: true,
+    isSyncing: false,
+    lastSyncedAt: null,
+    failure: null,
+  });
   private subscriptions: Unsubscribe[] = [];
   private closeSocket: Unsubscribe | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -106,7 +113,7 @@ export class SyncClient {
     const hasPendingRecords = this.options.store.listPendingRecords().length > 0;
     this.failureCount = hasPendingRecords ? this.failureCount + 1 : 0;
     if (hasPendingRecords) this.schedule(getRetryDelayMs(this.failureCount));
-    this.updateStatus({ isSyncing: false, failure: null });
+    this.updateStatus({ isSyncing: false, lastSyncedAt: this.options.clock.now(), failure: null });
   }
 
   private handleEnvironmentChange(): void {

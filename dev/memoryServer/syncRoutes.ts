@@ -1,0 +1,103 @@
+import {
+  getParentReference,
+  type Change,
+  type PullResponse,
+  type PushResponse,
+  type PushResult,
+  type RecordReference,
+  type Schemas,
+} from '@/domain/records';
+import { toTypedEntity } from '@/services/storage/storedRecord';
+import { fromChange } from '@/services/sync/changes';
+
+import { isValidChange } from './changeValidation';
+import { createErrorResponse, createJsonResponse, type Route } from './route';
+import { findChange, storeChange, type Account, type ServerState } from './state';
+
+const PAGE_SIZE = 500;
+const MAX_BATCH_SIZE = 500;
+const MAX_CLOCK_LEAD_MS = 5 * 60_000;
+
+function findParentReference(change: Change): RecordReference | null {
+  const { entity } = fromChange(change);
+  return entity && getParentReference(toTypedEntity(change.type, entity));
+}
+
+function decideOutcome(
+  account: Account,
+  change: Change,
+  now: number,
+): [PushResult['outcome'], PushResult['reason']] {
+  if (change.type === 'verdict') return ['rejected', 'forbidden'];
+  if (!isValidChange(change)) return ['rejected', 'invalid'];
+  if (change.updatedAt > now + MAX_CLOCK_LEAD_MS) return ['deferred', 'clock_ahead'];
+  const stored = findChange(account, change);
+  if (stored && stored.updatedAt >= change.updatedAt) return ['superseded', null];
+
+  const parentReference = findParentReference(change);
+  if (!parentReference) return ['applied', null];
+  const parent = findChange(account, parentReference);
+  if (!parent) return ['deferred', 'parent_missing'];
+  return parent.data ? ['applied', null] : ['rejected', 'parent_deleted'];
+}
+
+function deleteDescendants(account: Account, parent: Change): void {
+  for (const { change } of [...account.rows.values()]) {
+    if (findParentReference(change)?.id !== parent.id) continue;
+    const tombstone = { ...change, data: null, updatedAt: Math.max(parent.updatedAt, change.updatedAt + 1) };
+    storeChange(account, tombstone);
+    deleteDescendants(account, { ...tombstone, updatedAt: parent.updatedAt });
+  }
+}
+
+function applyChange(account: Account, change: Change, now: number): PushResult {
+  const { type, id } = change;
+  const [outcome, reason] = decideOutcome(account, change, now);
+  if (outcome !== 'applied') return { type, id, outcome, reason, record: findChange(account, change) };
+  storeChange(account, change);
+  if (change.data === null) deleteDescendants(account, change);
+  return { type, id, outcome, reason, record: null };
+}
+
+export function createSyncRoutes(state: ServerState): Route[] {
+  return [
+    {
+      method: 'GET',
+      path: '/rulesets/active',
+      access: 'user',
+      handle: () => createJsonResponse(state.ruleSet),
+    },
+    {
+      method: 'GET',
+      path: '/sync',
+      access: 'user',
+      handle({ account, query }) {
+        const since = Number(query.get('since'));
+        const rows = [...account.rows.values()].filter(({ version }) => version > since);
+        const page = rows.slice(0, PAGE_SIZE);
+        return createJsonResponse<PullResponse>({
+          changes: page.map(({ change }) => change),
+          cursor: page.at(-1)?.version ?? account.cursor,
+          hasMore: rows.length > page.length,
+          serverTime: state.now(),
+          epoch: state.epoch,
+          ruleSetVersion: state.ruleSet.version,
+        });
+      },
+    },
+    {
+      method: 'POST',
+      path: '/sync',
+      access: 'user',
+      async handle({ account, request }) {
+        const { changes }: Schemas['PushRequest'] = await request.json();
+        if (changes.length > MAX_BATCH_SIZE) return createErrorResponse(422, 'validation_failed');
+        const results = changes.map((change) => applyChange(account, change, state.now()));
+        if (results.some(({ outcome }) => outcome === 'applied')) {
+          state.signals.emit({ type: 'records_changed', userId: account.user.id });
+        }
+        return createJsonResponse<PushResponse>({ results, serverTime: state.now() });
+      },
+    },
+  ];
+}

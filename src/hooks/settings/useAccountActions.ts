@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '@/contexts/AccountContext';
+import { useAuth } from '@/contexts/AuthContext';
+import { useConfirm } from '@/contexts/ConfirmContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useShowToast } from '@/contexts/ToastContext';
+import { toPlainDate } from '@/domain/calendar/plainDate';
+import { useAction } from '@/hooks/app/useAction';
+import { unwrapResponse } from '@/services/api/client';
+import { collectDeviceData } from '@/services/storage/dataExport';
+
+type Action = ReturnType<typeof useAction<[]>>;
+
+export function useSignOut(): Action {
+  const { t } = useTranslation('settings');
+  const { store, syncClient } = useAccount();
+  const { signOut } = useAuth();
+  const confirm = useConfirm();
+
+  return useAction(async () => {
+    await syncClient.syncNow();
+    const unsentRecords = new Set([...store.listPendingRecords(), ...store.listFlaggedRecords()]);
+    const count = unsentRecords.size;
+    const isConfirmed = await confirm(
+      count === 0
+        ? { title: t('signOut.title'), message: t('signOut.message'), confirmLabel: t('signOut.confirm') }
+        : {
+            title: t('signOut.unsentTitle', { count }),
+            message: t('signOut.unsentMessage', { count }),
+            confirmLabel: t('signOut.unsentConfirm'),
+            isDestructive: true,
+          },
+    );
+    if (isConfirmed) await signOut();
+  });
+}
+
+export function useDeleteAccount(): Action {
+  const { t } = useTranslation('settings');
+  const { user } = useAccount();
+  const { deleteAccount } = useAuth();
+  const confirm = useConfirm();
+
+  return useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('deleteAccount.title'),
+      message: t('deleteAccount.message', { email: user.email }),
+      confirmLabel: t('deleteAccount.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deleteAccount();
+  }, t('deleteAccount.failure'));
+}
+
+export function useExportData(): Action {
+  const { t } = useTranslation('settings');
+  const { user, api, store, localValues, syncClient } = useAccount();
+  const { clock, documents } = useServices();
+  const showToast = useShowToast();
+
+  return useAction(async () => {
+    // Sent reports exist only on the server.
+    const [reports] = await Promise.all([
+      unwrapResponse(api.GET('/reports/mine')).catch(() => null),
+      syncClient.syncNow(),
+    ]);
+    const exportedAt = new Date(clock.now());
+    const data = { exportedAt, account: user, ...(await collectDeviceData(store, localValues)), reports };
+    await documents.shareText({
+      fileName: `jalon-${toPlainDate(exportedAt)}.json`,
+      text: JSON.stringify(data, null, 2),
+      mimeType: 'application/json',
+    });
+    if (reports === null) showToast({ message: t('export.partial') });
+  }, t('export.failure'));
+}

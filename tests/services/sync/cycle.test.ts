@@ -1,0 +1,314 @@
+import { randomUUID } from 'node:crypto';
+
+import { isAppUpdateRequired, readRuleSet } from '@/services/sync/ruleSet';
+
+import { createTestAccount } from '../../support/device';
+import {
+  createAcademicYear,
+  createLetter,
+  createStudySession,
+  createSubject,
+  createTodo,
+  DEFAULT_NOW,
+  toTypedEntities,
+} from '../../support/factories';
+
+const DAY_MS = 86_400_000;
+const year = createAcademicYear();
+const subject = createSubject({ yearId: year.id });
+const todo = createTodo({ subjectId: subject.id });
+
+let now;
+let account;
+let server;
+let phone;
+let tablet;
+
+/** Runs `action` once, after the server has handled the next push and before the device has its response. */
+function runDuringNextPush(device, action) {
+  const { fetch } = device.services;
+  device.services.fetch = async (request) => {
+    const response = await fetch(request);
+    if (request.method !== 'POST') return response;
+    device.services.fetch = fetch;
+    await action();
+    return response;
+  };
+}
+
+beforeEach(async () => {
+  now = DEFAULT_NOW;
+  account = createTestAccount(() => ++now);
+  server = account.server;
+  server.putRecords(account.userId, toTypedEntities({ year: [year], subject: [subject], todo: [todo] }));
+  phone = await account.addDevice({ clock: { now: () => ++now } });
+  tablet = await account.addDevice({ clock: { now: () => ++now } });
+});
+
+describe('conflicts', () => {
+  test('the latest edit wins, whichever device pushes first', async () => {
+    await phone.store.saveRecord('subject', { ...subject, name: 'Earlier' });
+    await tablet.store.saveRecord('subject', { ...subject, name: 'Later' });
+    await tablet.sync();
+    await phone.sync();
+    expect(phone.store.list('subject')).toEqual([{ ...subject, name: 'Later' }]);
+  });
+
+  test('a pull does not overwrite a pending record', async () => {
+    await tablet.store.saveRecord('subject', { ...subject, name: 'Earlier' });
+    await tablet.sync();
+    await phone.store.saveRecord('subject', { ...subject, name: 'Later' });
+    await phone.sync();
+    expect(account.listServerRecords('subject')).toEqual([{ ...subject, name: 'Later' }]);
+  });
+
+  test('an edit made while its previous version is in flight is sent too', async () => {
+    await phone.store.saveRecord('subject', { ...subject, name: 'First' });
+    runDuringNextPush(phone, () => phone.store.saveRecord('subject', { ...subject, name: 'Second' }));
+    await phone.sync();
+    expect(account.listServerRecords('subject')).toEqual([{ ...subject, name: 'Second' }]);
+  });
+
+  test('the same year created on two devices is kept twice', async () => {
+    await phone.store.saveRecord('year', createAcademicYear({ label: '2025-2026' }));
+    await tablet.store.saveRecord('year', createAcademicYear({ label: '2025-2026' }));
+    await tablet.sync();
+    await phone.sync();
+    expect(phone.store.list('year').filter(({ label }) => label === '2025-2026')).toHaveLength(2);
+  });
+
+  test('the echo of a pushed record keeps the identity of the list', async () => {
+    await phone.store.saveRecord('subject', { ...subject, name: 'Edited' });
+    const subjects = phone.store.list('subject');
+    await phone.sync();
+    expect(phone.store.list('subject')).toBe(subjects);
+  });
+});
+
+describe('order', () => {
+  test('a moved subject keeps its to-do when its old year is deleted, across batches', async () => {
+    const newYear = createAcademicYear();
+    await phone.store.saveRecords(
+      toTypedEntities({ session: Array.from({ length: 600 }, () => createStudySession()) }),
+    );
+    await phone.store.saveRecords(
+      toTypedEntities({ subject: [{ ...subject, yearId: newYear.id }], year: [newYear] }),
+    );
+    await phone.store.deleteRecord('year', year.id);
+    await phone.sync();
+    expect(account.listServerRecords('todo')).toEqual([todo]);
+  });
+
+  test('a deletion waits for a move that is deferred', async () => {
+    const newYear = createAcademicYear();
+    await phone.store.saveRecord('year', newYear);
+    phone.services.clock.now = () => now + DAY_MS;
+    await phone.store.saveRecord('subject', { ...subject, yearId: newYear.id });
+    phone.services.clock.now = () => now;
+    await phone.store.deleteRecord('year', year.id);
+    await phone.sync();
+    expect(account.listServerRecords('todo')).toEqual([todo]);
+  });
+
+  test('a deletion undone after its push restores the descendants', async () => {
+    await phone.store.deleteRecord('year', year.id);
+    await phone.sync();
+    await phone.store.saveRecords(toTypedEntities({ todo: [todo], subject: [subject], year: [year] }));
+    await phone.sync();
+    expect(account.listServerRecords('todo')).toEqual([todo]);
+  });
+
+  test('long letters are split over several requests', async () => {
+    const letters = Array.from({ length: 20 }, () => createLetter({ body: 'a'.repeat(20_000) }));
+    await phone.store.saveRecords(toTypedEntities({ letter: letters }));
+    await phone.sync();
+    expect(server.requestLog.filter((line) => line === 'POST /sync')).toHaveLength(2);
+    expect(account.listServerRecords('letter')).toEqual(letters);
+  });
+});
+
+describe('clocks', () => {
+  test('a device that is a day behind stamps its edits with the server time', async () => {
+    const slowDevice = await account.addDevice({ clock: { now: () => now - DAY_MS } });
+    await phone.store.saveRecord('subject', { ...subject, name: 'Earlier' });
+    await phone.sync();
+    await slowDevice.store.saveRecord('subject', { ...subject, name: 'Later' });
+    await slowDevice.sync();
+    expect(account.listServerRecords('subject')[0].name).toBe('Later');
+  });
+
+  test('an edit stamped in the future does not override later edits', async () => {
+    phone.services.clock.now = () => now + DAY_MS;
+    await phone.store.saveRecord('subject', { ...subject, name: 'Earlier' });
+    await phone.sync();
+    await tablet.store.saveRecord('subject', { ...subject, name: 'Later' });
+    await tablet.sync();
+    expect(account.listServerRecords('subject')[0].name).toBe('Later');
+  });
+
+  test('a restamped edit follows a stored version that is a few minutes ahead', async () => {
+    tablet.services.clock.now = () => now + 240_000;
+    await tablet.store.saveRecord('subject', { ...subject, name: 'Earlier' });
+    await tablet.sync();
+    await phone.sync();
+    phone.services.clock.now = () => now + DAY_MS;
+    await phone.store.saveRecord('subject', { ...subject, name: 'Later' });
+    await phone.sync();
+    expect(account.listServerRecords('subject')[0].name).toBe('Later');
+  });
+});
+
+describe('refusals', () => {
+  test("an invalid edit is flagged with its content and replaced by the server's copy", async () => {
+    const edit = { ...subject, credits: 99 };
+    await phone.store.saveRecord('subject', edit);
+    await phone.sync();
+    expect(phone.store.listFlaggedRecords()).toMatchObject([
+      { syncState: 'rejected', entity: subject, rejection: { reason: 'invalid', entity: edit } },
+    ]);
+  });
+
+  test('a flag survives a later version from another device and a restart', async () => {
+    await phone.store.saveRecord('subject', { ...subject, credits: 99 });
+    await phone.sync();
+    await tablet.store.saveRecord('subject', { ...subject, credits: 6 });
+    await tablet.sync();
+    await phone.sync();
+    const { store } = await phone.restart();
+    expect(store.listFlaggedRecords()).toMatchObject([
+      { entity: { credits: 6 }, rejection: { entity: { credits: 99 } } },
+    ]);
+  });
+
+  test('a to-do added to a subject deleted elsewhere is flagged', async () => {
+    const newTodo = createTodo({ subjectId: subject.id });
+    await tablet.store.deleteRecord('subject', subject.id);
+    await tablet.sync();
+    await phone.store.saveRecord('todo', newTodo);
+    await phone.sync();
+    expect(phone.store.listFlaggedRecords()).toMatchObject([
+      { rejection: { reason: 'parent_deleted', entity: newTodo } },
+    ]);
+  });
+
+  test('a child whose parent will never be sent is flagged and holds back no deletion', async () => {
+    await phone.store.saveRecord('subject', createSubject({ yearId: randomUUID() }));
+    await phone.store.deleteRecord('todo', todo.id);
+    await phone.sync();
+    expect(phone.store.listFlaggedRecords()).toHaveLength(1);
+    expect(account.listServerRecords('todo')).toEqual([]);
+  });
+
+  test("a 403 from the API drops and flags the batch, and the server's copy returns", async () => {
+    const edit = { ...subject, name: 'Refused' };
+    server.setFault('forbidden', 'POST /sync');
+    await phone.store.saveRecord('subject', edit);
+    await phone.sync();
+    expect(phone.store.listFlaggedRecords()).toMatchObject([
+      { syncState: 'rejected', entity: subject, rejection: { reason: 'forbidden', entity: edit } },
+    ]);
+  });
+
+  test.each([
+    'offline',
+    'lostResponse',
+    'serverError',
+    'unauthorized',
+    'proxyForbidden',
+    'rateLimited',
+    'captivePortal',
+  ])('the fault %s during a push keeps the queue', async (fault) => {
+    server.setFault(fault, 'POST /sync');
+    await phone.store.saveRecord('subject', { ...subject, name: 'Kept' });
+    await expect(phone.sync()).rejects.toMatchObject({ name: 'ApiError' });
+    expect(phone.store.listPendingRecords()).toMatchObject([{ entity: { name: 'Kept' } }]);
+  });
+});
+
+describe('recovery', () => {
+  function restoreDatabase(snapshot) {
+    server.state.accounts.set(account.userId, snapshot);
+    server.state.epoch = randomUUID();
+  }
+
+  function takeSnapshot() {
+    const stored = server.state.accounts.get(account.userId);
+    return { ...stored, rows: new Map(stored.rows) };
+  }
+
+  test('after a database restore, a device sends back a synced session that it has not loaded', async () => {
+    const snapshot = takeSnapshot();
+    const session = createStudySession();
+    await phone.store.saveRecord('session', session);
+    await phone.sync();
+    restoreDatabase(snapshot);
+    await (await phone.restart()).sync();
+    expect(account.listServerRecords('session')).toEqual([session]);
+  });
+
+  test('after a database restore, a deleted record stays deleted', async () => {
+    const snapshot = takeSnapshot();
+    await phone.store.deleteRecord('todo', todo.id);
+    await phone.sync();
+    restoreDatabase(snapshot);
+    await (await phone.restart()).sync();
+    expect(account.listServerRecords('todo')).toEqual([]);
+  });
+
+  test('a restore between a pull and a push does not flag a child of a lost parent', async () => {
+    const newTodo = createTodo({ subjectId: subject.id });
+    const { fetch } = phone.services;
+    phone.services.fetch = (request) => {
+      if (request.method === 'POST') {
+        restoreDatabase({ ...takeSnapshot(), rows: new Map(), cursor: 0 });
+        phone.services.fetch = fetch;
+      }
+      return fetch(request);
+    };
+    await phone.store.saveRecord('todo', newTodo);
+    await phone.sync();
+    expect(account.listServerRecords('todo')).toContainEqual(newTodo);
+  });
+
+  test('a page whose storage write failed is pulled again', async () => {
+    await tablet.store.saveRecord('subject', { ...subject, name: 'Edited' });
+    await tablet.sync();
+    jest.spyOn(phone.services.storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
+    await expect(phone.sync()).rejects.toThrow('Disk full');
+    await phone.sync();
+    expect(phone.store.list('subject')[0].name).toBe('Edited');
+  });
+
+  test('a corrupt record is fetched again', async () => {
+    await phone.services.storage.setItem(
+      `user/${account.userId}/record/subject/${subject.id}`,
+      '{"updatedAt":17',
+    );
+    const restartedPhone = await phone.restart();
+    await restartedPhone.sync();
+    expect(restartedPhone.store.list('subject')).toEqual([subject]);
+  });
+});
+
+describe('rule set', () => {
+  test('an unchanged rule set is not fetched again', async () => {
+    server.requestLog.length = 0;
+    await (await phone.restart()).sync();
+    expect(server.requestLog).toEqual(['GET /sync']);
+  });
+
+  test('a new version is stored, even while pushes fail', async () => {
+    server.publishRuleSet();
+    server.setFault('serverError', 'POST /sync');
+    await phone.store.saveRecord('subject', { ...subject, name: 'Edited' });
+    await expect(phone.sync()).rejects.toMatchObject({ status: 503 });
+    expect(readRuleSet(phone.localValues).version).toBe(2);
+  });
+
+  test('a newer schemaVersion keeps the last usable rule set and requires an update', async () => {
+    server.publishRuleSet({ schemaVersion: 2 });
+    await phone.sync();
+    expect(readRuleSet(phone.localValues).version).toBe(1);
+    expect(isAppUpdateRequired(phone.localValues)).toBe(true);
+  });
+});

@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+
+import { DEFAULT_PROFILE } from '@/domain/records';
+
+/** Sunday 10 January 2027, 10:00 in Brussels. */
+export const DEFAULT_NOW = Date.parse('2027-01-10T10:00:00+01:00');
+
+export function createProfile(fields = {}) {
+  return { ...DEFAULT_PROFILE, nationalityStatus: 'eu', hasAnsweredEligibilityQuestions: true, ...fields };
+}
+
+export function createAcademicYear(fields = {}) {
+  return {
+    id: randomUUID(),
+    label: '2026-2027',
+    institutionType: 'university',
+    programme: 'Droit',
+    cycle: 'bachelor',
+    programmeCredits: 180,
+    creditsEnrolled: 60,
+    creditsEarned: 0,
+    creditsRecognised: 0,
+    recognitionSourceProgramme: null,
+    blockOneCreditsEarned: null,
+    bridgingCreditsRequired: 0,
+    bridgingCreditsEarned: null,
+    reducedLoadBasis: null,
+    hasExamsRemaining: true,
+    situations: [],
+    ...fields,
+  };
+}
+
+export function createSubject(fields = {}) {
+  return {
+    id: randomUUID(),
+    yearId: randomUUID(),
+    name: 'Droit romain',
+    credits: 5,
+    examDate: null,
+    status: 'planned',
+    curriculumBlock: 'block_1',
+    hasResit: true,
+    colorIndex: 0,
+    priorStudyHours: 0,
+    ...fields,
+  };
+}
+
+export function createTodo(fields = {}) {
+  return {
+    id: randomUUID(),
+    subjectId: randomUUID(),
+    text: 'Relire le chapitre 1',
+    done: false,
+    createdAt: DEFAULT_NOW,
+    ...fields,
+  };
+}
+
+export function createSimulation(fields = {}) {
+  return {
+    id: randomUUID(),
+    name: 'Janvier réussi',
+    yearId: randomUUID(),
+    grades: {},
+    resultStatus: 'eligible',
+    createdAt: DEFAULT_NOW,
+    ...fields,
+  };
+}
+
+/** One uninterrupted block of `focusedMin` minutes from `startedAt`. */
+export function createStudySession({
+  startedAt = DEFAULT_NOW - 3_600_000,
+  focusedMin = 25,
+  utcOffsetMin = -new Date(startedAt).getTimezoneOffset(),
+  ...fields
+} = {}) {
+  const endedAt = startedAt + focusedMin * 60_000;
+  return {
+    id: randomUUID(),
+    subjectId: null,
+    subjectName: null,
+    mode: 'single',
+    workMin: Math.min(Math.max(focusedMin, 15), 120),
+    breakMin: 0,
+    cycles: 1,
+    commitment: 'flexible',
+    theme: 'book',
+    styleCode: null,
+    startedAt,
+    endedAt,
+    focusedMin,
+    status: 'completed',
+    utcOffsetMin,
+    focusIntervals: [{ startedAt, endedAt, utcOffsetMin }],
+    tasks: [],
+    ...fields,
+  };
+}
+
+export function createLetter(fields = {}) {
+  return {
+    id: randomUUID(),
+    kind: 'derogation',
+    exemptionCode: null,
+    fields: {},
+    body: 'Madame, Monsieur,',
+    isEdited: false,
+    createdAt: DEFAULT_NOW,
+    ...fields,
+  };
+}
+
+export function createRefusal(fields = {}) {
+  return {
+    id: randomUUID(),
+    kind: 'enrolment_refused',
+    decisionDate: '2027-01-08',
+    timeLimitDays: 15,
+    isWorkingDays: false,
+    appealSentDate: null,
+    formalNoticeSentDate: null,
+    outcome: null,
+    createdAt: DEFAULT_NOW,
+    ...fields,
+  };
+}
+
+/** Turns `{ year: [a, b], subject: [c] }` into a list of `{ type, entity }`. */
+export function toTypedEntities(recordsByType) {
+  return Object.entries(recordsByType).flatMap(([type, entities]) =>
+    entities.map((entity) => ({ type, entity })),
+  );
+}
