@@ -1,0 +1,164 @@
+import {
+  formatAcademicYear,
+  getCurrentStartYear,
+  isExternalYear,
+  summarizePath,
+  toStoredFigures,
+  type EligibilityRules,
+  type YearSummary,
+} from '@/domain/eligibility';
+import { foldText } from '@/domain/input/text';
+import type { AcademicYear, Subject, TypedEntity } from '@/domain/records';
+
+import { listYearOpenUnits, toFinalResult, type OpenUnit } from './projection';
+import { isPassedSubject, listYearSubjects, type PlanningInput } from './subjects';
+
+export interface Rollover {
+  /** The rows of the latest academic year that is over. */
+  pastYears: YearSummary[];
+  pastLabel: string;
+  currentLabel: string;
+  /** What still has no final result in `pastYears`. */
+  units: OpenUnit[];
+  hasPendingResults: boolean;
+  hasCurrentYear: boolean;
+}
+
+/** By `OpenUnit.key`: all or none of a subject's credits, any part of an unlisted unit's. */
+export type EarnedCredits = Record<string, number>;
+
+/** What to ask once a new academic year has begun; null when the path is up to date. */
+export function findRollover(input: PlanningInput, rules: EligibilityRules): Rollover | null {
+  const currentStartYear = getCurrentStartYear(input.currentDate, rules);
+  const path = summarizePath(input, rules);
+  const latestPast = path.filter(({ startYear }) => startYear < currentStartYear).at(-1);
+  if (!latestPast) return null;
+
+  // The engine has no open credits in a past year, so that year is summarised as of its middle.
+  const pastYears = summarizePath(
+    { ...input, currentDate: `${latestPast.startYear + 1}-01-01` },
+    rules,
+  ).filter(({ startYear }) => startYear === latestPast.startYear);
+  const units = pastYears.flatMap((summary) => listYearOpenUnits(summary, input.subjects));
+  const hasCurrentYear = path.some(({ startYear }) => startYear >= currentStartYear);
+  const isCurrentYearExpected = !hasCurrentYear && latestPast.startYear === currentStartYear - 1;
+  if (units.length === 0 && !isCurrentYearExpected) return null;
+  return {
+    pastYears,
+    pastLabel: latestPast.year.label,
+    currentLabel: formatAcademicYear(currentStartYear),
+    units,
+    hasPendingResults: units.length > 0,
+    hasCurrentYear,
+  };
+}
+
+/** The stored row of a closed year. `summary` counts its unlisted results as subjects. */
+function closeYear(summary: YearSummary, subjects: readonly Subject[]): AcademicYear {
+  const { year, held, heldBefore, curriculumBlocks } = summary;
+  const getShare = (block: 'block_1' | 'bridging', isUnknown: boolean): number | null =>
+    curriculumBlocks.includes(block) && !isUnknown ? held[block] - heldBefore[block] : null;
+  const totals: AcademicYear = {
+    ...year,
+    hasExamsRemaining: false,
+    creditsEarned: summary.creditsEarned,
+    blockOneCreditsEarned: getShare(
+      'block_1',
+      summary.requiresBlockOneCredits && year.blockOneCreditsEarned === null,
+    ),
+    bridgingCreditsEarned: getShare(
+      'bridging',
+      summary.requiresBridgingCredits && year.bridgingCreditsEarned === null,
+    ),
+  };
+  return toStoredFigures(totals, subjects);
+}
+
+/** `input` with a final result for each of `units`. Unchanged records keep their identity. */
+export function enterFinalResults(
+  input: PlanningInput,
+  units: readonly OpenUnit[],
+  earnedCredits: EarnedCredits,
+  rules: EligibilityRules,
+): PlanningInput {
+  const subjects = input.subjects.map((subject): Subject => {
+    if (!units.some(({ key }) => key === subject.id)) return subject;
+    return { ...subject, status: earnedCredits[subject.id] ? 'passed' : 'failed', hasResit: false };
+  });
+  const unlistedResults = units
+    .filter(({ subject }) => subject === null)
+    .map((unit) => toFinalResult({ ...unit, credits: earnedCredits[unit.key] ?? 0 }, true));
+  const path = summarizePath({ ...input, subjects: [...subjects, ...unlistedResults] }, rules);
+  const years = path.map((summary) =>
+    units.some(({ yearId }) => yearId === summary.year.id) ? closeYear(summary, subjects) : summary.year,
+  );
+  return { ...input, years, subjects };
+}
+
+export interface Continuation {
+  pastYear: YearSummary;
+  /** This academic year's row in the same programme, if the student has entered it. */
+  currentYear: AcademicYear | null;
+  /** Not passed, and not yet in `currentYear`. */
+  unpassedSubjects: Subject[];
+}
+
+/** The programmes of `rollover` that are unfinished in `input`, and that the student can still be in. */
+export function listContinuations(
+  input: PlanningInput,
+  rollover: Rollover,
+  rules: EligibilityRules,
+): Continuation[] {
+  const path = summarizePath(input, rules);
+  return path
+    .filter(({ year, programme }) => year.label === rollover.pastLabel && !programme.hasDegree)
+    .flatMap((pastYear) => {
+      const current = path.find(
+        ({ year, programme }) => year.label === rollover.currentLabel && programme === pastYear.programme,
+      );
+      if (rollover.hasCurrentYear && !current) return [];
+      const currentNames = listYearSubjects(input.subjects, current ? [current] : []).map(({ name }) =>
+        foldText(name),
+      );
+      const unpassedSubjects = listYearSubjects(input.subjects, [pastYear]).filter(
+        (subject) => !isPassedSubject(subject) && !currentNames.includes(foldText(subject.name)),
+      );
+      return [{ pastYear, currentYear: current?.year ?? null, unpassedSubjects }];
+    });
+}
+
+export function createFollowingYear(
+  pastYear: AcademicYear,
+  fields: Pick<AcademicYear, 'id' | 'label' | 'creditsEnrolled'>,
+): AcademicYear {
+  return {
+    ...pastYear,
+    ...fields,
+    creditsEarned: 0,
+    creditsRecognised: 0,
+    recognitionSourceProgramme: null,
+    blockOneCreditsEarned: null,
+    bridgingCreditsEarned: null,
+    reducedLoadBasis: null,
+    hasExamsRemaining: true,
+    situations: pastYear.situations.filter(
+      (situation) => situation === 'passerelle' || isExternalYear({ situations: [situation] }),
+    ),
+  };
+}
+
+/** A copy, since the failure stays part of the past year. */
+export function carrySubject(subject: Subject, yearId: string, id: string): Subject {
+  return { ...subject, id, yearId, status: 'planned', hasResit: false, examDate: null, priorStudyHours: 0 };
+}
+
+export function listChangedRecords(before: PlanningInput, after: PlanningInput): TypedEntity[] {
+  return [
+    ...after.years
+      .filter((year) => !before.years.includes(year))
+      .map((entity) => ({ type: 'year' as const, entity })),
+    ...after.subjects
+      .filter((subject) => !before.subjects.includes(subject))
+      .map((entity) => ({ type: 'subject' as const, entity })),
+  ];
+}

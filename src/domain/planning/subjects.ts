@@ -1,0 +1,112 @@
+import {
+  getCurrentStartYear,
+  getSubjectOutcome,
+  summarizePath,
+  toStoredFigures,
+  toTotalFigures,
+  type EligibilityRules,
+  type PathInput,
+  type SubjectResult,
+  type VerdictInput,
+  type YearSummary,
+} from '@/domain/eligibility';
+import type { AcademicYear, Subject, TypedEntity } from '@/domain/records';
+
+import { SUBJECT_COLOR_COUNT } from './limits';
+
+/** The engine's input, with whole subject records. */
+export interface PlanningInput extends VerdictInput {
+  subjects: readonly Subject[];
+}
+
+const UNDATED_SORT_KEY = '9999';
+
+export function isOpenSubject(subject: SubjectResult): boolean {
+  return getSubjectOutcome(subject) === 'open';
+}
+
+export function isPassedSubject(subject: SubjectResult): boolean {
+  return getSubjectOutcome(subject) === 'passed';
+}
+
+export function sumCredits(items: readonly { credits: number }[]): number {
+  return items.reduce((sum, { credits }) => sum + credits, 0);
+}
+
+/** The rows of the latest academic year (two for a bachelor and a master), unless it is over. */
+export function listCurrentYears(input: PathInput, rules: EligibilityRules): YearSummary[] {
+  const path = summarizePath(input, rules);
+  const startYear = Math.max(path.at(-1)?.startYear ?? 0, getCurrentStartYear(input.currentDate, rules));
+  return path.filter((summary) => summary.startYear === startYear);
+}
+
+/** The subjects of `years`, by exam date and then by name. */
+export function listYearSubjects(subjects: readonly Subject[], years: readonly YearSummary[]): Subject[] {
+  const toSortKey = ({ examDate, name }: Subject): string =>
+    `${examDate ?? UNDATED_SORT_KEY} ${name.normalize('NFD').toLowerCase()}`;
+  return subjects
+    .filter(({ yearId }) => years.some(({ year }) => year.id === yearId))
+    .map((subject) => ({ subject, sortKey: toSortKey(subject) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ subject }) => subject);
+}
+
+/** The first of the colours that the fewest subjects have. */
+export function selectColorIndex(subjects: readonly Pick<Subject, 'colorIndex'>[]): number {
+  const usageCounts = Array.from(
+    { length: SUBJECT_COLOR_COUNT },
+    (_, index) => subjects.filter(({ colorIndex }) => colorIndex === index).length,
+  );
+  return usageCounts.indexOf(Math.min(...usageCounts));
+}
+
+/** Each new subject takes the least used colour. */
+export function createPlannedSubjects(
+  drafts: readonly Pick<Subject, 'name' | 'credits' | 'examDate' | 'curriculumBlock'>[],
+  yearId: string,
+  existingSubjects: readonly Subject[],
+  createId: () => string,
+): Subject[] {
+  const subjects = [...existingSubjects];
+  for (const { name, credits, examDate, curriculumBlock } of drafts) {
+    subjects.push({
+      id: createId(),
+      yearId,
+      name,
+      credits,
+      examDate,
+      curriculumBlock,
+      status: 'planned',
+      hasResit: false,
+      colorIndex: selectColorIndex(subjects),
+      priorStudyHours: 0,
+    });
+  }
+  return subjects.slice(existingSubjects.length);
+}
+
+/**
+ * Whether passing `subject` may count its credits twice: the stored figure and the listed subjects
+ * together exceed the annual programme, so the figure already includes some of those subjects.
+ */
+export function mayBeInStoredFigures(
+  subject: Subject,
+  year: AcademicYear,
+  subjects: readonly Subject[],
+): boolean {
+  const otherSubjects = subjects.filter(({ id, yearId }) => yearId === year.id && id !== subject.id);
+  const accountedCredits = year.creditsEarned + sumCredits(otherSubjects) + subject.credits;
+  return year.creditsEarned > 0 && accountedCredits > year.creditsEnrolled;
+}
+
+/** The records that itemise a passed `subject` whose credits the stored figures of `year` include. */
+export function itemisePassedSubject(subject: Subject, year: AcademicYear): TypedEntity[] {
+  const subjectRecord: TypedEntity = { type: 'subject', entity: subject };
+  if (year.creditsEarned === 0) return [subjectRecord];
+  return [{ type: 'year', entity: toStoredFigures(year, [subject]) }, subjectRecord];
+}
+
+/** The year that keeps the credits of a passed `subject` once that subject is deleted. */
+export function retainSubjectCredits(subject: Subject, year: AcademicYear): AcademicYear {
+  return toTotalFigures(year, [subject]);
+}

@@ -1,0 +1,57 @@
+import { MAX_SUBJECT_CREDITS } from './limits';
+import type { OpenUnit } from './projection';
+
+export interface Selection {
+  units: OpenUnit[];
+  unlistedCredits: number;
+}
+
+/** At each index, the fewest `units` whose credits add up to that index. */
+function listSubjectSelections(units: OpenUnit[], maxCredits: number): (OpenUnit[] | undefined)[] {
+  const selections: (OpenUnit[] | undefined)[] = [[]];
+  for (const unit of units) {
+    for (let sum = Math.min(selections.length - 1, maxCredits - unit.credits); sum >= 0; sum--) {
+      const base = selections[sum];
+      const existing = selections[sum + unit.credits];
+      if (base && (!existing || base.length + 1 < existing.length)) {
+        selections[sum + unit.credits] = [...base, unit];
+      }
+    }
+  }
+  return selections;
+}
+
+/**
+ * At each index, a selection of that many credits, if one exists. The subjects behind an unlisted
+ * unit are unknown, so any part of it can be taken; it only tops up the listed subjects.
+ * Sums stop one subject beyond `usefulCredits`, after which no credit changes a verdict.
+ */
+export function listSelections(units: OpenUnit[], usefulCredits: number): (Selection | undefined)[] {
+  const unlistedUnit = units.find(({ subject }) => subject === null);
+  const subjectSelections = listSubjectSelections(
+    units.filter(({ subject }) => subject !== null),
+    usefulCredits + MAX_SUBJECT_CREDITS,
+  );
+  const availableCredits = unlistedUnit?.credits ?? 0;
+  let listedSum = 0;
+  return Array.from({ length: subjectSelections.length + availableCredits }, (_, sum) => {
+    if (subjectSelections[sum]) listedSum = sum;
+    const unlistedCredits = sum - listedSum;
+    if (unlistedCredits > availableCredits) return undefined;
+    const subjectUnits = subjectSelections[listedSum] ?? [];
+    if (!unlistedUnit || unlistedCredits === 0) return { units: subjectUnits, unlistedCredits };
+    return { units: [...subjectUnits, { ...unlistedUnit, credits: unlistedCredits }], unlistedCredits };
+  });
+}
+
+/** Binary search. `predicate` must be false and then true along `items`; returns their length if never true. */
+export function findFirstIndex<Item>(items: Item[], predicate: (item: Item) => boolean): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (predicate(items[middle] as Item)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}

@@ -1,0 +1,92 @@
+import type { whatIf as french } from '../fr/whatIf';
+
+export const whatIf: typeof french = {
+  title: 'What if?',
+  transition: 'Today: {{current}}. With these grades: {{projected}}.',
+  prompt: 'Give each subject a grade. Under {{passGrade}}, the failure is final.',
+  gained: '+{{credits}} compared with today',
+  unchanged: 'No more credits than today for this milestone',
+  ungraded_one: '{{count}} credit without a grade stays open.',
+  ungraded_other: '{{count}} credits without a grade stay open.',
+  grade: 'Grade: {{name}}',
+  gradeInvalid: 'Enter a grade from 0 to {{maxGrade}}, such as 9.5.',
+  clear: 'Clear the grades',
+  replaced: 'Grades replaced',
+  settled: 'Results known',
+  unlisted: {
+    block_1: 'Other block 1 subjects',
+    bridging: 'Other bridging subjects',
+    after_block_1: 'Other subjects',
+    hint: 'not listed',
+  },
+  incomplete: {
+    title: 'Complete your path first',
+    message: 'A simulation starts from today’s verdict.',
+    action: 'Open my path',
+  },
+  nothingOpen: {
+    title: 'No exams left to simulate',
+    message:
+      'According to your path, all your results are final. If you still have exams, say so in your current year.',
+  },
+  minimum: {
+    title: 'The minimum to pass',
+    found: 'to pass, at the least, to be eligible in {{year}}',
+    unlisted: 'At least {{credits}}',
+    caution: 'This is the bare minimum, and other combinations may work too. Keep a margin.',
+    apply: 'Simulate this minimum',
+    eligible: 'You are already eligible in {{year}}, whatever your next results.',
+    unreachable:
+      'Even if you passed everything that is left, you would not be eligible in {{year}}. There are other ways forward.',
+    showPlan: 'Show my plan',
+  },
+  simulations: {
+    title: 'Your simulations',
+    save: 'Save the simulation',
+    name: 'Name of the simulation',
+    defaultName: 'Simulation of {{date}}',
+    replaceHint: 'Keep this name to update it, or change it to create another.',
+    hint: 'A simulation never changes your real path.',
+    nameMissing: 'Give this simulation a name.',
+    nameTooLong: 'A name has at most {{max}} characters.',
+    saved: 'Simulation saved',
+    open: 'Open {{name}}',
+    pastYear: 'year over',
+    delete: 'Delete {{name}}',
+    deleted: 'Simulation deleted',
+  },
+  scenarios: {
+    title: 'Your options',
+    open: 'Lighten or reorient',
+    intro: 'Your verdict for {{year}}, depending on your choice.',
+    deadline: 'You can lighten or reorient until {{date}}. Your faculty may close earlier.',
+    toPass: 'to pass this year',
+    unreachable: 'out of reach',
+    nextMilestone: 'Then: {{milestone}}, end of {{year}}',
+    name: { stay: 'Stay', lighten: 'Lighten', reorient: 'Reorient' },
+    lighten: {
+      credits: 'Credits once lightened',
+      note: 'Your lightened programme is agreed with your jury.',
+      allowanceTitle: 'Mind your family allowance',
+      allowance:
+        'Under {{count}} credits, your family allowance can end. Ask your allowance fund before you decide.',
+      closedTitle: 'Lightening your year',
+      closed: {
+        not_first_year:
+          'Lightening mid-year is for block 1 students. For serious social or medical reasons, talk to your institution.',
+        deadline_passed:
+          'The deadline has passed. For serious social or medical reasons, talk to your institution.',
+        results_final:
+          'You have no exams left. A reduced load is requested at your next enrolment, on proven grounds.',
+        already_lightened: 'Your year is already lightened, or has nothing left to drop.',
+      },
+    },
+    reorient: {
+      timing: 'When?',
+      thisYear: 'This year',
+      nextYear: 'In {{year}}',
+      recognised: 'Credits recognised',
+      note: 'To another programme of {{count}} credits. Its jury decides which credits are recognised.',
+    },
+  },
+};

@@ -1,0 +1,90 @@
+export const whatIf = {
+  title: 'Et si… ?',
+  transition: 'Aujourd’hui : {{current}}. Avec ces notes : {{projected}}.',
+  prompt: 'Donne une note à chaque cours. Sous {{passGrade}}, l’échec est définitif.',
+  gained: '+{{credits}} par rapport à aujourd’hui',
+  unchanged: 'Aucun crédit de plus qu’aujourd’hui pour cette balise',
+  ungraded_one: '{{count}} crédit sans note reste en jeu.',
+  ungraded_other: '{{count}} crédits sans note restent en jeu.',
+  grade: 'Note : {{name}}',
+  gradeInvalid: 'Écris une note de 0 à {{maxGrade}}, comme 9,5.',
+  clear: 'Effacer les notes',
+  replaced: 'Notes remplacées',
+  settled: 'Résultats connus',
+  unlisted: {
+    block_1: 'Autres cours du bloc 1',
+    bridging: 'Autres cours de passerelle',
+    after_block_1: 'Autres cours',
+    hint: 'non listés',
+  },
+  incomplete: {
+    title: 'Complète d’abord ton parcours',
+    message: 'Une simulation part de ton verdict d’aujourd’hui.',
+    action: 'Ouvrir mon parcours',
+  },
+  nothingOpen: {
+    title: 'Plus aucun examen à simuler',
+    message:
+      'D’après ton parcours, tous tes résultats sont définitifs. S’il te reste des examens, indique-le dans ton année en cours.',
+  },
+  minimum: {
+    title: 'Le minimum à réussir',
+    found: 'à réussir, au minimum, pour être finançable en {{year}}',
+    unlisted: 'Au moins {{credits}}',
+    caution: 'C’est le strict minimum, et d’autres combinaisons peuvent convenir. Garde de la marge.',
+    apply: 'Simuler ce minimum',
+    eligible: 'Tu es déjà finançable en {{year}}, quels que soient tes prochains résultats.',
+    unreachable:
+      'Même en réussissant tout ce qui reste, tu ne serais pas finançable en {{year}}. Il existe d’autres voies.',
+    showPlan: 'Voir mon plan',
+  },
+  simulations: {
+    title: 'Tes simulations',
+    save: 'Enregistrer la simulation',
+    name: 'Nom de la simulation',
+    defaultName: 'Simulation du {{date}}',
+    replaceHint: 'Garde ce nom pour la mettre à jour, ou change-le pour en créer une autre.',
+    hint: 'Une simulation ne change jamais ton vrai parcours.',
+    nameMissing: 'Donne un nom à cette simulation.',
+    nameTooLong: 'Le nom compte {{max}} caractères au plus.',
+    saved: 'Simulation enregistrée',
+    open: 'Ouvrir {{name}}',
+    pastYear: 'année terminée',
+    delete: 'Supprimer {{name}}',
+    deleted: 'Simulation supprimée',
+  },
+  scenarios: {
+    title: 'Tes options',
+    open: 'Me réorienter',
+    intro: 'Ton verdict pour {{year}}, selon ton choix.',
+    deadline: 'Tu peux alléger ou te réorienter jusqu’au {{date}}. Ta faculté peut clôturer plus tôt.',
+    toPass: 'à réussir cette année',
+    unreachable: 'hors de portée',
+    nextMilestone: 'Ensuite : {{milestone}}, fin {{year}}',
+    name: { stay: 'Continuer', lighten: 'Alléger', reorient: 'Te réorienter' },
+    lighten: {
+      credits: 'Crédits après allègement',
+      note: 'Ton programme allégé se décide avec ton jury.',
+      allowanceTitle: 'Attention aux allocations familiales',
+      allowance:
+        'Sous {{count}} crédits, tes allocations familiales peuvent prendre fin. Renseigne-toi auprès de ta caisse avant de décider.',
+      closedTitle: 'Alléger ton année',
+      closed: {
+        not_first_year:
+          'L’allègement de mi-année est réservé au bloc 1. Pour un motif social ou médical grave, parles-en à ton établissement.',
+        deadline_passed:
+          'La date limite est passée. Pour un motif social ou médical grave, parles-en à ton établissement.',
+        results_final:
+          'Tu n’as plus d’examens en cours. Un allègement se demande à ta prochaine inscription, sur un motif attesté.',
+        already_lightened: 'Ton année est déjà allégée, ou il ne reste rien à en retirer.',
+      },
+    },
+    reorient: {
+      timing: 'Quand ?',
+      thisYear: 'Cette année',
+      nextYear: 'En {{year}}',
+      recognised: 'Crédits valorisés',
+      note: 'Vers un autre cursus de {{count}} crédits. C’est son jury qui décide des crédits valorisés.',
+    },
+  },
+};
