@@ -1,9 +1,9 @@
 export { formatAcademicYear, getAcademicYearLabel, getCurrentStartYear, getStartYear } from './academicYear';
 export { listDuplicateYears } from './completeness';
 export { computeVerdict } from './computeVerdict';
-export { findNextMilestone } from './milestones';
 export { sortYears, summarizePath } from './pathSummary';
-export { isBlockOneUnfinished, isExternalYear, toProgrammeKey } from './programmes';
+export { findNextMilestone } from './milestones';
+export { getProgrammeSizes, isBlockOneUnfinished, isExternalYear, toProgrammeKey } from './programmes';
 export { getCitation, getParameter, listProgrammeSizes } from './rules';
 export { getSubjectOutcome, sumSubjectCredits, toStoredFigures, toTotalFigures } from './subjectCredits';
 export { listGaps } from './trace';

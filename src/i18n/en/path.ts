@@ -25,7 +25,7 @@ export const path: typeof french = {
     credits_other: '{{count}} of {{enrolled}} credits',
     recognised_one: '{{count}} recognised',
     recognised_other: '{{count}} recognised',
-    cumulative: '{{count}} in total in this programme',
+    cumulative: '{{count}} in total',
     inProgress: 'In progress',
     incomplete: 'To complete',
     gapRange: '{{firstLabel}} to {{lastLabel}}',
@@ -45,8 +45,7 @@ export const path: typeof french = {
   editor: {
     addTitle: 'New year',
     editTitle: 'Edit year',
-    saveAndAdd: 'Save and add {{year}}',
-    saved: '{{year}} is saved.',
+    saveAndAdd: 'Continue with {{year}}',
     hasErrors: 'Nothing is saved: correct the marked fields.',
     notFound: 'This year was deleted',
     label: 'Academic year',
@@ -71,7 +70,7 @@ export const path: typeof french = {
     hasExamsRemaining: 'I still have exams to sit',
     hasExamsRemainingHint: 'Resits included. Turn off once your results are final.',
     blockOneCreditsEarned: 'Of which block 1 credits',
-    blockOneHint: 'Among the credits earned or recognised this year. You held {{count}} before.',
+    shareHint: 'Among the credits earned or recognised this year. You held {{count}} before.',
     bridgingCreditsRequired: 'Size of the bridging programme, in credits',
     bridgingCreditsEarned: 'Of which bridging credits',
     cumulative: 'Total in this programme',
@@ -168,7 +167,7 @@ export const path: typeof french = {
   questions: {
     title: 'Two questions',
     rowTitle: 'Nationality and entrance exams',
-    answer: 'Answer',
+    unanswered: 'Nationality not stated',
     intro: 'They can change your verdict, whatever your credits. You can come back to them from your path.',
     nationality: 'Your nationality',
     status: {

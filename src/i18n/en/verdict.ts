@@ -157,17 +157,16 @@ export const verdict: typeof french = {
     unread: 'Text not read',
   },
   missingField: {
-    title: '{{year}}: {{field}}',
-    label: 'academic year',
-    institutionType: 'institution type',
-    programme: 'programme name',
-    cycle: 'cycle',
-    programmeCredits: 'programme size',
-    creditsEnrolled: 'credits enrolled',
-    creditsEarned: 'credits earned',
-    bridgingCreditsRequired: 'size of the bridging programme',
-    blockOneCreditsEarned: 'block 1 credits earned',
-    bridgingCreditsEarned: 'bridging credits earned',
+    label: 'Academic year',
+    institutionType: 'Institution type',
+    programme: 'Programme name',
+    cycle: 'Cycle',
+    programmeCredits: 'Programme size',
+    creditsEnrolled: 'Credits enrolled',
+    creditsEarned: 'Credits earned',
+    bridgingCreditsRequired: 'Size of the bridging programme',
+    blockOneCreditsEarned: 'Block 1 credits earned',
+    bridgingCreditsEarned: 'Bridging credits earned',
   },
   home: {
     title: 'Your eligibility',
@@ -179,6 +178,7 @@ export const verdict: typeof french = {
     required: '{{unit}} · {{required}} required',
     milestone: 'Milestone: {{milestone}}, end of {{year}}',
     nextMilestone: 'Next milestone: {{milestone}}, end of {{year}}',
+    juryLead: 'Your jury may make an exception',
     resolveDuplicate: 'Choose the year to keep',
     currentYearTitle: 'Studying in {{year}}?',
     currentYearMessage:
@@ -210,7 +210,6 @@ export const verdict: typeof french = {
   },
   why: {
     title: 'Why this verdict?',
-    scope: 'For your {{year}} enrolment',
     enrolments: 'Your enrolments',
     enrolmentCount_one: '{{count}} enrolment counts in this cycle.',
     enrolmentCount_other: '{{count}} enrolments count in this cycle.',
@@ -222,11 +221,11 @@ export const verdict: typeof french = {
     milestones: 'Your milestones',
     milestonesHelp:
       'A milestone is a number of credits to hold after a number of enrolments. Coming dates assume that you continue without a break.',
-    due: 'End of {{year}} · enrolment no. {{number}}',
+    due: 'End of {{year}}',
     juryHint:
       'With {{blockOneCredits}} block 1 credits and, usually, {{totalCredits}} in total, your jury may grant another year. It is not a right.',
     notices: 'To check with your institution',
+    editNationality: 'State my nationality',
     sources: 'Sources',
-    openSource: 'Open: {{title}}',
   },
 };

@@ -23,7 +23,7 @@ export const path = {
     credits_other: '{{count}} crédits sur {{enrolled}}',
     recognised_one: '{{count}} valorisé',
     recognised_other: '{{count}} valorisés',
-    cumulative: '{{count}} au total dans ce cursus',
+    cumulative: '{{count}} au total',
     inProgress: 'En cours',
     incomplete: 'À compléter',
     gapRange: 'De {{firstLabel}} à {{lastLabel}}',
@@ -43,8 +43,7 @@ export const path = {
   editor: {
     addTitle: 'Nouvelle année',
     editTitle: 'Modifier l’année',
-    saveAndAdd: 'Enregistrer et ajouter {{year}}',
-    saved: '{{year}} est enregistrée.',
+    saveAndAdd: 'Continuer avec {{year}}',
     hasErrors: 'Rien n’est enregistré : corrige les champs signalés.',
     notFound: 'Cette année a été supprimée',
     label: 'Année académique',
@@ -69,7 +68,7 @@ export const path = {
     hasExamsRemaining: 'Il me reste des examens',
     hasExamsRemainingHint: 'Seconde session comprise. Désactive quand tes résultats sont définitifs.',
     blockOneCreditsEarned: 'Dont crédits du bloc 1',
-    blockOneHint: 'Parmi les crédits acquis ou valorisés cette année. Tu en avais {{count}} avant.',
+    shareHint: 'Parmi les crédits acquis ou valorisés cette année. Tu en avais {{count}} avant.',
     bridgingCreditsRequired: 'Taille de la passerelle, en crédits',
     bridgingCreditsEarned: 'Dont crédits de passerelle',
     cumulative: 'Total dans ce cursus',
@@ -166,7 +165,7 @@ export const path = {
   questions: {
     title: 'Deux questions',
     rowTitle: 'Nationalité et concours',
-    answer: 'Répondre',
+    unanswered: 'Nationalité non précisée',
     intro:
       'Elles peuvent changer ton verdict, quels que soient tes crédits. Tu peux y revenir depuis ton parcours.',
     nationality: 'Ta nationalité',

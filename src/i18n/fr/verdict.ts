@@ -155,17 +155,16 @@ export const verdict = {
     unread: 'Texte non lu',
   },
   missingField: {
-    title: '{{year}} : {{field}}',
-    label: 'année académique',
-    institutionType: 'type d’établissement',
-    programme: 'nom du cursus',
-    cycle: 'cycle',
-    programmeCredits: 'taille du cursus',
-    creditsEnrolled: 'crédits au programme',
-    creditsEarned: 'crédits acquis',
-    bridgingCreditsRequired: 'taille de la passerelle',
-    blockOneCreditsEarned: 'crédits du bloc 1 acquis',
-    bridgingCreditsEarned: 'crédits de passerelle acquis',
+    label: 'Année académique',
+    institutionType: 'Type d’établissement',
+    programme: 'Nom du cursus',
+    cycle: 'Cycle',
+    programmeCredits: 'Taille du cursus',
+    creditsEnrolled: 'Crédits au programme',
+    creditsEarned: 'Crédits acquis',
+    bridgingCreditsRequired: 'Taille de la passerelle',
+    blockOneCreditsEarned: 'Crédits du bloc 1 acquis',
+    bridgingCreditsEarned: 'Crédits de passerelle acquis',
   },
   home: {
     title: 'Ta finançabilité',
@@ -177,6 +176,7 @@ export const verdict = {
     required: '{{unit}} · {{required}} requis',
     milestone: 'Balise : {{milestone}}, fin {{year}}',
     nextMilestone: 'Prochaine balise : {{milestone}}, fin {{year}}',
+    juryLead: 'Ton jury peut faire une exception',
     resolveDuplicate: 'Choisir l’année à garder',
     currentYearTitle: 'Tu étudies en {{year}} ?',
     currentYearMessage:
@@ -208,7 +208,6 @@ export const verdict = {
   },
   why: {
     title: 'Pourquoi ce verdict ?',
-    scope: 'Pour ton inscription {{year}}',
     enrolments: 'Tes inscriptions',
     enrolmentCount_one: '{{count}} inscription compte dans ce cycle.',
     enrolmentCount_other: '{{count}} inscriptions comptent dans ce cycle.',
@@ -220,11 +219,11 @@ export const verdict = {
     milestones: 'Tes balises',
     milestonesHelp:
       'Une balise est un nombre de crédits à atteindre après un nombre d’inscriptions. Les dates à venir supposent que tu continues sans interruption.',
-    due: 'Fin {{year}} · inscription n° {{number}}',
+    due: 'Fin {{year}}',
     juryHint:
       'Avec {{blockOneCredits}} crédits du bloc 1 et, en général, {{totalCredits}} au total, ton jury peut t’accorder un an de plus. Ce n’est pas un droit.',
     notices: 'À vérifier auprès de ton établissement',
+    editNationality: 'Préciser ma nationalité',
     sources: 'Les sources',
-    openSource: 'Ouvrir : {{title}}',
   },
 };

@@ -1,3 +1,6 @@
-export const verdictTabs = {};
+import { ExplanationScreen } from '@/screens/verdict/ExplanationScreen';
+import { HomeScreen } from '@/screens/verdict/HomeScreen';
 
-export const verdictScreens = {};
+export const verdictTabs = { Home: { screen: HomeScreen, linking: '' } };
+
+export const verdictScreens = { Explanation: { screen: ExplanationScreen, linking: 'why' } };

@@ -6,4 +6,5 @@ export {
   describeReason,
   describeSourceState,
   describeYearTrace,
+  listVerdictSources,
 } from './trace';

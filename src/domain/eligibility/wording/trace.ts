@@ -73,3 +73,13 @@ export function describeSourceState(
   if (verifiedOn === null) return t('source.unread');
   return t(isSecondary ? 'source.secondary' : 'source.read', { date: formatDate(verifiedOn) });
 }
+
+/** The legal texts that the engine cites, and the unread ones, which may change a result. */
+export function listVerdictSources(ruleSet: RuleSet): RuleSet['sources'] {
+  const { parameters, citations, milestones, situationAdjustments } = ruleSet;
+  const entries = [...parameters, ...citations, ...milestones, ...situationAdjustments];
+  const citedIds = new Set(entries.map(({ sourceId }) => sourceId));
+  return ruleSet.sources.filter(
+    ({ id, verifiedOn, isSecondary }) => !isSecondary && (citedIds.has(id) || verifiedOn === null),
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { MilestoneResult } from '@/domain/eligibility';
+import type { Tone } from '@/theme/tokens';
+
+const WIDTH = 224;
+const STROKE_WIDTH = 18;
+const RADIUS = (WIDTH - STROKE_WIDTH) / 2;
+const HEIGHT = RADIUS + STROKE_WIDTH;
+const ARC_LENGTH = Math.PI * RADIUS;
+const ARC_PATH = `M ${STROKE_WIDTH / 2} ${WIDTH / 2} a ${RADIUS} ${RADIUS} 0 0 1 ${2 * RADIUS} 0`;
+
+export function CreditGauge({ milestone, tone }: { milestone: MilestoneResult; tone: Tone }): ReactNode {
+  const { t } = useTranslation('verdict');
+  const { colors, fills } = useTheme();
+  const { scope, creditsCounted: count, creditsRequired: required } = milestone;
+  // "38 / 1" would read as an error, so a surplus names the requirement in the caption.
+  const isExceeded = count > required;
+  const unit = t(`unit.${scope}`, { count: isExceeded ? count : required });
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('home.gauge', { credits: t(`scope.${scope}`, { count }), required })}
+      style={{ width: WIDTH, height: HEIGHT }}
+    >
+      <Svg width={WIDTH} height={HEIGHT}>
+        <Path
+          d={ARC_PATH}
+          fill="none"
+          stroke={colors.track}
+          strokeWidth={STROKE_WIDTH - 4}
+          strokeLinecap="round"
+        />
+        {count > 0 && (
+          <Path
+            d={ARC_PATH}
+            fill="none"
+            stroke={fills[tone]}
+            strokeWidth={STROKE_WIDTH}
+            strokeLinecap="round"
+            strokeDasharray={[ARC_LENGTH * Math.min(count / required, 1), 2 * ARC_LENGTH]}
+          />
+        )}
+      </Svg>
+      <View className="absolute inset-x-6 bottom-0 items-center">
+        <View className="flex-row items-baseline gap-1">
+          <Text variant="figure">{count}</Text>
+          {!isExceeded && (
+            <Text variant="heading" weight="regular" color="onSurfaceVariant" maxFontSizeMultiplier={1.1}>
+              / {required}
+            </Text>
+          )}
+        </View>
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={1.1}
+          className="-mt-1.5 min-h-7 text-center"
+        >
+          {isExceeded ? t('home.required', { unit, required }) : unit}
+        </Text>
+      </View>
+    </View>
+  );
+}

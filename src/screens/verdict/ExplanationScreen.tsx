@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Screen } from '@/components/ui/Screen';
+import { EnrolmentsCard } from '@/components/verdict/EnrolmentsCard';
+import { ExtraEnrolmentsCard } from '@/components/verdict/ExtraEnrolmentsCard';
+import { JuryNotice } from '@/components/verdict/JuryNotice';
+import { MilestonesCard } from '@/components/verdict/MilestonesCard';
+import { NoticeList } from '@/components/verdict/NoticeList';
+import { ReasonCard } from '@/components/verdict/ReasonCard';
+import { ReportErrorRow } from '@/components/verdict/ReportErrorRow';
+import { SourcesCard } from '@/components/verdict/SourcesCard';
+import { useVerdict } from '@/hooks/verdict/useVerdict';
+
+export function ExplanationScreen(): ReactNode {
+  const { t } = useTranslation('verdict');
+  const verdict = useVerdict();
+  const { trace, notices } = verdict;
+  const milestones = [...trace.milestones, ...verdict.upcomingMilestones];
+  return (
+    <Screen title={t('why.title')}>
+      <ReasonCard verdict={verdict} />
+      {trace.years.length > 0 && <EnrolmentsCard verdict={verdict} />}
+      {trace.extraEnrolments.length > 0 && <ExtraEnrolmentsCard verdict={verdict} />}
+      {milestones.length > 0 && <MilestonesCard milestones={milestones} status={verdict.status} />}
+      <JuryNotice verdict={verdict} />
+      {notices.length > 0 && <NoticeList notices={notices} />}
+      <SourcesCard />
+      <ListGroup>
+        <ReportErrorRow screen="Explanation" />
+      </ListGroup>
+    </Screen>
+  );
+}

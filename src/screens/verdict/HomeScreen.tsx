@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NextDeadlineRow } from '@/components/deadlines/NextDeadlineRow';
+import { ReminderBanners } from '@/components/deadlines/ReminderBanners';
+import { ReminderInvitation } from '@/components/deadlines/ReminderInvitation';
+import { SyncNotices } from '@/components/settings/SyncNotices';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { HomeLinks } from '@/components/verdict/HomeLinks';
+import { VerdictAssumptions } from '@/components/verdict/VerdictAssumptions';
+import { VerdictCard } from '@/components/verdict/VerdictCard';
+import { YearOverviewCard } from '@/components/verdict/YearOverviewCard';
+import { usePathSetup } from '@/hooks/path/usePathSetup';
+import { useVerdict } from '@/hooks/verdict/useVerdict';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation('verdict');
+  const navigation = useNavigation();
+  const verdict = useVerdict();
+  const isComplete = verdict.status !== 'incomplete';
+  usePathSetup();
+  return (
+    <Screen
+      title={t('home.title')}
+      overline={isComplete ? t('home.overline', { year: verdict.targetYear }) : undefined}
+      exit="none"
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={t('home.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <SyncNotices />
+      <VerdictCard verdict={verdict} />
+      <ReminderBanners />
+      {isComplete && <VerdictAssumptions verdict={verdict} />}
+      <NextDeadlineRow />
+      {isComplete && <YearOverviewCard verdict={verdict} />}
+      <ReminderInvitation />
+      <HomeLinks />
+    </Screen>
+  );
+}
