@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AccountGate } from '@/components/settings/AccountGate';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useAuth } from '@/contexts/AuthContext';
+import { RunningSessionProvider } from '@/contexts/RunningSessionContext';
 
 import { RootNavigator } from './RootNavigator';
 import { SignInNavigator } from './SignInNavigator';
@@ -13,7 +14,9 @@ export function AppNavigator(): ReactNode {
   if (state.status === 'signedOut') return <SignInNavigator state={state} />;
   return (
     <AccountGate user={state.user} scope={state.scope}>
-      <RootNavigator />
+      <RunningSessionProvider>
+        <RootNavigator />
+      </RunningSessionProvider>
     </AccountGate>
   );
 }

@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { useReminderScheduling } from '@/hooks/deadlines/useReminderScheduling';
+import { useSessionNavigation } from '@/hooks/sessions/useSessionNavigation';
+
 /** Mounts the work that runs on every screen while a user is signed in. Renders nothing. */
 export function BackgroundTasks(): ReactNode {
+  useReminderScheduling();
+  useSessionNavigation();
   return null;
 }

@@ -4,9 +4,15 @@ export interface Reminder {
   body: string;
   /** Epoch milliseconds. */
   fireAt: number;
-  /** Link path of the screen that a tap opens, such as `/deadlines`. */
-  path: string;
+  /** Link path of the screen that a tap opens, such as `/deadlines`. Null only opens the app. */
+  path: string | null;
 }
 
 /** A running session schedules and cancels the reminders with this id prefix itself. */
 export const SESSION_REMINDER_PREFIX = 'session:';
+
+/** A reminder that an in-app banner replaces, from `fireAt` to `expiresAt`, when notifications are off. */
+export interface PlannedReminder extends Reminder {
+  path: string;
+  expiresAt: number;
+}

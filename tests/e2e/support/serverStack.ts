@@ -40,6 +40,7 @@ function createEnvironment(smtpPort) {
   return {
     ...process.env,
     DATABASE_URL: databaseUrl.href,
+    DATABASE_POOL_SIZE: '3',
     REDIS_NAMESPACE: name,
     SMTP_PORT: String(smtpPort),
     PYTHONWARNINGS: 'ignore:::celery.platforms',

@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+
+import { listUpcomingDeadlines, type UpcomingDeadline } from '@/domain/deadlines/deadlines';
+import { useToday } from '@/hooks/calendar/useToday';
+import { usePathSummary } from '@/hooks/path/usePathSummary';
+import { useRuleSet } from '@/hooks/records/useRuleSet';
+
+export function useDeadlines(): UpcomingDeadline[] {
+  const path = usePathSummary();
+  const today = useToday();
+  const ruleSet = useRuleSet();
+  return useMemo(() => listUpcomingDeadlines(path, today, ruleSet), [path, today, ruleSet]);
+}

@@ -1,0 +1,27 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { SESSION_REMINDER_PREFIX } from '@/domain/reminders/reminder';
+import { selectUpcomingReminders } from '@/domain/reminders/schedule';
+import { createReminderScheduler } from '@/services/reminders/reminderScheduler';
+
+import { useNotificationPermission } from './useNotificationPermission';
+import { usePlannedReminders } from './usePlannedReminders';
+
+/** Keeps the system's notifications equal to the planned reminders, and opens the screen of a tapped one. */
+export function useReminderScheduling(): void {
+  const { notifier, clock } = useServices();
+  const { permission } = useNotificationPermission();
+  const reminders = usePlannedReminders();
+  const linkTo = useLinkTo();
+  const [scheduleReminders] = useState(() =>
+    createReminderScheduler(notifier, (id) => !id.startsWith(SESSION_REMINDER_PREFIX)),
+  );
+
+  useEffect(() => {
+    if (permission === 'granted') scheduleReminders(selectUpcomingReminders(reminders, clock.now()));
+  }, [permission, reminders, scheduleReminders, clock]);
+
+  useEffect(() => notifier.subscribeToOpen(linkTo), [notifier, linkTo]);
+}

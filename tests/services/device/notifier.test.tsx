@@ -1,0 +1,47 @@
+import * as Notifications from 'expo-notifications';
+
+import { createNotifier } from '@/services/device/notifier';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
+
+async function getScheduledTrigger(fireAt) {
+  await createNotifier().schedule({ id: 'id', title: 'Title', body: 'Body', path: '/', fireAt });
+  return Notifications.scheduleNotificationAsync.mock.lastCall[0].trigger;
+}
+
+test('schedule uses a date trigger for a future reminder', async () => {
+  const fireAt = Date.now() + 3_600_000;
+  expect(await getScheduledTrigger(fireAt)).toEqual({ type: 'date', date: fireAt, channelId: 'reminders' });
+});
+
+test('schedule uses an immediate trigger for a reminder that is due', async () => {
+  expect(await getScheduledTrigger(Date.now())).toEqual({ channelId: 'reminders' });
+});
+
+test('permission is undetermined while the system can still prompt', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    granted: false,
+    canAskAgain: true,
+  });
+  expect(await createNotifier().permission()).toBe('undetermined');
+});
+
+test('subscribeToOpen reports the reminder that launched the app', () => {
+  Notifications.getLastNotificationResponse.mockReturnValue({
+    notification: { request: { content: { data: { path: '/deadlines' } } } },
+  });
+  const listener = jest.fn();
+  createNotifier().subscribeToOpen(listener);
+  expect(listener).toHaveBeenCalledWith('/deadlines');
+});
