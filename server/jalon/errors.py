@@ -7,7 +7,7 @@ from typing import Literal
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -111,8 +111,10 @@ def register_error_handlers(app: FastAPI) -> None:
         message = f"{fields[0].path or 'request'}: {reason}"
         return ApiError("validation_failed", message, fields=fields).to_response()
 
-    @app.exception_handler(OperationalError)
+    @app.exception_handler(DBAPIError)
     @app.exception_handler(PoolTimeoutError)
-    async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
-        logger.error("Database unavailable: %s", error)
+    async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+        # The first line only, and no traceback: PostgreSQL's DETAIL quotes the student's row.
+        summary = str(error).partition("\n")[0]
+        logger.error("Database error in %s %s: %s", request.method, request.url.path, summary)
         return ApiError("service_unavailable", "the database is unavailable").to_response()

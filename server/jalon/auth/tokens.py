@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -45,14 +47,19 @@ _SELECT_USER = (
 )
 
 
+@cache
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
+
+
 def issue_token(settings: Settings, user_id: UUID, auth_session_id: UUID) -> str:
     claims = {"sub": str(user_id), "sid": str(auth_session_id)}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, _load_key(settings.secret_key), ALGORITHM)
 
 
 def _decode_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
     try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [ALGORITHM])
+        claims = jwt.decode(token, _load_key(settings.secret_key), [ALGORITHM])
     except jwt.InvalidTokenError:
         raise ApiError("unauthorized", "the token is not valid") from None
     return UUID(claims["sub"]), UUID(claims["sid"])

@@ -1,4 +1,17 @@
-from sqlalchemy import CompoundSelect, bindparam, false, func, literal, select, true, union_all
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    SQLColumnExpression,
+    bindparam,
+    false,
+    func,
+    literal,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jalon.auth.tokens import AuthenticatedUser
@@ -6,15 +19,18 @@ from jalon.clock import get_current_ms
 from jalon.rulesets.models import RuleSetRow
 from jalon.sync.models import Tombstone
 from jalon.sync.records import RECORD_TYPES, Change
+from jalon.sync.records.base import RecordRow
 from jalon.sync.schemas import PAGE_SIZE, PullResponse
 from jalon.sync.storage import RecordKey, build_change, load_changes
 
 _SELECT_RULE_SET_VERSION = select(func.max(RuleSetRow.version))
 
 
-def _build_page_query() -> CompoundSelect[str, object, int, int, bool]:
+def _build_page_query() -> CompoundSelect[str, UUID, int, int, bool]:
     """The keys of the first records in a range of versions, one more than a page holds."""
-    sources = [
+    sources: list[
+        tuple[type[Tombstone | RecordRow], SQLColumnExpression[str], ColumnElement[bool]]
+    ] = [
         (Tombstone, Tombstone.type, true()),
         *((each.row_class, literal(each.name), false()) for each in RECORD_TYPES.values()),
     ]
