@@ -8,6 +8,7 @@ import {
 } from '@/domain/sessions/runningSession';
 import { createSessionRecord } from '@/domain/sessions/sessionRecord';
 import type { Services, Unsubscribe } from '@/services/device/services';
+import { createObservable, type Observable } from '@/services/observable';
 
 /** Bounds the focus time that a Strict session loses when the process dies without a background event. */
 const CHECKPOINT_INTERVAL_MS = 10_000;
@@ -33,26 +34,18 @@ const IDLE_STATE: RunnerState = { session: null, isFinalized: false, hasSaveFail
  * that a tick re-renders only the components whose selected value changed.
  */
 export class SessionRunner {
-  private state: RunnerState;
-  private readonly listeners = new Set<() => void>();
+  readonly state: Observable<RunnerState>;
   private tickTimeout: ReturnType<typeof setTimeout> | undefined;
   private checkpointAt = 0;
   private isFinalizing = false;
 
   constructor(private readonly dependencies: RunnerDependencies) {
-    this.state = { ...IDLE_STATE, session: dependencies.storedSession };
+    this.state = createObservable({ ...IDLE_STATE, session: dependencies.storedSession });
   }
-
-  getState = (): RunnerState => this.state;
-
-  subscribe = (listener: () => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** Resumes or finalises the stored session, and follows the app state until the returned function is called. */
   connect(): Unsubscribe {
-    if (this.state.session?.end) void this.save();
+    if (this.state.get().session?.end) void this.save();
     else this.dispatch({ type: 'launch' });
 
     const unsubscribe = this.dependencies.appState.subscribe((isForeground) =>
@@ -66,7 +59,7 @@ export class SessionRunner {
 
   /** Ignored while another session exists, so that a double tap starts one session. */
   start(plan: SessionPlan): void {
-    if (this.state.session) return;
+    if (this.state.get().session) return;
     const { createId, clock, scheduleAlerts } = this.dependencies;
     const session = createRunningSession(createId(), plan, clock.now());
     this.setSession(session);
@@ -75,7 +68,7 @@ export class SessionRunner {
   }
 
   dispatch(event: SessionEvent): void {
-    const previous = this.state.session;
+    const previous = this.state.get().session;
     if (!previous || previous.end) return;
     const session = reduceSession(previous, event, this.dependencies.clock.now());
     this.setSession(session);
@@ -94,7 +87,7 @@ export class SessionRunner {
 
   /** Persists the session and finalises it if it has ended. Reports a failure through `hasSaveFailed`. */
   async save(): Promise<void> {
-    const { session, isFinalized } = this.state;
+    const { session, isFinalized } = this.state.get();
     if (!session || isFinalized || this.isFinalizing) return;
     const { persistSession, saveRecord } = this.dependencies;
     this.isFinalizing = session.end !== null;
@@ -118,7 +111,7 @@ export class SessionRunner {
 
   /** Forgets a finalised session, once the interface has left the run screen. */
   dismiss(): void {
-    if (this.state.isFinalized) this.setState(IDLE_STATE);
+    if (this.state.get().isFinalized) this.setState(IDLE_STATE);
   }
 
   private setSession(session: RunningSession): void {
@@ -129,7 +122,6 @@ export class SessionRunner {
   }
 
   private setState(changes: Partial<RunnerState>): void {
-    this.state = { ...this.state, ...changes };
-    this.listeners.forEach((listener) => listener());
+    this.state.set({ ...this.state.get(), ...changes });
   }
 }

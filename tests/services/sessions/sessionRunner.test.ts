@@ -59,13 +59,13 @@ test('a session that runs to its end is recorded once and cleared from storage',
   await jest.advanceTimersByTimeAsync(31 * MINUTE);
   expect([...device.records.values()]).toMatchObject([{ status: 'completed', focusedMin: 30 }]);
   expect(device).toMatchObject({ recordWriteCount: 1, storedSession: null });
-  expect(runner.getState().isFinalized).toBe(true);
+  expect(runner.state.get().isFinalized).toBe(true);
 });
 
 test('a second start does not replace the running session', () => {
   const { runner } = startSession({ workMin: 25 });
   runner.start(createPlan({ workMin: 50 }));
-  expect(runner.getState().session.workMin).toBe(25);
+  expect(runner.state.get().session.workMin).toBe(25);
 });
 
 test('a launch resumes a killed session at the right time', async () => {
@@ -73,7 +73,7 @@ test('a launch resumes a killed session at the right time', async () => {
   await jest.advanceTimersByTimeAsync(MINUTE);
   kill();
   shiftClock(26 * MINUTE);
-  expect(device.launch().runner.getState().session).toMatchObject({
+  expect(device.launch().runner.state.get().session).toMatchObject({
     phaseIndex: 1,
     phaseElapsedMs: 2 * MINUTE,
   });
@@ -117,11 +117,11 @@ test('a failed save keeps the ended session until a retry records it', async () 
   runner.dispatch({ type: 'stop' });
   await jest.advanceTimersByTimeAsync(0);
   runner.dismiss();
-  expect(runner.getState()).toMatchObject({ hasSaveFailed: true, isFinalized: false });
+  expect(runner.state.get()).toMatchObject({ hasSaveFailed: true, isFinalized: false });
 
   device.remainingWriteCount = Infinity;
   await Promise.all([runner.save(), runner.save()]);
-  expect(runner.getState()).toMatchObject({ hasSaveFailed: false, isFinalized: true });
+  expect(runner.state.get()).toMatchObject({ hasSaveFailed: false, isFinalized: true });
   expect(device.recordWriteCount).toBe(1);
 });
 

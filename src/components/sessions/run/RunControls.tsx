@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSessionRunner } from '@/contexts/RunningSessionContext';
+import { canCancel, canPause, type RunningSession } from '@/domain/sessions/runningSession';
+import { hasReachedCompletion } from '@/domain/sessions/sessionRecord';
+import { useSessionValue } from '@/hooks/sessions/useSessionValue';
+import { useStopRequest } from '@/hooks/sessions/useStopRequest';
+
+import { AddTaskButton } from './AddTaskButton';
+import { GlassButton } from './glass';
+
+const PAUSE_ICONS = {
+  resume: 'play',
+  pause: 'pause',
+  onePause: 'pause',
+  pauseUsed: 'pause',
+  noPause: 'lock-closed',
+} as const;
+
+function getStopAction(session: RunningSession): 'cancel' | 'finish' | 'giveUp' {
+  if (canCancel(session)) return 'cancel';
+  return hasReachedCompletion(session) ? 'finish' : 'giveUp';
+}
+
+function getPauseAction(session: RunningSession): keyof typeof PAUSE_ICONS {
+  if (session.pausedAt !== null) return 'resume';
+  if (session.commitment === 'committed') return canPause(session) ? 'onePause' : 'pauseUsed';
+  return canPause(session) ? 'pause' : 'noPause';
+}
+
+export function RunControls(): ReactNode {
+  const { t } = useTranslation('sessions');
+  const runner = useSessionRunner();
+  const requestStop = useStopRequest();
+  const stopAction = useSessionValue(getStopAction);
+  const pauseAction = useSessionValue(getPauseAction);
+
+  return (
+    <View className="flex-row items-start px-4 py-3">
+      <GlassButton
+        icon={stopAction === 'finish' ? 'checkmark' : 'close'}
+        label={t(`run.${stopAction}`)}
+        onPress={requestStop}
+      />
+      <GlassButton
+        isLarge
+        icon={PAUSE_ICONS[pauseAction]}
+        label={t(`run.${pauseAction}`)}
+        isDisabled={pauseAction === 'pauseUsed' || pauseAction === 'noPause'}
+        onPress={() => runner.dispatch({ type: pauseAction === 'resume' ? 'resume' : 'pause' })}
+      />
+      <AddTaskButton />
+    </View>
+  );
+}
