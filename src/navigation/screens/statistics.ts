@@ -1,1 +1,5 @@
-export const statisticsTabs = {};
+import { StatisticsScreen } from '@/screens/statistics/StatisticsScreen';
+
+export const statisticsTabs = {
+  Statistics: { screen: StatisticsScreen, linking: 'statistics' },
+};

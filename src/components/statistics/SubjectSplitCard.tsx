@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { ColorDot } from '@/components/ui/ColorDot';
+import { Text } from '@/components/ui/Text';
+import type { Statistics } from '@/domain/statistics/computeStatistics';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import { useChartLabels } from '@/hooks/statistics/useChartLabels';
+import type { SubjectSeries } from '@/hooks/statistics/useSubjectSeries';
+
+import { AxisLabel } from './AxisLabel';
+import { Donut } from './Donut';
+
+/** A longer legend goes below the donut, where names have the card's full width. */
+const MAX_SIDE_LEGEND_LENGTH = 4;
+
+export function SubjectSplitCard({
+  statistics,
+  series,
+}: {
+  statistics: Statistics;
+  series: SubjectSeries[];
+}): ReactNode {
+  const { t } = useTranslation('statistics');
+  const { formatDuration } = useFormatters();
+  const { formatPercent, formatEntry } = useChartLabels();
+  const { completedCount, abandonedCount } = statistics;
+  const sessionCount = completedCount + abandonedCount;
+  const isSideLegend = series.length <= MAX_SIDE_LEGEND_LENGTH;
+
+  return (
+    <Card title={t('split.title')}>
+      <View className="flex-row flex-wrap items-center justify-center gap-5">
+        <Donut series={series}>
+          <Text variant="heading" maxFontSizeMultiplier={1.2}>
+            {sessionCount}
+          </Text>
+          <AxisLabel>{t('split.sessions', { count: sessionCount })}</AxisLabel>
+        </Donut>
+        <View className={`grow gap-2 ${isSideLegend ? 'basis-36' : 'basis-full'}`}>
+          {series.map(({ key, name, color, minuteCount }) => (
+            <View
+              key={key}
+              accessible
+              role="img"
+              aria-label={formatEntry(name, minuteCount)}
+              className="flex-row items-center gap-2"
+            >
+              <ColorDot color={color} />
+              <View
+                className={`flex-1 ${isSideLegend ? '' : 'flex-row flex-wrap items-center justify-between gap-x-2'}`}
+              >
+                <Text numberOfLines={2} className="shrink">
+                  {name}
+                </Text>
+                <Text variant="caption" color="onSurfaceVariant">
+                  {formatDuration(minuteCount)} · {formatPercent(minuteCount / statistics.minuteCount)}
+                </Text>
+              </View>
+            </View>
+          ))}
+        </View>
+      </View>
+      <Text variant="caption" color="onSurfaceVariant">
+        {t('split.completed', { count: completedCount })}
+        {abandonedCount > 0 && `, ${t('split.abandoned', { count: abandonedCount })}`}.
+      </Text>
+    </Card>
+  );
+}

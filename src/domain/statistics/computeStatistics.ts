@@ -1,0 +1,147 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
+import type { PlainDate } from '../calendar/plainDate';
+import type { StudySession } from '../records';
+import { fromEpochDay, getStartEpochDay, toEpochDay, toWallClockMs } from './localTime';
+import type { DateRange, Period } from './period';
+
+const HOURS_IN_DAY = 24;
+
+export interface SubjectTotal {
+  /** Null groups the sessions without a subject. */
+  subjectId: string | null;
+  /** The name stored on the subject's latest session, which outlives the subject. */
+  subjectName: string | null;
+  minuteCount: number;
+}
+
+/** A day, or a month. */
+export interface Bucket {
+  date: PlainDate;
+  minuteCount: number;
+  /** In the order of `Statistics.subjects`. */
+  subjectMinutes: number[];
+}
+
+export interface Statistics {
+  minuteCount: number;
+  completedCount: number;
+  abandonedCount: number;
+  /** From 0 to 1, or null when no session started in the period. */
+  completionShare: number | null;
+  /** The hour of day with the most focused time, the earliest on a tie, or null without any. */
+  focusHour: number | null;
+  hourMinutes: number[];
+  /** Largest first. */
+  subjects: SubjectTotal[];
+  days: Bucket[];
+  /** The days of a week or month, and the months of a year. */
+  bars: Bucket[];
+}
+
+interface SubjectTally {
+  latestSession: StudySession;
+  dayMs: number[];
+}
+
+function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Rounds down, as a session's `focusedMin` does. */
+function toMinutes(durationMs: number): number {
+  return Math.floor(durationMs / millisecondsInMinute);
+}
+
+/** Splits the focus intervals at each local hour and adds the parts that fall in the period. */
+function addFocusTime(session: StudySession, periodStartMs: number, dayMs: number[], hourMs: number[]): void {
+  const periodMs = dayMs.length * millisecondsInDay;
+  for (const { startedAt, endedAt, utcOffsetMin } of session.focusIntervals) {
+    const shiftMs = toWallClockMs(-periodStartMs, utcOffsetMin);
+    const endMs = Math.min(periodMs, endedAt + shiftMs);
+    let startMs = Math.max(0, startedAt + shiftMs);
+    while (startMs < endMs) {
+      const hourIndex = Math.floor(startMs / millisecondsInHour);
+      const partEndMs = Math.min(endMs, (hourIndex + 1) * millisecondsInHour);
+      dayMs[Math.floor(hourIndex / HOURS_IN_DAY)]! += partEndMs - startMs;
+      hourMs[hourIndex % HOURS_IN_DAY]! += partEndMs - startMs;
+      startMs = partEndMs;
+    }
+  }
+}
+
+/** Groups consecutive days; a bucket begins at each date that satisfies `isBucketStart`. */
+function listBuckets(
+  dates: PlainDate[],
+  tallies: SubjectTally[],
+  isBucketStart: (date: PlainDate) => boolean,
+): Bucket[] {
+  const starts = dates.map((date, index) => ({ date, index })).filter(({ date }) => isBucketStart(date));
+  return starts.map(({ date, index }, bucketIndex) => {
+    const subjectMs = tallies.map(({ dayMs }) =>
+      sumValues(dayMs.slice(index, starts[bucketIndex + 1]?.index)),
+    );
+    return { date, minuteCount: toMinutes(sumValues(subjectMs)), subjectMinutes: subjectMs.map(toMinutes) };
+  });
+}
+
+/** Minutes belong to the local day and hour in which they passed; a session's status, to the day it started. */
+export function computeStatistics(sessions: readonly StudySession[], period: Period): Statistics {
+  const firstDay = toEpochDay(period.firstDate);
+  const lastDay = toEpochDay(period.lastDate);
+  const dates = Array.from({ length: lastDay - firstDay + 1 }, (_, index) => fromEpochDay(firstDay + index));
+  // No UTC offset reaches a day, so this margin excludes only sessions that lie outside the period.
+  const earliestInstant = (firstDay - 1) * millisecondsInDay;
+  const latestInstant = (lastDay + 2) * millisecondsInDay;
+
+  const hourMs = new Array<number>(HOURS_IN_DAY).fill(0);
+  const statusCounts = { completed: 0, abandoned: 0 };
+  const tallyBySubjectId = new Map<string | null, SubjectTally>();
+  for (const session of sessions) {
+    if (session.endedAt < earliestInstant || session.startedAt > latestInstant) continue;
+    const startDay = getStartEpochDay(session);
+    if (startDay >= firstDay && startDay <= lastDay) statusCounts[session.status] += 1;
+
+    const tally = tallyBySubjectId.get(session.subjectId) ?? {
+      latestSession: session,
+      dayMs: dates.map(() => 0),
+    };
+    if (session.startedAt > tally.latestSession.startedAt) tally.latestSession = session;
+    tallyBySubjectId.set(session.subjectId, tally);
+    addFocusTime(session, firstDay * millisecondsInDay, tally.dayMs, hourMs);
+  }
+
+  const tallies = [...tallyBySubjectId.values()]
+    .map((tally) => ({ ...tally, totalMs: sumValues(tally.dayMs) }))
+    .filter(({ totalMs }) => totalMs > 0)
+    .sort((a, b) => b.totalMs - a.totalMs || a.latestSession.startedAt - b.latestSession.startedAt);
+  const days = listBuckets(dates, tallies, () => true);
+  const sessionCount = statusCounts.completed + statusCounts.abandoned;
+  return {
+    minuteCount: toMinutes(sumValues(hourMs)),
+    completedCount: statusCounts.completed,
+    abandonedCount: statusCounts.abandoned,
+    completionShare: sessionCount > 0 ? statusCounts.completed / sessionCount : null,
+    focusHour: tallies.length > 0 ? hourMs.indexOf(Math.max(...hourMs)) : null,
+    hourMinutes: hourMs.map(toMinutes),
+    subjects: tallies.map(({ latestSession: { subjectId, subjectName }, totalMs }) => ({
+      subjectId,
+      subjectName,
+      minuteCount: toMinutes(totalMs),
+    })),
+    days,
+    bars: period.kind === 'year' ? listBuckets(dates, tallies, (date) => date.endsWith('-01')) : days,
+  };
+}
+
+/** From the day of the first session to `today`, or to a later session's day if the clock was set back. */
+export function getHistoryRange(sessions: readonly StudySession[], today: PlainDate): DateRange {
+  let firstDay = toEpochDay(today);
+  let lastDay = firstDay;
+  for (const session of sessions) {
+    const startDay = getStartEpochDay(session);
+    if (startDay < firstDay) firstDay = startDay;
+    if (startDay > lastDay) lastDay = startDay;
+  }
+  return { firstDate: fromEpochDay(firstDay), lastDate: fromEpochDay(lastDay) };
+}

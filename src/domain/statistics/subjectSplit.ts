@@ -1,0 +1,24 @@
+import type { Subject } from '../records';
+import type { SubjectTotal } from './computeStatistics';
+
+export interface SubjectShare extends SubjectTotal {
+  /** Null for the sessions without a subject, and when no colour is free for a deleted subject. */
+  colorIndex: number | null;
+}
+
+/** A subject that still exists gives its current name and colour; a deleted one takes a free colour. */
+export function resolveSubjects(
+  totals: readonly SubjectTotal[],
+  subjects: readonly Subject[],
+  colorCount: number,
+): SubjectShare[] {
+  const matches = totals.map(({ subjectId }) => subjects.find(({ id }) => id === subjectId));
+  const freeColorIndexes = Array.from({ length: colorCount }, (_, index) => index).filter(
+    (index) => !matches.some((subject) => subject?.colorIndex === index),
+  );
+  return totals.map((total, index) => {
+    const subject = matches[index];
+    if (subject) return { ...total, subjectName: subject.name, colorIndex: subject.colorIndex };
+    return { ...total, colorIndex: total.subjectId === null ? null : (freeColorIndexes.pop() ?? null) };
+  });
+}

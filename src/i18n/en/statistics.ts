@@ -1,0 +1,80 @@
+import type { statistics as french } from '../fr/statistics';
+
+export const statistics: typeof french = {
+  title: 'Statistics',
+  periodLabel: 'Period',
+  periods: {
+    week: 'Week',
+    month: 'Month',
+    year: 'Year',
+  },
+  previous: {
+    week: 'Previous week',
+    month: 'Previous month',
+    year: 'Previous year',
+  },
+  next: {
+    week: 'Next week',
+    month: 'Next month',
+    year: 'Next year',
+  },
+  percent: '{{percent}}%',
+  hour: '{{hour}} h',
+  hourRange: '{{start}}–{{end}} h',
+  entry: '{{name}}: {{duration}}',
+  noSubject: 'No subject',
+  kpis: {
+    studied: 'studied',
+    completed: 'completed',
+    focusHour: 'focus hour',
+  },
+  goal: {
+    week: '{{done}} of {{target}}',
+    average: '{{done}} a week',
+    remaining: '{{remaining}} to go to your target',
+    missed: '{{remaining}} short of your target',
+    reached: 'Weekly target reached!',
+    averageHint: 'On average, for a target of {{target}}',
+    ring: '{{percent}} of your weekly target',
+  },
+  bars: {
+    perDay: 'a day',
+    hint_one: 'Over {{count}} day. Tap a bar for detail.',
+    hint_other: 'Average over {{count}} days. Tap a bar for detail.',
+  },
+  split: {
+    title: 'By subject',
+    sessions_one: 'session',
+    sessions_other: 'sessions',
+    completed_one: '{{count}} completed',
+    completed_other: '{{count}} completed',
+    abandoned_one: '{{count}} abandoned',
+    abandoned_other: '{{count}} abandoned',
+  },
+  hours: { best: '{{duration}} of focus in that hour of the day.' },
+  selection: { previous: 'Previous', next: 'Next' },
+  heatmap: {
+    studyDays_one: 'study day',
+    studyDays_other: 'study days',
+    best: 'Best day: {{date}}, with {{duration}}.',
+    month_one: '{{month}}: {{count}} study day',
+    month_other: '{{month}}: {{count}} study days',
+    less: 'Less',
+    more: 'More',
+  },
+  empty: {
+    title: 'Complete a session to see stats.',
+    message: 'Your time per day and per subject, and the hour when you focus best, will show here.',
+    period: {
+      week: 'No session that week',
+      month: 'No session that month',
+      year: 'No session that year',
+    },
+    current: {
+      week: 'No session yet this week',
+      month: 'No session yet this month',
+      year: 'No session yet this year',
+    },
+    periodMessage: 'The arrows lead to your other sessions.',
+  },
+};
