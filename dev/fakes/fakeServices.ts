@@ -49,6 +49,7 @@ export function createFakeServices(
   return {
     ...transport,
     createId: randomUUID,
+    getFontScale: () => 1,
     openedUrls,
     openUrl: async (url) => void openedUrls.push(url),
     storage: createMemoryStorage(),

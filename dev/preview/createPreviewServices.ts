@@ -10,6 +10,8 @@ declare global {
   interface Window {
     /** Set by the end-to-end tests, which start a server of their own. */
     jalonApiUrl?: string;
+    /** Set by the screenshot tests, as a browser has no system text size. */
+    jalonFontScale?: number;
     /** Lets a developer or a test inspect the stand-ins from the console. */
     jalonServices?: Services;
   }
@@ -22,6 +24,7 @@ export function createPreviewServices(): Services {
   );
   window.jalonServices = {
     ...coreServices,
+    getFontScale: () => window.jalonFontScale ?? 1,
     tokenStore: createStorageTokenStore(coreServices.storage),
     notifier: createFakeNotifier(),
     documents: browserDocuments,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RuleChangeAnnouncement } from '@/components/admin/RuleChangeAnnouncement';
 import { useReminderScheduling } from '@/hooks/deadlines/useReminderScheduling';
 import { useSessionNavigation } from '@/hooks/sessions/useSessionNavigation';
 
@@ -7,5 +8,5 @@ import { useSessionNavigation } from '@/hooks/sessions/useSessionNavigation';
 export function BackgroundTasks(): ReactNode {
   useReminderScheduling();
   useSessionNavigation();
-  return null;
+  return <RuleChangeAnnouncement />;
 }

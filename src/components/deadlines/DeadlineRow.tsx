@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { countDaysBetween } from '@/domain/calendar/plainDate';
 import type { UpcomingDeadline } from '@/domain/deadlines/deadlines';
 import { useFormatters } from '@/hooks/app/useFormatters';
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import { useToday } from '@/hooks/calendar/useToday';
 
 import { DateTile } from './DateTile';
@@ -17,14 +18,16 @@ export function DeadlineRow({
   onPress?: () => void;
 }): ReactNode {
   const { t } = useTranslation('deadlines');
-  const { localize } = useFormatters();
+  const { localize, formatDate } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const count = countDaysBetween(useToday(), deadline.date);
   const countdown = count === 0 ? t('today') : t('inDays', { count });
+  const detail = deadline.isApplicable ? countdown : t(`audience.${deadline.audience}`);
   return (
     <ListRow
-      leading={<DateTile date={deadline.date} />}
+      leading={!hasLargeText && <DateTile date={deadline.date} />}
       title={localize(deadline.title)}
-      subtitle={deadline.isApplicable ? countdown : t(`audience.${deadline.audience}`)}
+      subtitle={hasLargeText ? `${formatDate(deadline.date, 'short')} · ${detail}` : detail}
       onPress={onPress}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import { playTapHaptic } from '@/services/device/haptics';
 
 import type { ChoiceProps, ChoiceValue } from './choice';
@@ -16,6 +17,7 @@ export function ChoiceList<Value extends ChoiceValue>({
   onChange,
   ...fieldProps
 }: ChoiceProps<Value> & FieldProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} className="gap-2">
@@ -32,7 +34,7 @@ export function ChoiceList<Value extends ChoiceValue>({
               }}
               className={`min-h-14 flex-row items-center gap-3 rounded-tile border bg-surface px-4 py-3 active:opacity-70 ${isSelected ? 'border-link' : 'border-surface'}`}
             >
-              {option.icon && <IconTile name={option.icon} />}
+              {option.icon && !hasLargeText && <IconTile name={option.icon} />}
               <RowText title={option.label} subtitle={option.description} />
               <Icon
                 name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

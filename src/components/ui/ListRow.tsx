@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import type { Tone } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -35,11 +36,18 @@ export function ListRow({
   isDestructive,
   onPress,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const isValueBelow = hasLargeText && subtitle === undefined;
   const content = (
     <>
-      {leading ?? (icon && <IconTile name={icon} tone={isDestructive ? 'notEligible' : tone} />)}
-      <RowText title={title} subtitle={subtitle} color={isDestructive ? 'notEligible' : undefined} />
-      {value !== undefined && (
+      {leading ??
+        (icon && !hasLargeText && <IconTile name={icon} tone={isDestructive ? 'notEligible' : tone} />)}
+      <RowText
+        title={title}
+        subtitle={isValueBelow ? value : subtitle}
+        color={isDestructive ? 'notEligible' : undefined}
+      />
+      {value !== undefined && !isValueBelow && (
         <Text color="onSurfaceVariant" className="max-w-[40%] text-right">
           {value}
         </Text>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import type { Tone } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -22,10 +23,11 @@ export function Notice({
   tone = 'link',
   children,
 }: PropsWithChildren<NoticeProps>): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <Tile className="flex-row gap-3">
+    <Tile className={hasLargeText ? 'gap-1' : 'flex-row gap-3'}>
       <Icon name={icon} size={22} color={tone} />
-      <View className="flex-1 gap-1">
+      <View className="shrink grow gap-1">
         {title !== undefined && <Text weight="semibold">{title}</Text>}
         <Text color={title === undefined ? 'onSurface' : 'onSurfaceVariant'}>{message}</Text>
         {children}

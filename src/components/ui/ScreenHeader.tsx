@@ -3,6 +3,8 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
+
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -26,7 +28,9 @@ export function ScreenHeader({
   const { t } = useTranslation();
   // The context, not the hook: the launch screens render outside the navigator.
   const navigation = use(NavigationContext);
+  const hasLargeText = useHasLargeText();
   if (title === undefined && exit === 'none' && !actions) return null;
+  const titleVariant = exit === 'none' ? 'display' : 'title';
   return (
     <View className="flex-row items-center gap-3 px-4 pb-3 pt-2">
       {exit !== 'none' && (
@@ -37,13 +41,13 @@ export function ScreenHeader({
         />
       )}
       <View className="flex-1">
-        {overline !== undefined && (
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+        {overline !== undefined && !hasLargeText && (
+          <Text variant="caption" color="onSurfaceVariant">
             {overline}
           </Text>
         )}
         {title !== undefined && (
-          <Text variant={exit === 'none' ? 'display' : 'title'} role="heading" numberOfLines={2}>
+          <Text variant={hasLargeText ? 'heading' : titleVariant} role="heading" numberOfLines={2}>
             {title}
           </Text>
         )}

@@ -26,15 +26,12 @@ function useDeadlineReminders(isEnabled: boolean): PlannedReminder[] {
   const deadlines = useDeadlines();
   return useMemo(
     () =>
-      deadlines.flatMap(({ code, date, title, description, isApplicable }) => {
+      deadlines.flatMap(({ code, date, title, isApplicable }) => {
         if (!isEnabled || !isApplicable) return [];
         const content = {
           id: `deadline:${code}`,
-          title: t('notifications.deadlineTitle', {
-            title: localize(title),
-            date: formatDate(date, 'dayMonth'),
-          }),
-          body: localize(description),
+          title: localize(title),
+          body: t('notifications.deadlineBody', { date: formatDate(date, 'weekday') }),
           path: '/deadlines',
         };
         return planEventReminders(content, date, DEADLINE_LEAD_DAYS);

@@ -36,7 +36,7 @@ export const deadlines: typeof french = {
     footnote: 'Reminders are scheduled on this phone. Open Jalon now and then to keep them coming.',
   },
   notifications: {
-    deadlineTitle: '{{date}}: {{title}}',
+    deadlineBody: 'Due on {{date}}.',
     examBody: 'Exam on {{date}}.',
     atRiskTitle: 'Your funding eligibility is at risk',
     studyTitle: 'It is your study time',

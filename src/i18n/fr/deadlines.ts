@@ -36,7 +36,7 @@ export const deadlines = {
       'Les rappels sont programmés sur ce téléphone. Ouvre Jalon de temps en temps pour qu’ils se prolongent.',
   },
   notifications: {
-    deadlineTitle: '{{date}} : {{title}}',
+    deadlineBody: 'Échéance le {{date}}.',
     examBody: 'Examen le {{date}}.',
     atRiskTitle: 'Ta finançabilité est à risque',
     studyTitle: 'C’est ton moment d’étude',

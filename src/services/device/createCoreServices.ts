@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import * as Linking from 'expo-linking';
+import { PixelRatio } from 'react-native';
 
 import { appStateMonitor, createNetworkMonitor } from './monitors';
 import type { Services } from './services';
@@ -14,6 +15,7 @@ export function createCoreServices(apiUrl: string): CoreServices {
     fetch: (request) => fetch(request),
     createWebSocket: (url) => new WebSocket(url),
     createId: randomUUID,
+    getFontScale: () => PixelRatio.getFontScale(),
     async openUrl(url) {
       await Linking.openURL(url);
     },

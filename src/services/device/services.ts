@@ -77,6 +77,8 @@ export interface Services {
   fetch: (request: Request) => Promise<Response>;
   createWebSocket: (url: string) => WebSocket;
   createId: () => string;
+  /** The system text size, where 1 is the default. */
+  getFontScale: () => number;
   openUrl: (url: string) => Promise<void>;
   storage: KeyValueStorage;
   tokenStore: TokenStore;

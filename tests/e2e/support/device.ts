@@ -47,8 +47,9 @@ export async function launchApp(
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
   await page.clock.install({ time: new Date(now) });
   await page.addInitScript(
-    ({ apiUrl, entries, css }) => {
+    ({ apiUrl, entries, fontScale, css }) => {
       window.jalonApiUrl = apiUrl;
+      window.jalonFontScale = fontScale;
       // A reload keeps what the app has stored.
       if (localStorage.length === 0) entries.forEach(([key, value]) => localStorage.setItem(key, value));
       const styleSheet = new CSSStyleSheet();
@@ -58,6 +59,7 @@ export async function launchApp(
     {
       apiUrl: stack.apiUrl,
       entries: await createStoredEntries({ account, language, themeName }),
+      fontScale: hasLargeText ? 2 : 1,
       css: hasLargeText ? LARGE_TEXT_CSS : '',
     },
   );
