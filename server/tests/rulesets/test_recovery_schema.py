@@ -37,4 +37,4 @@ def test_exemption_with_unknown_deadline_code_is_refused(content):
 
 def test_deadline_on_29_february_is_refused(content):
     content["deadlines"][0] |= {"month": 2, "day": 29}
-    assert list_errors(content) == [("value_error", ("deadlines", 0))]
+    assert list_errors(content) == [("day_not_in_month", ("deadlines", 0, "day"))]

@@ -56,7 +56,9 @@ class Deadline(Schema):
     def check_day_exists(self) -> Self:
         _, day_count = monthrange(NON_LEAP_YEAR, self.month)
         if self.day > day_count:
-            raise ValueError(f"day ({self.day}) does not occur every year in month {self.month}")
+            detail = f"day ({self.day}) does not occur every year in month {self.month}"
+            error = create_error("day_not_in_month", ("day",), detail)
+            raise ValidationError.from_exception_data(type(self).__name__, [error])
         return self
 
 

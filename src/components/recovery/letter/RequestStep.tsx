@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { ChoiceList } from '@/components/ui/ChoiceList';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { formatAcademicYear, getCurrentStartYear } from '@/domain/eligibility';
+import { isFormalNoticePremature } from '@/domain/recovery/letter/fields';
+import { doesVerdictSupportChallenge } from '@/domain/recovery/letter/pathSections';
+import { useToday } from '@/hooks/calendar/useToday';
+import { useRuleSet } from '@/hooks/records/useRuleSet';
+import { useVerdict } from '@/hooks/verdict/useVerdict';
+
+import { LetterDateField, LetterTextField, type LetterStepProps } from './LetterFieldInputs';
+
+function ChangeFields(props: LetterStepProps): ReactNode {
+  const { t } = useTranslation('recovery', { keyPrefix: 'letters.changeKind' });
+  const options = (['reorient', 'lighten_term', 'lighten_grounds'] as const).map((value) => ({
+    value,
+    label: t(`${value}.title`),
+    description: t(`${value}.hint`),
+  }));
+  return (
+    <>
+      <ChoiceList
+        label={t('label')}
+        options={options}
+        value={props.fields.changeKind ?? null}
+        onChange={(changeKind) => props.onChange({ changeKind })}
+      />
+      {props.fields.changeKind === 'reorient' && <LetterTextField {...props} name="newProgramme" />}
+    </>
+  );
+}
+
+function ChallengeFields(props: LetterStepProps): ReactNode {
+  const { t } = useTranslation('recovery', { keyPrefix: 'letters.contest' });
+  const isSupported = doesVerdictSupportChallenge(useVerdict(), props.fields);
+  const isContested = props.fields.contestsStatus === 'yes';
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          title={t('title')}
+          subtitle={t('hint')}
+          value={isContested}
+          onChange={(value) => props.onChange({ contestsStatus: value ? 'yes' : 'no' })}
+        />
+      </ListGroup>
+      {isContested && !isSupported && (
+        <Notice tone="atRisk" icon="alert-circle-outline" message={t('unsupported')} />
+      )}
+      {isContested && <LetterTextField {...props} name="argument" />}
+    </>
+  );
+}
+
+export function RequestStep(props: LetterStepProps): ReactNode {
+  const { t } = useTranslation('recovery');
+  const { kind, fields, onChange } = props;
+  const ruleSet = useRuleSet();
+  const startYear = getCurrentStartYear(useToday(), ruleSet);
+  const { responseDays } = ruleSet.internalAppeal;
+  const yearLabels = new Set([
+    formatAcademicYear(startYear),
+    formatAcademicYear(startYear + 1),
+    fields.academicYear ?? '',
+  ]);
+  const noticeError = isFormalNoticePremature(fields, responseDays)
+    ? t('letters.prematureNotice', { responseDays })
+    : undefined;
+  return (
+    <>
+      {kind === 'programme_change' && <ChangeFields {...props} />}
+      <LetterTextField {...props} name="programme" />
+      <ChoiceChips
+        label={t('letters.academicYear')}
+        options={[...yearLabels]
+          .filter(Boolean)
+          .sort()
+          .map((label) => ({ value: label, label }))}
+        value={fields.academicYear ?? null}
+        onChange={(academicYear) => onChange({ academicYear })}
+      />
+      {(kind === 'internal_appeal' || kind === 'formal_notice') && (
+        <LetterDateField {...props} name="decisionDate" />
+      )}
+      {kind === 'formal_notice' && <LetterDateField {...props} name="appealSentDate" error={noticeError} />}
+      {kind === 'internal_appeal' && <ChallengeFields {...props} />}
+      <LetterTextField {...props} name="institution" />
+      <LetterTextField {...props} name="addressee" />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+export const plan = {
+  title: 'Mon plan',
+  nextStep: 'Prochaine étape',
+  steps: {
+    complete_path: {
+      title: 'Complète ton parcours',
+      message: 'Sans ton parcours complet, Jalon ne peut pas te dire quelles pistes te concernent.',
+      action: 'Compléter mon parcours',
+    },
+    compare_options: {
+      title: 'Tu as encore trois options',
+      message: 'Continuer, alléger ton programme ou te réorienter : compare-les d’ici le {{date}}.',
+      action: 'Comparer',
+    },
+    pass_exams: {
+      title: 'Tout se joue aux examens',
+      message: 'Les crédits encore en jeu peuvent suffire. Regarde quelles UE réussir en priorité.',
+      action: 'Voir quoi réussir',
+    },
+    ask_jury: {
+      title: 'Ton jury peut t’accorder un an',
+      message:
+        'Il doit examiner ton cas, mais reste libre de sa décision. Remets-lui tes justificatifs avant la délibération.',
+      action: 'Préparer mon dossier',
+    },
+    check_nationality: {
+      title: 'Vérifie ton statut',
+      message:
+        'Ton séjour ou ta situation familiale peut t’assimiler à un étudiant européen. Pose la question à ton établissement.',
+      action: 'Revoir ma réponse',
+    },
+    reorient: {
+      title: 'Un autre cursus reste possible',
+      message:
+        'D’après ton parcours, une réorientation peut te garder finançable. Simule-la avant de demander une dérogation.',
+      action: 'Simuler',
+    },
+    ask_derogation: {
+      title: 'Demande une dérogation',
+      message:
+        'Un établissement peut t’inscrire quand même, sans y être obligé. Les inscriptions ferment le {{date}}, parfois plus tôt.',
+      action: 'Préparer ma demande',
+    },
+    ask_late_derogation: {
+      title: 'Demande une dérogation sans attendre',
+      message:
+        'Les inscriptions sont closes. Une inscription tardive reste possible jusqu’au {{date}}, si l’établissement accepte.',
+      action: 'Préparer ma demande',
+    },
+    prepare_next_year: {
+      title: 'Prépare la prochaine rentrée',
+      message:
+        'Il est trop tard pour t’inscrire cette année. Rassemble tes justificatifs et regarde les autres voies.',
+      action: 'Voir mes pistes',
+    },
+    check_aid: {
+      title: 'Rien d’urgent',
+      message:
+        'D’après ton parcours, tu es finançable. Si on te refuse quand même, conteste vite. En attendant, vérifie tes aides.',
+      action: 'Voir mes aides',
+    },
+  },
+  openRefusal: 'Voir quoi faire',
+  procedures: 'Tes démarches',
+  trouble: 'Si ça coince',
+  optionCount_one: '{{count}} piste pour ta situation',
+  optionCount_other: '{{count}} pistes pour ta situation',
+  aidCount_one: '{{count}} aide possible',
+  aidCount_other: '{{count}} aides possibles',
+  letterTitle: 'Écrire ma lettre',
+  letterHint: 'Guidée, pas à pas',
+  draftCount_one: '{{count}} brouillon',
+  draftCount_other: '{{count}} brouillons',
+  recordHint: 'Parcours, crédits et articles',
+  refusalTitle: 'J’ai reçu un refus',
+  refusalHint: 'Ton délai et la bonne réponse',
+  refusalCount_one: '{{count}} démarche en cours',
+  refusalCount_other: '{{count}} démarches en cours',
+  contactsHint: 'Une écoute et des conseils gratuits',
+};
+
+export const contacts = {
+  title: 'Parler à quelqu’un',
+  call: 'Appeler le {{phone}}',
+  callFailed: 'Impossible de lancer l’appel. Compose le {{phone}}.',
+};
+
+export const missing = {
+  title: 'Cette page n’existe plus',
+  message: 'Son contenu a été supprimé, peut-être depuis un autre appareil.',
+  action: 'Revenir à mon plan',
+};
+
+export const exportFailed =
+  'Le document n’a pas pu être créé. Vérifie l’espace libre de ton téléphone, puis réessaie.';
