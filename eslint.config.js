@@ -95,6 +95,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
+  { files: ['tests/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['tests/setup.ts', 'tailwind.config.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -10,11 +10,14 @@ import { NAVIGATION_THEMES } from '@/theme/navigationTheme';
 
 import { ScreenLayout } from './ScreenLayout';
 
-const Stack = createNativeStackNavigator<{
+type SignInParams = {
   Onboarding: undefined;
   Email: undefined;
   Code: { email: string; resendAfterSeconds: number };
-}>();
+};
+type StepProps<Name extends keyof SignInParams> = NativeStackScreenProps<SignInParams, Name>;
+
+const Stack = createNativeStackNavigator<SignInParams>();
 
 export function SignInNavigator({ state }: { state: SignedOutState }): ReactNode {
   return (
@@ -25,10 +28,12 @@ export function SignInNavigator({ state }: { state: SignedOutState }): ReactNode
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
       >
         <Stack.Screen name="Onboarding">
-          {({ navigation }) => <OnboardingScreen onFinish={() => navigation.navigate('Email')} />}
+          {({ navigation }: StepProps<'Onboarding'>) => (
+            <OnboardingScreen onFinish={() => navigation.navigate('Email')} />
+          )}
         </Stack.Screen>
         <Stack.Screen name="Email">
-          {({ navigation }) => (
+          {({ navigation }: StepProps<'Email'>) => (
             <EmailScreen
               state={state}
               onCodeSent={(email, resendAfterSeconds) =>

@@ -12,5 +12,5 @@ const ICON_NAMES: Record<string, IconName> = {
 };
 
 export const PAPER_SETTINGS: ProviderProps['settings'] = {
-  icon: ({ name, size, color }) => <Ionicons name={ICON_NAMES[name]} size={size} color={color} />,
+  icon: ({ name, size, color }) => <Ionicons name={ICON_NAMES[String(name)]} size={size} color={color} />,
 };
