@@ -99,3 +99,19 @@ export function parseGrade(text: string, rules: EligibilityRules): number | null
   const grade = parseDecimal(text.replace(new RegExp(`/\\s*${maxGrade}\\s*$`), ''));
   return grade !== null && grade >= 0 && grade <= maxGrade ? grade : null;
 }
+
+/** Keeps every decimal: rounding 9.96 would turn a failure into a pass. */
+export function formatGrade(grade: number, language: 'fr' | 'en'): string {
+  return String(grade).replace('.', language === 'fr' ? ',' : '.');
+}
+
+/** The lowest passing grade for `passedUnits`, and one point less for the other `units`. */
+export function createBorderlineGrades(
+  units: readonly OpenUnit[],
+  passedUnits: readonly OpenUnit[],
+  rules: EligibilityRules,
+): Grades {
+  const passGrade = getParameter(rules, 'passGrade');
+  const passedKeys = new Set(passedUnits.map(({ key }) => key));
+  return Object.fromEntries(units.map(({ key }) => [key, passedKeys.has(key) ? passGrade : passGrade - 1]));
+}

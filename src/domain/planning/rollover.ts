@@ -14,13 +14,11 @@ import { listYearOpenUnits, toFinalResult, type OpenUnit } from './projection';
 import { isPassedSubject, listYearSubjects, type PlanningInput } from './subjects';
 
 export interface Rollover {
-  /** The rows of the latest academic year that is over. */
-  pastYears: YearSummary[];
+  /** The latest academic year of the path that is over. */
   pastLabel: string;
   currentLabel: string;
-  /** What still has no final result in `pastYears`. */
+  /** What still has no final result in that year. */
   units: OpenUnit[];
-  hasPendingResults: boolean;
   hasCurrentYear: boolean;
 }
 
@@ -44,11 +42,9 @@ export function findRollover(input: PlanningInput, rules: EligibilityRules): Rol
   const isCurrentYearExpected = !hasCurrentYear && latestPast.startYear === currentStartYear - 1;
   if (units.length === 0 && !isCurrentYearExpected) return null;
   return {
-    pastYears,
     pastLabel: latestPast.year.label,
     currentLabel: formatAcademicYear(currentStartYear),
     units,
-    hasPendingResults: units.length > 0,
     hasCurrentYear,
   };
 }
@@ -87,7 +83,7 @@ export function enterFinalResults(
   });
   const unlistedResults = units
     .filter(({ subject }) => subject === null)
-    .map((unit) => toFinalResult({ ...unit, credits: earnedCredits[unit.key] ?? 0 }, true));
+    .map((unit) => toFinalResult({ ...unit, credits: earnedCredits[unit.key] || 0 }, true));
   const path = summarizePath({ ...input, subjects: [...subjects, ...unlistedResults] }, rules);
   const years = path.map((summary) =>
     units.some(({ yearId }) => yearId === summary.year.id) ? closeYear(summary, subjects) : summary.year,
@@ -127,7 +123,7 @@ export function listContinuations(
     });
 }
 
-export function createFollowingYear(
+function createFollowingYear(
   pastYear: AcademicYear,
   fields: Pick<AcademicYear, 'id' | 'label' | 'creditsEnrolled'>,
 ): AcademicYear {
@@ -148,8 +144,39 @@ export function createFollowingYear(
 }
 
 /** A copy, since the failure stays part of the past year. */
-export function carrySubject(subject: Subject, yearId: string, id: string): Subject {
+function carrySubject(subject: Subject, yearId: string, id: string): Subject {
   return { ...subject, id, yearId, status: 'planned', hasResit: false, examDate: null, priorStudyHours: 0 };
+}
+
+interface ContinuationOptions {
+  label: string;
+  /** By the id of the past year. */
+  enrolledCredits: Record<string, number>;
+  carriesSubjects: boolean;
+  createId: () => string;
+}
+
+/** `input` with this year's row for each continuation that lacks one, and the carried subjects. */
+export function continueProgrammes(
+  input: PlanningInput,
+  continuations: readonly Continuation[],
+  { label, enrolledCredits, carriesSubjects, createId }: ContinuationOptions,
+): PlanningInput {
+  const years = [...input.years];
+  const subjects = [...input.subjects];
+  for (const {
+    pastYear: { year: pastYear },
+    currentYear,
+    unpassedSubjects,
+  } of continuations) {
+    const creditsEnrolled = enrolledCredits[pastYear.id] ?? pastYear.creditsEnrolled;
+    const year = currentYear ?? createFollowingYear(pastYear, { id: createId(), label, creditsEnrolled });
+    if (!currentYear) years.push(year);
+    if (carriesSubjects) {
+      subjects.push(...unpassedSubjects.map((subject) => carrySubject(subject, year.id, createId())));
+    }
+  }
+  return { ...input, years, subjects };
 }
 
 export function listChangedRecords(before: PlanningInput, after: PlanningInput): TypedEntity[] {

@@ -52,7 +52,7 @@ export function listYearSubjects(subjects: readonly Subject[], years: readonly Y
 }
 
 /** The first of the colours that the fewest subjects have. */
-export function selectColorIndex(subjects: readonly Pick<Subject, 'colorIndex'>[]): number {
+function selectColorIndex(subjects: readonly Pick<Subject, 'colorIndex'>[]): number {
   const usageCounts = Array.from(
     { length: SUBJECT_COLOR_COUNT },
     (_, index) => subjects.filter(({ colorIndex }) => colorIndex === index).length,
@@ -60,29 +60,17 @@ export function selectColorIndex(subjects: readonly Pick<Subject, 'colorIndex'>[
   return usageCounts.indexOf(Math.min(...usageCounts));
 }
 
-/** Each new subject takes the least used colour. */
-export function createPlannedSubjects(
-  drafts: readonly Pick<Subject, 'name' | 'credits' | 'examDate' | 'curriculumBlock'>[],
-  yearId: string,
+export function createPlannedSubject(
+  fields: Pick<Subject, 'id' | 'yearId' | 'name' | 'credits' | 'examDate' | 'curriculumBlock'>,
   existingSubjects: readonly Subject[],
-  createId: () => string,
-): Subject[] {
-  const subjects = [...existingSubjects];
-  for (const { name, credits, examDate, curriculumBlock } of drafts) {
-    subjects.push({
-      id: createId(),
-      yearId,
-      name,
-      credits,
-      examDate,
-      curriculumBlock,
-      status: 'planned',
-      hasResit: false,
-      colorIndex: selectColorIndex(subjects),
-      priorStudyHours: 0,
-    });
-  }
-  return subjects.slice(existingSubjects.length);
+): Subject {
+  return {
+    ...fields,
+    status: 'planned',
+    hasResit: false,
+    colorIndex: selectColorIndex(existingSubjects),
+    priorStudyHours: 0,
+  };
 }
 
 /**

@@ -51,7 +51,6 @@ export const courses = {
     undated_other: '{{count}} cours sans date d’examen ne sont pas comptés.',
     editTarget: 'Modifier mon objectif hebdomadaire',
     ring: '{{studied}} d’étude cette semaine, sur un objectif de {{target}} h',
-    studied: 'étudiées',
   },
   priorities: {
     title: 'À travailler d’abord',
@@ -107,6 +106,7 @@ export const courses = {
     no: 'Non, c’est définitif',
     noHint: 'Ses crédits sont perdus pour cette année.',
     date: 'Date du prochain examen',
+    datePast: 'Cette date est déjà passée.',
     dateHint: 'Laisse vide si tu ne la connais pas encore.',
   },
   todos: {
@@ -150,9 +150,9 @@ export const courses = {
     skipped_other: '{{count}} lignes ne seront pas ajoutées',
     line: 'Ligne {{number}} : {{text}}',
     selectBlock: {
-      block_1: 'Coche les cours du bloc 1 : {{listed}} crédits sur les {{available}} qu’il te restait.',
+      block_1: 'Indique les cours du bloc 1 : {{listed}} crédits sur les {{available}} qu’il te restait.',
       bridging:
-        'Coche les cours de ta passerelle : {{listed}} crédits sur les {{available}} qu’il te restait.',
+        'Indique les cours de ta passerelle : {{listed}} crédits sur les {{available}} qu’il te restait.',
     },
     submit: 'Ajouter les cours',
     submitCount_one: 'Ajouter {{count}} cours',
@@ -191,11 +191,12 @@ export const courses = {
     addYear: 'Ajouter ma nouvelle année',
     notEnrolled: 'Je n’étudie pas cette année',
     screenTitle: 'Nouvelle année',
-    results: 'Coche les cours réussis en {{year}}',
+    results: 'Quels cours as-tu réussis en {{year}} ?',
     unlistedResults: 'Crédits réussis en {{year}}, hors cours listés',
+    notPassed: 'Non réussi',
     unlistedMax: 'sur {{credits}}',
-    total_one: '{{count}} crédit acquis sur {{enrolled}} en {{year}}',
-    total_other: '{{count}} crédits acquis sur {{enrolled}} en {{year}}',
+    total_one: '{{count}} crédit acquis sur {{enrolled}}',
+    total_other: '{{count}} crédits acquis sur {{enrolled}}',
     plan: 'Et en {{year}} ?',
     same: 'Je continue : {{programme}}',
     other: 'Je commence un autre cursus',

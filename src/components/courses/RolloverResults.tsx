@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Notice } from '@/components/ui/Notice';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { Rollover } from '@/domain/planning/rollover';
+import type { RolloverForm } from '@/hooks/courses/useRolloverForm';
+
+import { IntegerField } from './IntegerField';
+
+export function RolloverResults({ rollover, form }: { rollover: Rollover; form: RolloverForm }): ReactNode {
+  const { t } = useTranslation(['courses', 'whatIf', 'common']);
+  const { units, pastLabel } = rollover;
+  const { earnedCredits } = form;
+  const subjects = units.flatMap(({ subject }) => subject ?? []);
+  const unlistedUnits = units.filter(({ subject }) => subject === null);
+  const setEarnedCredits = (key: string, credits: number): void =>
+    form.setAnswers({ earnedCredits: { ...earnedCredits, [key]: credits } });
+
+  return (
+    <>
+      {subjects.length > 0 && (
+        <ListGroup title={t('rollover.results', { year: pastLabel })}>
+          {subjects.map(({ id, name, credits }) => (
+            <SwitchRow
+              key={id}
+              title={name}
+              subtitle={`${t('common:credits', { count: credits })} · ${t(earnedCredits[id] ? 'status.passed' : 'rollover.notPassed')}`}
+              value={Boolean(earnedCredits[id])}
+              onChange={(isPassed) => setEarnedCredits(id, isPassed ? credits : 0)}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {unlistedUnits.length > 0 && (
+        <SectionTitle>{t('rollover.unlistedResults', { year: pastLabel })}</SectionTitle>
+      )}
+      {unlistedUnits.map(({ key, credits, curriculumBlock }) => (
+        <IntegerField
+          key={key}
+          label={t(`whatIf:unlisted.${curriculumBlock}`)}
+          subtitle={t('rollover.unlistedMax', { credits: t('common:credits', { count: credits }) })}
+          min={0}
+          max={credits}
+          value={earnedCredits[key] ?? 0}
+          onChange={(value) => setEarnedCredits(key, value)}
+        />
+      ))}
+      {form.closedYears.map(({ year, creditsEarned }) => (
+        <Notice
+          key={year.id}
+          icon="ribbon-outline"
+          title={t('rollover.total', { count: creditsEarned, enrolled: year.creditsEnrolled })}
+          message={`${year.programme} · ${pastLabel}`}
+        />
+      ))}
+    </>
+  );
+}

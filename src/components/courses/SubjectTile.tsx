@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ColorDot } from '@/components/ui/ColorDot';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import type { SubjectWorkload } from '@/hooks/courses/useWorkloads';
+import { getSubjectColor } from '@/theme/color';
+
+import { SubjectBadge } from './SubjectBadge';
+
+interface SubjectTileProps {
+  workload: SubjectWorkload;
+  openTodoCount: number;
+  isRequired: boolean;
+}
+
+export function SubjectTile({ workload, openTodoCount, isRequired }: SubjectTileProps): ReactNode {
+  const { t } = useTranslation(['courses', 'common']);
+  const { formatDate } = useFormatters();
+  const navigation = useNavigation();
+  const { subject, state, totalHours, studiedHours, weeklyHours } = workload;
+  const color = getSubjectColor(subject.colorIndex);
+  const isOpen = state !== 'closed';
+
+  const details = [
+    t('common:credits', { count: subject.credits }),
+    isOpen && t('hours', { hours: totalHours }),
+    state === 'scheduled' && t('weeklyHours', { hours: Math.round(weeklyHours) }),
+    openTodoCount > 0 && t('todoCount', { count: openTodoCount }),
+  ];
+  const examLabels = {
+    scheduled: subject.examDate && formatDate(subject.examDate, 'short'),
+    exam_today: t('exam.today'),
+    exam_past: t('exam.past'),
+    no_date: t('exam.none'),
+    closed: null,
+  };
+
+  return (
+    <Tile className="gap-1" onPress={() => navigation.navigate('Subject', { subjectId: subject.id })}>
+      <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+        <ColorDot color={color} />
+        <Text weight="semibold" className="min-w-36 flex-1">
+          {subject.name}
+        </Text>
+        <SubjectBadge subject={subject} isRequired={isRequired} />
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="caption" color="onSurfaceVariant" className="shrink">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+        <Text
+          variant="caption"
+          color={state === 'exam_today' || state === 'exam_past' ? 'link' : 'onSurfaceVariant'}
+        >
+          {examLabels[state]}
+        </Text>
+      </View>
+      {isOpen && (
+        <View className="pt-1">
+          <ProgressBar
+            progress={studiedHours / totalHours}
+            label={t('studyProgress', {
+              name: subject.name,
+              studied: Math.round(studiedHours),
+              total: totalHours,
+            })}
+            color={color}
+            height={6}
+          />
+        </View>
+      )}
+    </Tile>
+  );
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListingWarnings } from '@/components/courses/ListingWarnings';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Screen } from '@/components/ui/Screen';
+import { StatusBadge } from '@/components/verdict/StatusBadge';
+import { useShowToast } from '@/contexts/ToastContext';
+import type { Verdict } from '@/domain/eligibility';
+import { createBorderlineGrades, type OpenUnit } from '@/domain/planning/projection';
+import { useRuleSet } from '@/hooks/records/useRuleSet';
+import { useWhatIf } from '@/hooks/whatIf/useWhatIf';
+
+import { GradeRow } from './GradeRow';
+import { MinimumSheet } from './MinimumSheet';
+import { ProjectionCard } from './ProjectionCard';
+import { SaveSimulationSheet } from './SaveSimulationSheet';
+import { SettledSubjects } from './SettledSubjects';
+import { SimulationList } from './SimulationList';
+
+interface GradeSimulatorProps {
+  verdict: Verdict;
+  units: OpenUnit[];
+  yearId: string;
+}
+
+export function GradeSimulator({ verdict, units, yearId }: GradeSimulatorProps): ReactNode {
+  const { t } = useTranslation('whatIf');
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const ruleSet = useRuleSet();
+  const {
+    texts,
+    grades,
+    hasInvalidGrade,
+    projected,
+    openedSimulation,
+    setText,
+    setSimulationId,
+    replaceGrades,
+  } = useWhatIf(units);
+  const [openSheet, setOpenSheet] = useState<'minimum' | 'save' | null>(null);
+  const hasGrades = Object.keys(grades).length > 0;
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function applyMinimum(passedUnits: OpenUnit[]): void {
+    closeSheet();
+    replaceGrades({ grades: createBorderlineGrades(units, passedUnits, ruleSet) });
+  }
+
+  function finishSaving(simulationId: string): void {
+    closeSheet();
+    setSimulationId(simulationId);
+    showToast({ message: t('simulations.saved') });
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      overline={openedSimulation?.name}
+      // The header does not scroll, so the result stays visible beside any row.
+      actions={hasGrades && <StatusBadge status={projected.status} size="small" />}
+      footer={
+        <Button
+          label={t('simulations.save')}
+          isDisabled={!hasGrades || hasInvalidGrade}
+          onPress={() => setOpenSheet('save')}
+        />
+      }
+    >
+      <ListingWarnings />
+      <ProjectionCard current={verdict} projected={projected} hasGrades={hasGrades} />
+      <View className="flex-row flex-wrap gap-2">
+        <Chip icon="sparkles" label={t('minimum.title')} onPress={() => setOpenSheet('minimum')} />
+        <Chip
+          icon="git-branch-outline"
+          label={t('scenarios.open')}
+          onPress={() => navigation.navigate('Scenarios')}
+        />
+      </View>
+      {units.map((unit) => (
+        <GradeRow key={unit.key} unit={unit} text={texts[unit.key] ?? ''} onChange={setText} />
+      ))}
+      {hasGrades && (
+        <Button variant="ghost" label={t('clear')} onPress={() => replaceGrades({ grades: {} })} />
+      )}
+      <SettledSubjects />
+      <SimulationList onOpen={replaceGrades} />
+      {openSheet === 'minimum' && (
+        <MinimumSheet targetYear={verdict.targetYear} onApply={applyMinimum} onClose={closeSheet} />
+      )}
+      {openSheet === 'save' && (
+        <SaveSimulationSheet
+          content={{ yearId, grades, resultStatus: projected.status }}
+          openedSimulation={openedSimulation}
+          onSaved={finishSaving}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { Disclaimer } from '@/components/verdict/Disclaimer';
+import { STATUS_STYLES } from '@/components/verdict/statusStyles';
+import { useTheme } from '@/contexts/ThemeContext';
+import { getParameter, type Verdict } from '@/domain/eligibility';
+import { describeReason } from '@/domain/eligibility/wording';
+import { countGainedCredits } from '@/domain/planning/projection';
+import { useRuleSet } from '@/hooks/records/useRuleSet';
+
+import { StatusTransition } from './StatusTransition';
+
+interface ProjectionCardProps {
+  current: Verdict;
+  projected: Verdict;
+  hasGrades: boolean;
+}
+
+export function ProjectionCard({ current, projected, hasGrades }: ProjectionCardProps): ReactNode {
+  const { t } = useTranslation(['whatIf', 'verdict']);
+  const { t: tVerdict } = useTranslation('verdict');
+  const { fills } = useTheme();
+  const passGrade = getParameter(useRuleSet(), 'passGrade');
+  const { tone } = STATUS_STYLES[projected.status];
+  const { milestone, reason } = projected;
+  const scope = milestone?.scope ?? 'total';
+  const gainedCredits = countGainedCredits(current, projected);
+  // For these reasons, the figure alone would not explain the status.
+  const showsReason =
+    !milestone ||
+    reason === 'annual_programme_passed' ||
+    reason === 'jury_decision' ||
+    projected.requiresAnnualProgramme;
+
+  function describeDifference(): string {
+    if (!hasGrades) return t('prompt', { passGrade });
+    return gainedCredits > 0
+      ? t('gained', { credits: tVerdict(`scope.${scope}`, { count: gainedCredits }) })
+      : t('unchanged');
+  }
+
+  return (
+    <Card tone={tone} className="items-center">
+      <StatusTransition current={current.status} projected={hasGrades ? projected.status : null} />
+      {milestone && (
+        <>
+          <View accessible className="items-center">
+            <View className="flex-row items-baseline gap-1.5">
+              <Text variant="figure">{milestone.creditsCounted}</Text>
+              <Text variant="heading" weight="regular" color="onSurfaceVariant">
+                / {milestone.creditsRequired}
+              </Text>
+            </View>
+            <Text variant="caption" color="onSurfaceVariant" className="-mt-1">
+              {tVerdict(`unit.${scope}`, { count: milestone.creditsRequired })}
+            </Text>
+          </View>
+          <ProgressBar
+            progress={milestone.creditsCounted / milestone.creditsRequired}
+            label={tVerdict(`scope.${scope}`, { count: milestone.creditsCounted })}
+            color={fills[tone]}
+            height={10}
+          />
+        </>
+      )}
+      <View className="gap-1">
+        <Text weight="medium" className="text-center">
+          {describeDifference()}
+        </Text>
+        {showsReason && (
+          <Text color="onSurfaceVariant" className="text-center">
+            {projected.status === 'at_risk' ? t('wholeProgramme') : describeReason(projected, tVerdict)}
+          </Text>
+        )}
+        <Disclaimer />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { getParameter, summarizePath, type YearSummary } from '@/domain/eligibility';
+import {
+  continueProgrammes,
+  enterFinalResults,
+  listChangedRecords,
+  listContinuations,
+  type Continuation,
+  type EarnedCredits,
+  type Rollover,
+} from '@/domain/planning/rollover';
+import { useRecordActions } from '@/hooks/records/useRecordActions';
+import { useRuleSet } from '@/hooks/records/useRuleSet';
+
+import { usePlanningInput } from './usePlanningInput';
+import { useUnenrolledLabel } from './useRollover';
+
+export type YearPlan = 'same' | 'other' | 'none';
+
+interface RolloverAnswers {
+  earnedCredits: EarnedCredits;
+  plan: YearPlan;
+  /** By the id of the past year that the new one follows. */
+  enrolledCredits: Record<string, number>;
+  carriesSubjects: boolean;
+}
+
+export interface RolloverForm extends RolloverAnswers {
+  setAnswers: (answers: Partial<RolloverAnswers>) => void;
+  /** The past years with the answers entered. */
+  closedYears: YearSummary[];
+  continuations: Continuation[];
+  isDirty: boolean;
+  isValid: boolean;
+  saveAnswers: () => Promise<void>;
+}
+
+export function useRolloverForm(rollover: Rollover): RolloverForm {
+  const { createId } = useServices();
+  const { saveRecords } = useRecordActions();
+  const [, setUnenrolledLabel] = useUnenrolledLabel();
+  const input = usePlanningInput();
+  const ruleSet = useRuleSet();
+  const [edits, setEdits] = useState<Partial<RolloverAnswers>>({});
+
+  const { earnedCredits = {}, carriesSubjects = true } = edits;
+  const closedInput = enterFinalResults(input, rollover.units, earnedCredits, ruleSet);
+  const continuations = listContinuations(closedInput, rollover, ruleSet);
+  const requestedPlan = edits.plan ?? 'same';
+  const plan = requestedPlan === 'same' && continuations.length === 0 ? 'other' : requestedPlan;
+  const enrolledCredits = Object.fromEntries(
+    continuations.map(({ pastYear: { year } }) => [
+      year.id,
+      edits.enrolledCredits?.[year.id] ?? getParameter(ruleSet, 'blockCredits'),
+    ]),
+  );
+  const typedNumbers = [
+    ...Object.values(earnedCredits),
+    ...(plan === 'same' ? Object.values(enrolledCredits) : []),
+  ];
+
+  async function saveAnswers(): Promise<void> {
+    const options = { label: rollover.currentLabel, enrolledCredits, carriesSubjects, createId };
+    const finalInput =
+      plan === 'same' ? continueProgrammes(closedInput, continuations, options) : closedInput;
+    await saveRecords(listChangedRecords(input, finalInput));
+    if (plan === 'none') await setUnenrolledLabel(rollover.currentLabel);
+  }
+
+  return {
+    earnedCredits,
+    plan,
+    enrolledCredits,
+    carriesSubjects,
+    setAnswers: (answers) => setEdits((current) => ({ ...current, ...answers })),
+    closedYears: summarizePath(closedInput, ruleSet).filter(({ year }) => year.label === rollover.pastLabel),
+    continuations,
+    isDirty: Object.keys(edits).length > 0,
+    isValid: !typedNumbers.some(Number.isNaN),
+    saveAnswers,
+  };
+}

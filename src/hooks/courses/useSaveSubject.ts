@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '@/contexts/ConfirmContext';
+import { isPassedSubject, itemisePassedSubject, mayBeInStoredFigures } from '@/domain/planning/subjects';
+import type { AcademicYear, Subject } from '@/domain/records';
+import { useRecordActions } from '@/hooks/records/useRecordActions';
+import { useRecords } from '@/hooks/records/useRecords';
+
+/** Saves a subject so that its credits are stored once: in it, or in the figures of its year. */
+export function useSaveSubject(): (subject: Subject) => Promise<void> {
+  const { t } = useTranslation(['courses', 'common']);
+  const { saveRecord, saveRecords } = useRecordActions();
+  const confirm = useConfirm();
+  const years = useRecords('year');
+  const subjects = useRecords('subject');
+
+  async function isInStoredFigures(subject: Subject, year: AcademicYear): Promise<boolean> {
+    const previous = subjects.find(({ id }) => id === subject.id);
+    if (!previous) return true;
+    if (isPassedSubject(previous) || !mayBeInStoredFigures(subject, year, subjects)) return false;
+    // Dismissing the question takes the answer that cannot inflate the verdict.
+    const isAdditional = await confirm({
+      title: t('overlap.title'),
+      message: t('overlap.message', {
+        name: subject.name,
+        earned: t('common:credits', { count: year.creditsEarned }),
+      }),
+      confirmLabel: t('overlap.add'),
+      cancelLabel: t('overlap.included'),
+    });
+    return !isAdditional;
+  }
+
+  return async (subject) => {
+    const year = years.find(({ id }) => id === subject.yearId);
+    if (year && isPassedSubject(subject) && (await isInStoredFigures(subject, year))) {
+      return saveRecords(itemisePassedSubject(subject, year));
+    }
+    return saveRecord('subject', subject);
+  };
+}
