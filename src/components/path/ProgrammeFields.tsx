@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { listProgrammeSizes, toProgrammeKey } from '@/domain/eligibility';
 import { getDefaultProgrammeCredits } from '@/domain/path/yearFormValues';
 import { usePathSummary } from '@/hooks/path/usePathSummary';
@@ -10,9 +11,9 @@ import type { YearForm } from '@/hooks/path/useYearForm';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
 import { ProgrammeNameField } from './ProgrammeNameField';
+import { SituationSwitch } from './SituationSwitch';
 
 const CYCLES = ['bachelor', 'master', 'agregation'] as const;
-const INSTITUTION_TYPES = ['university', 'haute_ecole', 'arts'] as const;
 
 export function ProgrammeFields({ form }: { form: YearForm }): ReactNode {
   const { t } = useTranslation(['path', 'common']);
@@ -65,12 +66,11 @@ export function ProgrammeFields({ form }: { form: YearForm }): ReactNode {
         value={values.programmeCredits}
         onChange={(programmeCredits) => setValues({ programmeCredits })}
       />
-      <ChoiceChips
-        label={t('editor.institutionType')}
-        options={INSTITUTION_TYPES.map((value) => ({ value, label: t(`institution.${value}`) }))}
-        value={values.institutionType}
-        onChange={(institutionType) => setValues({ institutionType })}
-      />
+      {values.cycle === 'master' && (
+        <ListGroup>
+          <SituationSwitch form={form} situation="passerelle" />
+        </ListGroup>
+      )}
     </>
   );
 }

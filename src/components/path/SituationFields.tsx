@@ -1,16 +1,16 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { formatAcademicYear, getParameter, type Situation } from '@/domain/eligibility';
 import { listApplicableSituations } from '@/domain/path/yearFormValues';
 import type { YearForm } from '@/hooks/path/useYearForm';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
-import { RecognitionDetails, SituationDetails } from './SituationDetails';
+import { RecognitionDetails } from './SituationDetails';
+import { SituationSwitch } from './SituationSwitch';
 
 /** Collapsed, it still shows the situations that are switched on. */
 export function SituationFields({ form }: { form: YearForm }): ReactNode {
@@ -18,20 +18,10 @@ export function SituationFields({ form }: { form: YearForm }): ReactNode {
   const ruleSet = useRuleSet();
   const [isExpanded, setIsExpanded] = useState(false);
   const { values, setValues } = form;
-  const helpValues = {
-    breakYearCount: getParameter(ruleSet, 'breakYearCount'),
-    neutralisedYear: formatAcademicYear(getParameter(ruleSet, 'neutralisedStartYear')),
-    veterinaryCredits: getParameter(ruleSet, 'veterinaryMinCredits'),
-  };
-  // Leaving out a bridging programme changes a master's verdict, and is common.
+  // The bridging programme is asked with the programme's size.
   const situations = listApplicableSituations(values, ruleSet).filter(
-    (situation) => isExpanded || situation === 'passerelle' || values.situations.includes(situation),
+    (situation) => situation !== 'passerelle' && (isExpanded || values.situations.includes(situation)),
   );
-
-  function toggleSituation(situation: Situation, isOn: boolean): void {
-    const others = values.situations.filter((code) => code !== situation);
-    setValues({ situations: isOn ? [...others, situation] : others });
-  }
 
   return (
     <ListGroup>
@@ -51,15 +41,7 @@ export function SituationFields({ form }: { form: YearForm }): ReactNode {
       )}
       {values.hasRecognisedCredits && <RecognitionDetails form={form} />}
       {situations.map((situation) => (
-        <Fragment key={situation}>
-          <SwitchRow
-            title={t(`situation.${situation}.question`)}
-            subtitle={t(`situation.${situation}.help`, helpValues)}
-            value={values.situations.includes(situation)}
-            onChange={(isOn) => toggleSituation(situation, isOn)}
-          />
-          {values.situations.includes(situation) && <SituationDetails form={form} situation={situation} />}
-        </Fragment>
+        <SituationSwitch key={situation} form={form} situation={situation} />
       ))}
     </ListGroup>
   );

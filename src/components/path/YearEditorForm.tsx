@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -22,6 +23,8 @@ import { ProgrammeFields } from './ProgrammeFields';
 import { ResultFields } from './ResultFields';
 import { SituationFields } from './SituationFields';
 import { YearLabelField } from './YearLabelField';
+
+const INSTITUTION_TYPES = ['university', 'haute_ecole', 'arts'] as const;
 
 interface YearEditorFormProps {
   existingYear?: AcademicYear;
@@ -92,10 +95,16 @@ export function YearEditorForm({ existingYear, startYear }: YearEditorFormProps)
         </>
       }
     >
-      <View className="gap-5">
+      <View className="gap-4">
         <YearLabelField form={form} />
         <ProgrammeFields form={form} />
         <ResultFields form={form} />
+        <ChoiceChips
+          label={t('editor.institutionType')}
+          options={INSTITUTION_TYPES.map((value) => ({ value, label: t(`institution.${value}`) }))}
+          value={form.values.institutionType}
+          onChange={(institutionType) => form.setValues({ institutionType })}
+        />
         <SituationFields form={form} />
       </View>
     </Screen>

@@ -20,6 +20,7 @@ export function YearLabelField({ form }: { form: YearForm }): ReactNode {
   const isNeutralised = startYear === getParameter(ruleSet, 'neutralisedStartYear');
   return (
     <Field
+      isLabelHidden
       label={t('editor.label')}
       hint={isNeutralised ? t('editor.neutralised') : undefined}
       error={form.getErrorMessage('startYear')}

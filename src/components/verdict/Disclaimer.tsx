@@ -7,10 +7,10 @@ import { useRuleSet } from '@/hooks/records/useRuleSet';
 /** The not-official notice and the rule version, which go with every verdict. */
 export function Disclaimer(): ReactNode {
   const { t } = useTranslation('verdict');
-  const { academicYear, version } = useRuleSet();
+  const { version } = useRuleSet();
   return (
     <Text variant="caption" color="onSurfaceVariant" className="text-center">
-      {t('disclaimer')} {t('ruleVersion', { academicYear, version })}
+      {t('disclaimer')} {t('shortRuleVersion', { version })}
     </Text>
   );
 }

@@ -39,7 +39,7 @@ function YearItem({ entry, isLast }: { entry: YearTrace; isLast: boolean }): Rea
         {details.filter(Boolean).join(' · ')}
       </Text>
       {hasOwnRule && (
-        <SourceLink sourceId={entry.sourceId} articleRef={entry.articleRef} className="-my-2.5" />
+        <SourceLink sourceId={entry.sourceId} articleRef={entry.articleRef} isCompact className="-my-1.5" />
       )}
     </TimelineItem>
   );

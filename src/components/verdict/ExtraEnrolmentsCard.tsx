@@ -16,7 +16,7 @@ export function ExtraEnrolmentsCard({ verdict }: { verdict: Verdict }): ReactNod
       {verdict.trace.extraEnrolments.map((extra) => (
         <View key={extra.situation + extra.yearLabel}>
           <Text weight="medium">{describeExtraEnrolment(extra, t)}</Text>
-          <SourceLink sourceId={extra.sourceId} articleRef={extra.articleRef} className="-my-2.5" />
+          <SourceLink sourceId={extra.sourceId} articleRef={extra.articleRef} isCompact className="-my-1.5" />
         </View>
       ))}
       <Text variant="caption" color="onSurfaceVariant">

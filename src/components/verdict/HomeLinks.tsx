@@ -38,7 +38,7 @@ export function HomeLinks(): ReactNode {
         subtitle={t('home.recoveryHint')}
         onPress={() => navigation.navigate('RecoveryPlan')}
       />
-      <ReportErrorRow screen="Home" />
+      <ReportErrorRow origin="Home" />
     </ListGroup>
   );
 }

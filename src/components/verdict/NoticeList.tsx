@@ -23,8 +23,13 @@ export function NoticeList({ notices }: Pick<Verdict, 'notices'>): ReactNode {
         const isAboutNationality =
           notice.code === 'nationality_assumed' || notice.code === 'nationality_non_eu';
         return (
-          <Notice key={notice.code} icon="help-buoy-outline" tone="atRisk" title={title} message={text}>
-            <SourceLink sourceId={notice.sourceId} articleRef={notice.articleRef} className="-mb-2" />
+          <Notice key={notice.code} icon="help-circle-outline" tone="atRisk" title={title} message={text}>
+            <SourceLink
+              sourceId={notice.sourceId}
+              articleRef={notice.articleRef}
+              isCompact
+              className="-mb-2"
+            />
             {isAboutNationality && (
               <Button
                 label={t('why.editNationality')}

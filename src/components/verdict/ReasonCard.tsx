@@ -29,7 +29,7 @@ export function ReasonCard({ verdict }: { verdict: Verdict }): ReactNode {
       <View className="gap-1">
         <Text weight="semibold">{describeReason(verdict, t)}</Text>
         <Text color="onSurfaceVariant">{describeNeed(verdict, t)}</Text>
-        {sourceId !== null && <SourceLink sourceId={sourceId} articleRef={articleRef} className="-mb-3" />}
+        {sourceId !== null && <SourceLink sourceId={sourceId} articleRef={articleRef} className="-mb-1" />}
       </View>
       {status === 'incomplete' && <CompletionActions verdict={verdict} />}
       <Disclaimer />

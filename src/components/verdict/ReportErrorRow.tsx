@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 
-export function ReportErrorRow({ screen }: { screen: 'Home' | 'Explanation' }): ReactNode {
+export function ReportErrorRow({ origin }: { origin: 'Home' | 'Explanation' }): ReactNode {
   const { t } = useTranslation('verdict');
   const navigation = useNavigation();
   return (
@@ -13,7 +13,7 @@ export function ReportErrorRow({ screen }: { screen: 'Home' | 'Explanation' }): 
       tone="incomplete"
       title={t('home.report')}
       subtitle={t('home.reportHint')}
-      onPress={() => navigation.navigate('ReportForm', { screen })}
+      onPress={() => navigation.navigate('ReportForm', { origin })}
     />
   );
 }

@@ -2,29 +2,34 @@ import type { ReactNode } from 'react';
 
 import { ExternalLink } from '@/components/ui/ExternalLink';
 import { Text } from '@/components/ui/Text';
+import { getCitation } from '@/domain/eligibility';
+import { capitalizeText } from '@/domain/input/text';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
 interface SourceLinkProps {
   sourceId: string;
   articleRef?: string | null;
-  /** Shows the article alone, where the screen names its source elsewhere. */
+  /** Leaves out the title of the funding decree, which most of a verdict cites. */
   isCompact?: boolean;
   className?: string;
 }
 
 export function SourceLink({ sourceId, articleRef, isCompact, className }: SourceLinkProps): ReactNode {
   const { localize } = useFormatters();
-  const source = useRuleSet().sources.find(({ id }) => id === sourceId);
+  const ruleSet = useRuleSet();
+  const source = ruleSet.sources.find(({ id }) => id === sourceId);
   if (!source) return null;
 
-  const label =
-    isCompact && articleRef
-      ? articleRef.charAt(0).toUpperCase() + articleRef.slice(1)
-      : [localize(source.title), articleRef].filter(Boolean).join(', ');
+  const title = localize(source.title);
+  const isMainSource = sourceId === getCitation(ruleSet, 'counted_enrolment').sourceId;
+  let label = title;
+  if (articleRef && !title.includes(articleRef)) {
+    label = isCompact && isMainSource ? capitalizeText(articleRef) : `${title}, ${articleRef}`;
+  }
   if (source.url) return <ExternalLink label={label} url={source.url} className={className} />;
   return (
-    <Text variant="caption" color="onSurfaceVariant" className={className}>
+    <Text variant="caption" color="onSurfaceVariant">
       {label}
     </Text>
   );

@@ -14,11 +14,15 @@ import { SourceLink } from './SourceLink';
 export function SourcesCard(): ReactNode {
   const { t } = useTranslation('verdict');
   const { formatDate, localize } = useFormatters();
+  const ruleSet = useRuleSet();
   return (
     <Card title={t('why.sources')}>
-      {listVerdictSources(useRuleSet()).map((source) => (
-        <View key={source.id} className="items-start gap-1.5 border-t border-outline pt-3">
-          <SourceLink sourceId={source.id} className={source.url ? '-my-3' : ''} />
+      <Text color="onSurfaceVariant">
+        {t('ruleVersion', { academicYear: ruleSet.academicYear, version: ruleSet.version })}
+      </Text>
+      {listVerdictSources(ruleSet).map((source) => (
+        <View key={source.id} className="items-start gap-1 border-t border-outline pt-2">
+          <SourceLink sourceId={source.id} className="-my-1.5" />
           {source.note && (
             <Text variant="caption" color="onSurfaceVariant">
               {localize(source.note)}

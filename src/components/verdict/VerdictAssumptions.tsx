@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { getAcademicYearLabel, getStartYear, type Verdict } from '@/domain/eligibility';
 import { describeNotice } from '@/domain/eligibility/wording';
 import { useToday } from '@/hooks/calendar/useToday';
+import { useRollover } from '@/hooks/courses/useRollover';
 import { useProfile } from '@/hooks/records/useProfile';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
@@ -20,10 +21,12 @@ export function VerdictAssumptions({ verdict }: { verdict: Verdict }): ReactNode
   const ruleSet = useRuleSet();
   const year = getAcademicYearLabel(useToday(), ruleSet);
   const isUnanswered = !useProfile().hasAnsweredEligibilityQuestions;
+  // The rollover card already leads to the new year.
+  const isRolloverShown = useRollover() !== null;
   const notices = verdict.notices.filter(({ code }) => !isUnanswered || code !== 'nationality_assumed');
   return (
     <>
-      {verdict.targetYear === year && (
+      {verdict.targetYear === year && !isRolloverShown && (
         <Notice
           icon="calendar-outline"
           tone="atRisk"
@@ -44,7 +47,7 @@ export function VerdictAssumptions({ verdict }: { verdict: Verdict }): ReactNode
         <ListGroup>
           {isUnanswered && (
             <ListRow
-              icon="id-card-outline"
+              icon="id-card"
               tone="incomplete"
               title={translatePath('questions.title')}
               subtitle={t('home.questionsHint')}
@@ -53,7 +56,7 @@ export function VerdictAssumptions({ verdict }: { verdict: Verdict }): ReactNode
           )}
           {notices.length > 0 && (
             <ListRow
-              icon="help-buoy-outline"
+              icon="help-circle"
               tone="atRisk"
               title={t('home.notices', { count: notices.length })}
               subtitle={notices.map((notice) => describeNotice(notice, ruleSet, t).title).join(' · ')}

@@ -16,22 +16,25 @@ import { Disclaimer } from './Disclaimer';
 import { SourceLink } from './SourceLink';
 import { StatusBadge } from './StatusBadge';
 import { STATUS_STYLES } from './statusStyles';
+import { VerdictCaveats } from './VerdictCaveats';
+
+const ILLUSTRATIONS = {
+  eligible: 'milestone',
+  at_risk: 'letter',
+  not_eligible: 'letter',
+  incomplete: 'path',
+} as const;
 
 export function VerdictCard({ verdict }: { verdict: Verdict }): ReactNode {
   const { t } = useTranslation('verdict');
   const navigation = useNavigation();
   const { status, milestone, sourceId, articleRef } = verdict;
   const { tone } = STATUS_STYLES[status];
-  const illustration = {
-    eligible: 'milestone',
-    at_risk: 'decree',
-    not_eligible: 'decree',
-    incomplete: 'path',
-  } as const;
   return (
     <Card tone={tone}>
       <View className="items-center gap-3">
         <StatusBadge status={status} />
+        {status !== 'incomplete' && <VerdictCaveats verdict={verdict} />}
         {verdict.reason === 'jury_decision' && (
           <Text variant="heading" className="text-center">
             {t('home.juryLead')}
@@ -40,7 +43,7 @@ export function VerdictCard({ verdict }: { verdict: Verdict }): ReactNode {
         {milestone ? (
           <CreditGauge milestone={milestone} tone={tone} />
         ) : (
-          <Illustration name={illustration[status]} size={160} />
+          <Illustration name={ILLUSTRATIONS[status]} size={160} />
         )}
         <Text weight="medium" className="text-center">
           {describeNeed(verdict, t)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { KpiRow } from '@/components/ui/KpiRow';
 import { Text } from '@/components/ui/Text';
-import { getProgrammeSizes, type Verdict } from '@/domain/eligibility';
+import { findNextMilestone, getProgrammeSizes, type Verdict } from '@/domain/eligibility';
 import { usePathSummary } from '@/hooks/path/usePathSummary';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
@@ -20,7 +20,8 @@ export function YearOverviewCard({ verdict }: { verdict: Verdict }): ReactNode {
 
   const { year, programme, held } = summary;
   const sizes = getProgrammeSizes(programme, ruleSet);
-  const missing = verdict.milestone?.missing ?? 0;
+  const unmetMilestones = verdict.upcomingMilestones.filter((milestone) => milestone.missing > 0);
+  const missing = verdict.missing || (findNextMilestone(unmetMilestones)?.missing ?? 0);
   const hasChangedProgramme = cycleYears.some(
     (other) => other.programme !== programme && !other.programme.hasDegree,
   );

@@ -89,7 +89,7 @@ function summarizeYear(
   rules: EligibilityRules,
 ): YearSummary {
   const { year, programme, creditsEarned } = entry;
-  const { passed } = entry.subjectCredits;
+  const { passed, lost } = entry.subjectCredits;
   const sizes = getProgrammeSizes(programme, rules);
   const gainedCredits = creditsEarned + year.creditsRecognised;
   const storedCredits = year.creditsEarned + year.creditsRecognised;
@@ -115,6 +115,7 @@ function summarizeYear(
     programme,
     creditsEarned,
     hasExamsRemaining,
+    hasFinalFailure: lost.total > year.creditsEarned,
     heldBefore,
     held,
     open: hasExamsRemaining ? computeOpenCredits(entry, held, sizes) : createEmptyCredits(),

@@ -29,7 +29,7 @@ export function getBestCaseCredits({ target }: EvaluationContext): Credits {
 /** Art. 5 §1, 2, with `additionalCredits` passed on top of those earned. */
 function isAnnualProgrammePassed({ target, rules }: EvaluationContext, additionalCredits: number): boolean {
   const summary = target.continuedYear;
-  if (!summary || target.programme.cycle === 'agregation') return false;
+  if (!summary || summary.hasFinalFailure || target.programme.cycle === 'agregation') return false;
   const { creditsEnrolled, situations } = summary.year;
   const isLargeEnough =
     creditsEnrolled >= getParameter(rules, 'minAnnualProgrammeCredits') || situations.includes('allegement');

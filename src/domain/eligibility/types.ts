@@ -64,6 +64,8 @@ export interface YearSummary {
   creditsEarned: number;
   /** False for a past year, whatever its stored switch says. */
   hasExamsRemaining: boolean;
+  /** A subject is failed for good, and the stored figure does not cover it (as a jury's grant would). */
+  hasFinalFailure: boolean;
   heldBefore: Credits;
   /** Held in the programme, this year included. `held.total` is the cumulative figure. */
   held: Credits;

@@ -20,7 +20,7 @@ import { listApplicableSituations, type CreditFieldName, type YearFormValues } f
 
 export const MAX_PROGRAMME_LENGTH = 120;
 // Bounds on typing, not legal values. The second is the server's limit.
-const MAX_ANNUAL_CREDITS = 120;
+export const MAX_ANNUAL_CREDITS = 120;
 const MAX_BRIDGING_CREDITS = 60;
 
 export interface YearFieldError {

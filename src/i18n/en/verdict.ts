@@ -8,6 +8,7 @@ export const verdict: typeof french = {
     incomplete: 'Incomplete',
   },
   disclaimer: 'Not official: your institution decides.',
+  shortRuleVersion: 'Rules v{{version}}.',
   ruleVersion: '{{academicYear}} rules, v{{version}}.',
   scope: {
     total_one: '{{count}} credit',
@@ -45,7 +46,7 @@ export const verdict: typeof french = {
     milestone_missed: 'The milestone is not met.',
   },
   need: {
-    including: '{{total}}, including {{share}}',
+    including: '{{total}} (including {{share}})',
     firstUnit: 'one block 1 unit',
     noYear: 'Enter your years of study to see whether you remain eligible for funding.',
     missing_fields: 'Complete your path to get your verdict.',
@@ -143,7 +144,7 @@ export const verdict: typeof french = {
       text: 'This verdict assumes an EU nationality or assimilated status. If in doubt, ask: “Do I have assimilated status?”',
     },
     nationality_non_eu: {
-      title: 'Assimilated status changes the result',
+      title: 'Assimilated status',
       text: 'Long-term residence, asylum, work, CPAS support, an EU parent or partner, admission to an arts school by its test: there are several routes. Ask: “Does one of them apply to me?”',
     },
     veterinary_extension: {
@@ -176,13 +177,14 @@ export const verdict: typeof french = {
     why: 'Why?',
     gauge: '{{credits}}, against {{required}} required',
     required: '{{unit}} · {{required}} required',
-    milestone: 'Milestone: {{milestone}}, end of {{year}}',
-    nextMilestone: 'Next milestone: {{milestone}}, end of {{year}}',
+    milestone: '{{year}} milestone · {{milestone}}',
+    nextMilestone: 'Next milestone, {{year}} · {{milestone}}',
     juryLead: 'Your jury may make an exception',
     resolveDuplicate: 'Choose the year to keep',
     currentYearTitle: 'Studying in {{year}}?',
-    currentYearMessage:
-      'This year is not in your path, so the verdict only says whether you could enrol in it. Add it to see what comes next.',
+    currentYearMessage: 'Add this year to see whether you will be eligible next year.',
+    unconfirmedResults: 'Your final {{year}} results are missing: this verdict may change.',
+    currentYearScope: 'For {{year}}, not for next year',
     externalYear:
       'Your latest year was outside the Fédération or in adult education: this verdict assumes a new programme, with no credits recognised.',
     notices_one: '{{count}} point to check',
@@ -193,7 +195,7 @@ export const verdict: typeof french = {
     whatIf: 'What if…?',
     whatIfHint: 'Try out grades or a change of programme',
     recovery: 'Aid and appeals',
-    recoveryHint: 'Refusals, letters, financial aid, PDF record',
+    recoveryHint: 'Refusals, letters, aid, PDF record',
     report: 'Report an error',
     reportHint: 'Or ask a question about your verdict',
   },

@@ -6,6 +6,7 @@ export const verdict = {
     incomplete: 'Incomplet',
   },
   disclaimer: 'Non officiel : ton établissement décide.',
+  shortRuleVersion: 'Règles v{{version}}.',
   ruleVersion: 'Règles {{academicYear}}, v{{version}}.',
   scope: {
     total_one: '{{count}} crédit',
@@ -43,7 +44,7 @@ export const verdict = {
     milestone_missed: 'La balise n’est pas atteinte.',
   },
   need: {
-    including: '{{total}}, dont {{share}}',
+    including: '{{total}} (dont {{share}})',
     firstUnit: 'une UE du bloc 1',
     noYear: 'Indique tes années d’études pour savoir si tu restes finançable.',
     missing_fields: 'Complète ton parcours pour obtenir ton verdict.',
@@ -141,7 +142,7 @@ export const verdict = {
       text: 'Ce verdict suppose une nationalité de l’Union européenne ou un statut assimilé. Dans le doute, demande : « Ai-je le statut assimilé ? »',
     },
     nationality_non_eu: {
-      title: 'Le statut assimilé change tout',
+      title: 'Le statut assimilé',
       text: 'Séjour de longue durée, asile, travail, CPAS, parent ou partenaire européen, admission sur épreuve en école des arts : plusieurs voies existent. À demander : « L’une d’elles s’applique-t-elle à moi ? »',
     },
     veterinary_extension: {
@@ -174,13 +175,14 @@ export const verdict = {
     why: 'Pourquoi ?',
     gauge: '{{credits}}, pour {{required}} requis',
     required: '{{unit}} · {{required}} requis',
-    milestone: 'Balise : {{milestone}}, fin {{year}}',
-    nextMilestone: 'Prochaine balise : {{milestone}}, fin {{year}}',
+    milestone: 'Balise {{year}} · {{milestone}}',
+    nextMilestone: 'Prochaine balise, {{year}} · {{milestone}}',
     juryLead: 'Ton jury peut faire une exception',
     resolveDuplicate: 'Choisir l’année à garder',
     currentYearTitle: 'Tu étudies en {{year}} ?',
-    currentYearMessage:
-      'Cette année n’est pas dans ton parcours : le verdict dit seulement si tu pouvais t’y inscrire. Ajoute-la pour connaître la suite.',
+    currentYearMessage: 'Ajoute cette année pour savoir si tu seras finançable l’an prochain.',
+    unconfirmedResults: 'Tes résultats définitifs de {{year}} manquent : ce verdict peut changer.',
+    currentYearScope: 'Pour {{year}}, pas pour l’an prochain',
     externalYear:
       'Ta dernière année était hors Fédération ou en promotion sociale : ce verdict suppose un nouveau cursus, sans crédits valorisés.',
     notices_one: '{{count}} point à vérifier',
@@ -191,7 +193,7 @@ export const verdict = {
     whatIf: 'Et si… ?',
     whatIfHint: 'Simule tes notes ou une réorientation',
     recovery: 'Aides et recours',
-    recoveryHint: 'Refus, lettres, aides financières, dossier PDF',
+    recoveryHint: 'Refus, lettres, aides, dossier PDF',
     report: 'Signaler une erreur',
     reportHint: 'Ou poser une question sur ton verdict',
   },

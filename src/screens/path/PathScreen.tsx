@@ -37,6 +37,15 @@ export function PathScreen({ route }: StaticScreenProps<{ isSetup?: boolean } | 
     );
   }
 
+  const [duplicates] = listDuplicateYears(path.years);
+  if (duplicates) {
+    return (
+      <Screen title={t('title')}>
+        <DuplicateYearCard key={duplicates[0]?.id} duplicates={duplicates} />
+      </Screen>
+    );
+  }
+
   const openVerdict = hasAnsweredEligibilityQuestions
     ? openHome
     : () => navigation.navigate('EligibilityQuestions', { isLastStep: true });
@@ -51,9 +60,6 @@ export function PathScreen({ route }: StaticScreenProps<{ isSetup?: boolean } | 
         />
       }
     >
-      {listDuplicateYears(path.years).map((duplicates) => (
-        <DuplicateYearCard key={duplicates[0]?.id} duplicates={duplicates} />
-      ))}
       <Text color="onSurfaceVariant" className="px-1 pb-1">
         {t('help')}
       </Text>
@@ -69,7 +75,7 @@ export function PathScreen({ route }: StaticScreenProps<{ isSetup?: boolean } | 
       {hasAnsweredEligibilityQuestions && (
         <ListGroup>
           <ListRow
-            icon="id-card-outline"
+            icon="id-card"
             title={t('questions.rowTitle')}
             subtitle={t(nationalityStatus ? `questions.status.${nationalityStatus}` : 'questions.unanswered')}
             onPress={() => navigation.navigate('EligibilityQuestions')}

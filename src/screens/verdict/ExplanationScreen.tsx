@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { VerdictHistory } from '@/components/admin/VerdictHistory';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
 import { EnrolmentsCard } from '@/components/verdict/EnrolmentsCard';
@@ -26,9 +27,10 @@ export function ExplanationScreen(): ReactNode {
       {milestones.length > 0 && <MilestonesCard milestones={milestones} status={verdict.status} />}
       <JuryNotice verdict={verdict} />
       {notices.length > 0 && <NoticeList notices={notices} />}
+      <VerdictHistory />
       <SourcesCard />
       <ListGroup>
-        <ReportErrorRow screen="Explanation" />
+        <ReportErrorRow origin="Explanation" />
       </ListGroup>
     </Screen>
   );

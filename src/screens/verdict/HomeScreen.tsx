@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListingWarnings } from '@/components/courses/ListingWarnings';
+import { YearRolloverCard } from '@/components/courses/YearRolloverCard';
 import { NextDeadlineRow } from '@/components/deadlines/NextDeadlineRow';
 import { ReminderBanners } from '@/components/deadlines/ReminderBanners';
 import { ReminderInvitation } from '@/components/deadlines/ReminderInvitation';
+import { ReportAnswerNotice } from '@/components/reports/ReportAnswerNotice';
 import { SyncNotices } from '@/components/settings/SyncNotices';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -36,6 +39,9 @@ export function HomeScreen(): ReactNode {
     >
       <SyncNotices />
       <VerdictCard verdict={verdict} />
+      <ListingWarnings />
+      <YearRolloverCard />
+      <ReportAnswerNotice />
       <ReminderBanners />
       {isComplete && <VerdictAssumptions verdict={verdict} />}
       <NextDeadlineRow />

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/ui/Text';
+import { getAcademicYearLabel, type Verdict } from '@/domain/eligibility';
+import { useToday } from '@/hooks/calendar/useToday';
+import { usePathSummary } from '@/hooks/path/usePathSummary';
+import { useRuleSet } from '@/hooks/records/useRuleSet';
+
+/** Says so beside the status when the path is not up to date. */
+export function VerdictCaveats({ verdict }: { verdict: Verdict }): ReactNode {
+  const { t } = useTranslation('verdict');
+  const currentYear = getAcademicYearLabel(useToday(), useRuleSet());
+  // The engine reads a past year's figures as final, although the student never confirmed them.
+  const unconfirmed = usePathSummary().find(
+    ({ year, hasExamsRemaining }) => year.hasExamsRemaining && !hasExamsRemaining,
+  );
+  return (
+    <>
+      {verdict.targetYear === currentYear && (
+        <Text weight="semibold" className="text-center">
+          {t('home.currentYearScope', { year: currentYear })}
+        </Text>
+      )}
+      {unconfirmed && (
+        <Text color="onSurfaceVariant" className="text-center">
+          {t('home.unconfirmedResults', { year: unconfirmed.year.label })}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { createAtRiskYears, createYears } from '../../fixtures/paths';
+import { computeFor, MASTER } from './support';
+
+const listCodes = (years, options) => computeFor(years, options).notices.map(({ code }) => code);
+const flag = (...situations) => ({ creditsEarned: 10, situations });
+const inChemistry = (creditsEarned, fields) => ({ programme: 'Chimie', creditsEarned, ...fields });
+const passAll = (credits) => ({ creditsEarned: credits, creditsEnrolled: credits });
+
+test('an ordinary path has no notice', () => {
+  expect(listCodes(createAtRiskYears())).toEqual([]);
+});
+
+// Each row: the notice, a path that raises it, and the nearest path that does not.
+describe.each([
+  ['ruling_80_2026', [flag('cc80_2026')], [10]],
+  [
+    'ruling_80_2026',
+    [10, inChemistry(60), inChemistry(30), inChemistry(30)],
+    [10, inChemistry(60), inChemistry(30)],
+  ],
+  ['promo_sociale', [flag('promo_sociale'), 10], [10, 10]],
+  ['abroad', [flag('abroad'), 10], [10, 10]],
+  ['veterinary_extension', [flag('veterinary_extension')], [10]],
+  ['short_annual_programme', [10, passAll(44)], [10, passAll(45)]],
+  ['decisive_extra_enrolment', [flag('allegement'), 49], [flag('allegement'), 50]],
+  ['combined_late_reorientation', [10, 10, 10, inChemistry(60)], [10, 10, inChemistry(60)]],
+  [
+    'combined_late_reorientation',
+    [flag('allegement'), 10, inChemistry(60)],
+    [flag('allegement'), inChemistry(60)],
+  ],
+  ['final_balance', [60, 30, 30, 30, 15], [60, 30, 30, 30, 14]],
+  ['gap_year', [10, null, 10], [10, 10]],
+])('%s (row %#)', (code, raisingEntries, quietEntries) => {
+  test('is raised', () => expect(listCodes(createYears(raisingEntries))).toContain(code));
+  test('is not raised', () => expect(listCodes(createYears(quietEntries))).not.toContain(code));
+});
+
+test('two cycles in one year raise two_cycles', () => {
+  expect(listCodes([...createYears([60]), ...createYears([10], MASTER)])).toEqual(['two_cycles']);
+});
+
+test.each([
+  [null, ['nationality_assumed']],
+  ['non_eu', ['nationality_non_eu']],
+  ['assimilated', []],
+])('nationalityStatus %s raises %j', (nationalityStatus, expected) => {
+  expect(listCodes(createYears([10]), { profile: { nationalityStatus } })).toEqual(expected);
+});
