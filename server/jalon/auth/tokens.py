@@ -15,6 +15,7 @@ from jalon.accounts.service import build_authentication_error
 from jalon.auth.models import AuthSession
 from jalon.enums import Role
 from jalon.errors import ApiError
+from jalon.rulesets.models import RuleSetRow
 from jalon.settings import Settings
 
 ALGORITHM = "HS256"
@@ -28,9 +29,11 @@ class AuthenticatedUser:
     id: UUID
     email: str
     role: Role
+    auth_session_id: UUID
+    # Read with the user, so that an empty pull, the commonest request, takes one statement.
     sync_cursor: int
     sync_epoch: UUID
-    auth_session_id: UUID
+    rule_set_version: int | None
 
 
 # Built once, because it runs on every request.
@@ -40,6 +43,7 @@ _SELECT_USER = (
         User.role,
         User.sync_cursor,
         User.sync_epoch,
+        select(func.max(RuleSetRow.version)).label("rule_set_version"),
         (func.now() - AuthSession.last_used_at).label("idle_duration"),
     )
     .join_from(AuthSession, User)
@@ -83,7 +87,13 @@ async def authenticate_token(
         )
         await session.commit()
     return AuthenticatedUser(
-        user_id, row.email, row.role, row.sync_cursor, row.sync_epoch, auth_session_id
+        id=user_id,
+        email=row.email,
+        role=row.role,
+        auth_session_id=auth_session_id,
+        sync_cursor=row.sync_cursor,
+        sync_epoch=row.sync_epoch,
+        rule_set_version=row.rule_set_version,
     )
 
 

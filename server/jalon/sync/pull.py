@@ -6,7 +6,6 @@ from sqlalchemy import (
     SQLColumnExpression,
     bindparam,
     false,
-    func,
     literal,
     select,
     true,
@@ -16,14 +15,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jalon.auth.tokens import AuthenticatedUser
 from jalon.clock import get_current_ms
-from jalon.rulesets.models import RuleSetRow
 from jalon.sync.models import Tombstone
 from jalon.sync.records import RECORD_TYPES, Change
 from jalon.sync.records.base import RecordRow
 from jalon.sync.schemas import PAGE_SIZE, PullResponse
 from jalon.sync.storage import RecordKey, build_change, load_changes
-
-_SELECT_RULE_SET_VERSION = select(func.max(RuleSetRow.version))
 
 
 def _build_page_query() -> CompoundSelect[str, UUID, int, int, bool]:
@@ -62,7 +58,7 @@ async def pull_changes(session: AsyncSession, user: AuthenticatedUser, since: in
         has_more=cursor < user.sync_cursor,
         server_time=get_current_ms(),
         epoch=user.sync_epoch,
-        rule_set_version=await session.scalar(_SELECT_RULE_SET_VERSION),
+        rule_set_version=user.rule_set_version,
     )
 
 
