@@ -1,0 +1,77 @@
+"""Sends the outbox of status e-mails."""
+
+import logging
+
+from sqlalchemy import delete, func, select
+
+from jalon.accounts.models import User
+from jalon.clock import get_current_ms
+from jalon.mail import MailError
+from jalon.resources import Resources
+from jalon.rulesets.models import RuleSetRow
+from jalon.sync.records.profile import ProfileRow
+from jalon.verdicts.email_text import SUBJECTS, format_body
+from jalon.verdicts.models import StatusEmailRow
+
+logger = logging.getLogger(__name__)
+
+EMAILS_PER_TASK = 50
+MAX_ATTEMPT_COUNT = 8
+FIRST_RETRY_DELAY_MS = 15 * 60 * 1000
+
+
+async def _send_next_email(resources: Resources) -> bool:
+    """Returns False if no e-mail is due."""
+    async with resources.session_factory() as session:
+        now_ms = get_current_ms()
+        result = await session.execute(
+            select(StatusEmailRow, User.email, func.coalesce(ProfileRow.language, User.language))
+            .join(User, User.id == StatusEmailRow.user_id)
+            .outerjoin(ProfileRow, ProfileRow.user_id == User.id)
+            .where(StatusEmailRow.next_attempt_at <= now_ms)
+            .order_by(StatusEmailRow.next_attempt_at)
+            .limit(1)
+            .with_for_update(of=StatusEmailRow, skip_locked=True)
+        )
+        due_email = result.first()
+        if due_email is None:
+            return False
+        row, address, language = due_email
+        notes = await session.scalars(
+            select(RuleSetRow.change_note[language].astext)
+            .where(
+                RuleSetRow.version.between(row.previous_rule_set_version + 1, row.rule_set_version)
+            )
+            .order_by(RuleSetRow.version)
+        )
+        body = format_body(
+            language, row.rule_set_version, row.previous_status, row.status, notes.all()
+        )
+        # The retry time is also a lease: once it is committed, no other worker takes this row.
+        row.next_attempt_at = now_ms + FIRST_RETRY_DELAY_MS * 2**row.attempt_count
+        row.attempt_count += 1
+        await session.commit()
+
+        try:
+            await resources.mailer.send(address, SUBJECTS[language], body)
+        except MailError:
+            logger.warning(
+                "Status e-mail to user %s: attempt %d failed", row.user_id, row.attempt_count
+            )
+            if row.attempt_count < MAX_ATTEMPT_COUNT:
+                return True
+        await session.execute(
+            delete(StatusEmailRow).filter_by(
+                user_id=row.user_id, rule_set_version=row.rule_set_version
+            )
+        )
+        await session.commit()
+        return True
+
+
+async def send_status_emails(resources: Resources) -> None:
+    """Yields the worker every EMAILS_PER_TASK e-mails, so that verdicts do not wait behind mail."""
+    for _ in range(EMAILS_PER_TASK):
+        if not await _send_next_email(resources):
+            return
+    await resources.jobs.enqueue("verdicts.send_status_emails")
