@@ -1,0 +1,72 @@
+import { listDifferences } from './differences';
+import { indexEntries, setEntry, type EntryReference, type RuleSetContent } from './sections';
+import { areValuesEqual, isEntry, toEntry, type RuleEntry, type RuleValue } from './values';
+
+export interface RuleDraft {
+  /** The published version that `content` is compared with. */
+  base: RuleSetContent;
+  content: RuleSetContent;
+  /** Whether the draft was begun before `base` was published. */
+  isRebased: boolean;
+  /** Entries in which the draft overrides a change that was published meanwhile. */
+  conflicts: EntryReference[];
+}
+
+export function createDraft(base: RuleSetContent, content: RuleSetContent = base): RuleDraft {
+  return { base, content, isRebased: false, conflicts: [] };
+}
+
+type OptionalValue = RuleValue | undefined;
+
+/** A three-way merge, field by field. Where both sides changed a value, the draft's is kept. */
+function mergeValues(
+  base: OptionalValue,
+  drafted: OptionalValue,
+  published: OptionalValue,
+  onConflict: () => void,
+): OptionalValue {
+  if (areValuesEqual(drafted, base) || areValuesEqual(drafted, published)) return published;
+  if (areValuesEqual(published, base)) return drafted;
+  if (isEntry(drafted) && isEntry(published)) {
+    return Object.fromEntries(
+      Object.keys(published).map((name) => [
+        name,
+        mergeValues(toEntry(base)[name], drafted[name], published[name], onConflict),
+      ]),
+    );
+  }
+  onConflict();
+  return drafted;
+}
+
+/** Merges an edited `entry`, which was read as `original`, into what that entry is now. */
+export function mergeEntry(
+  original: RuleEntry | undefined,
+  entry: RuleEntry,
+  current: RuleEntry | undefined,
+): RuleEntry {
+  const merged = mergeValues(original, entry, current, () => undefined);
+  return isEntry(merged) ? merged : entry;
+}
+
+/** Carries the draft's changes over to the `active` version, and keeps that version's own changes. */
+export function rebaseDraft(draft: RuleDraft, active: RuleSetContent): RuleDraft {
+  if (draft.base.version === active.version) return draft;
+
+  const conflicts = [...draft.conflicts];
+  let content = active;
+  for (const { section, entryKey, before, after } of listDifferences(draft.base, draft.content)) {
+    const published = indexEntries(active, section).get(entryKey);
+    const merged = mergeValues(before, after, published, () => conflicts.push({ section, entryKey }));
+    content = setEntry(content, { section, entryKey }, isEntry(merged) ? merged : undefined);
+  }
+  const hasChanges = listDifferences(active, content).length > 0;
+  return hasChanges ? { base: active, content, isRebased: true, conflicts } : createDraft(active);
+}
+
+/** Gives an entry its published value again, at its published position if it was deleted. */
+export function revertEntry({ base, content }: RuleDraft, reference: EntryReference): RuleSetContent {
+  const baseEntries = indexEntries(base, reference.section);
+  const baseIndex = [...baseEntries.keys()].indexOf(reference.entryKey);
+  return setEntry(content, reference, baseEntries.get(reference.entryKey), baseIndex);
+}
