@@ -9,9 +9,9 @@ export type SessionTask = StudySession['tasks'][number];
 export type EndReason = 'finished' | 'stopped' | 'left' | 'cancelled';
 
 export const COMMITMENTS: readonly Commitment[] = ['flexible', 'committed', 'strict'];
-export const COMMITTED_PAUSE_LIMIT_MS = 5 * millisecondsInMinute;
+const COMMITTED_PAUSE_LIMIT_MS = 5 * millisecondsInMinute;
 export const STRICT_GRACE_MS = 60 * millisecondsInSecond;
-export const CANCEL_WINDOW_MS = 10 * millisecondsInSecond;
+const CANCEL_WINDOW_MS = 10 * millisecondsInSecond;
 
 // The server stores 500 intervals a session; the margin covers the remaining cycles and a daylight-saving split.
 const MAX_INTERVAL_COUNT_FOR_PAUSE = 480;

@@ -10,6 +10,6 @@ export function useSessionNavigation(): void {
   const hasSession = useRunnerValue(({ session }) => session !== null);
 
   useEffect(() => {
-    if (isFocused && hasSession) navigation.navigate('SessionRun');
+    if (isFocused && hasSession) navigation.navigate('SessionRun', undefined, { pop: true });
   }, [navigation, isFocused, hasSession]);
 }

@@ -22,7 +22,7 @@ export const sessions = {
     strict: {
       name: 'Strict',
       description:
-        'Impossible d’arrêter le minuteur. Plus de 60 secondes hors de Jalon pendant le travail, et la session est abandonnée.',
+        'Le minuteur ne se met pas en pause. Plus de 60 secondes hors de Jalon pendant le travail, et la session est abandonnée.',
     },
   },
   setup: {
@@ -52,9 +52,8 @@ export const sessions = {
     subject: 'Cours',
     noSubject: 'Sans cours',
     topPriority: '{{name}} · prioritaire',
-    noCourses: 'Ajoute tes cours pour voir le temps passé sur chacun.',
     commitment: 'Engagement',
-    strictNotice: 'Verrouiller l’écran compte comme quitter Jalon. L’écran restera allumé.',
+    strictNotice: 'Verrouiller l’écran compte comme quitter Jalon.',
     theme: 'Animation',
     lockedStyle: '{{name}}, à débloquer après {{count}} sessions',
     lockedAt: '{{count}} sessions',
@@ -63,7 +62,7 @@ export const sessions = {
     title: 'Tâches',
     suggest: 'Suggérer',
     new: 'Nouvelle tâche',
-    placeholder: 'Ajoute une tâche',
+    placeholder: 'Une tâche…',
     add: 'Ajouter la tâche',
     remove: 'Retirer « {{text}} »',
     limitReached: 'Une session compte au plus {{count}} tâches.',
@@ -115,7 +114,7 @@ export const sessions = {
     keepGoing: 'Continuer',
     giveUpTitle: 'Abandonner la session ?',
     giveUpBody:
-      'Ton temps de concentration ({{focused}}) reste dans tes statistiques. Il faut {{threshold}} pour que la session rejoigne ta collection.',
+      'Ton temps ({{focused}}) reste dans tes stats. Il faut {{threshold}} pour terminer la session.',
     finishTitle: 'Terminer maintenant ?',
     finishBody: 'Tu as fait au moins 90 % du temps prévu : la session rejoint ta collection.',
     saveFailed:
@@ -183,8 +182,8 @@ export const sessions = {
     abandonedTitle: 'Session abandonnée',
     completedBody: {
       cube: 'Cube résolu ! Il rejoint ta collection.',
-      tea: 'Thé bu jusqu’à la dernière goutte ! La tasse rejoint ta collection.',
-      coffee: 'Café bu jusqu’à la dernière goutte ! La tasse rejoint ta collection.',
+      tea: 'Un thé bien mérité ! La tasse rejoint ta collection.',
+      coffee: 'Un café bien mérité ! La tasse rejoint ta collection.',
       book: 'Dernière page tournée ! Le livre rejoint ta collection.',
       tomato: 'Tes tomates sont mûres ! Le plant rejoint ta collection.',
     },

@@ -35,7 +35,7 @@ export function SessionSetupScreen({ route }: StaticScreenProps<StudyParams>): R
       }
     >
       <SessionPreview setup={setup} onChange={updateSetup} />
-      <View className="gap-5">
+      <View className="gap-4">
         <RhythmPicker setup={setup} onChange={updateSetup} />
         <SubjectPicker {...subjectOptions} value={subject?.id ?? null} onChange={selectSubject} />
         <CommitmentPicker value={setup.commitment} onChange={(commitment) => updateSetup({ commitment })} />

@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { EndReason } from '@/domain/sessions/runningSession';
 import { countCompletedSessions, listItemsUnlockedAt } from '@/domain/sessions/unlocks';
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useUnlockRecording } from '@/hooks/sessions/useUnlockRecording';
 import { playSuccessHaptic } from '@/services/device/haptics';
@@ -20,6 +21,7 @@ export function SessionSummaryScreen({
 }: StaticScreenProps<{ sessionId: string; endReason?: EndReason }>): ReactNode {
   const { t } = useTranslation('sessions');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const sessions = useRecords('session');
   const session = sessions.find(({ id }) => id === route.params.sessionId);
   const isCompleted = session?.status === 'completed';
@@ -48,11 +50,14 @@ export function SessionSummaryScreen({
       footer={
         <>
           <Button label={t('summary.openLibrary')} onPress={openLibrary} />
-          <Button
-            variant="ghost"
-            label={t('summary.newSession')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Study' }, { pop: true })}
-          />
+          {/* At large sizes a second button would hide the summary, and closing leads to the tabs too. */}
+          {!hasLargeText && (
+            <Button
+              variant="ghost"
+              label={t('summary.newSession')}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Study' }, { pop: true })}
+            />
+          )}
         </>
       }
     >

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listSessionAlerts } from '@/domain/sessions/alerts';
 import { reduceSession } from '@/domain/sessions/reducer';

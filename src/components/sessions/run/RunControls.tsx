@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSessionRunner } from '@/contexts/RunningSessionContext';
 import { canCancel, canPause, type RunningSession } from '@/domain/sessions/runningSession';
 import { hasReachedCompletion } from '@/domain/sessions/sessionRecord';
-import { useSessionValue } from '@/hooks/sessions/useSessionValue';
+import { useRunnerValue, useSessionValue } from '@/hooks/sessions/useSessionValue';
 import { useStopRequest } from '@/hooks/sessions/useStopRequest';
 
 import { AddTaskButton } from './AddTaskButton';
@@ -36,7 +36,11 @@ export function RunControls(): ReactNode {
   const requestStop = useStopRequest();
   const stopAction = useSessionValue(getStopAction);
   const pauseAction = useSessionValue(getPauseAction);
+  const isAwaitingRetry = useRunnerValue(
+    ({ session, hasSaveFailed }) => hasSaveFailed && Boolean(session?.end),
+  );
 
+  if (isAwaitingRetry) return null;
   return (
     <View className="flex-row items-start px-4 py-3">
       <GlassButton

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import { playTapHaptic } from '@/services/device/haptics';
 
 export function GlassPanel({ className, children }: PropsWithChildren<{ className: string }>): ReactNode {
@@ -24,6 +25,7 @@ export function GlassButton({
   isLarge = false,
   isDisabled = false,
 }: GlassButtonProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Pressable
       role="button"
@@ -40,10 +42,12 @@ export function GlassButton({
       >
         <Icon name={icon} size={isLarge ? 30 : 24} />
       </GlassPanel>
-      {/* Three labels share the width, so they scale less than body text. */}
-      <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.25} className="text-center">
-        {label}
-      </Text>
+      {/* Three labels share the width: they scale less than body text, and only the icons remain at large sizes. */}
+      {!hasLargeText && (
+        <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.25} className="text-center">
+          {label}
+        </Text>
+      )}
     </Pressable>
   );
 }

@@ -28,7 +28,7 @@ export function SessionPreview({ setup, onChange }: SessionPreviewProps): ReactN
   return (
     <Card tone="primary">
       <View className="flex-row flex-wrap items-center justify-center gap-x-3">
-        <ArtworkThumbnail theme={setup.theme} styleCode={getSetupStyleCode(setup, setup.theme)} size={124} />
+        <ArtworkThumbnail theme={setup.theme} styleCode={getSetupStyleCode(setup, setup.theme)} size={112} />
         <View className="min-w-40 shrink grow basis-40 items-start">
           <Text variant="figure">{formatDuration(getPlannedWorkMin(rhythm))}</Text>
           <Text variant="caption" color="onSurfaceVariant">
@@ -55,7 +55,7 @@ export function SessionPreview({ setup, onChange }: SessionPreviewProps): ReactN
             label={t(`themes.${theme}`)}
             isSelected={theme === setup.theme}
             onPress={() => onChange({ theme })}
-            className="grow"
+            className="min-w-[17%] grow px-0.5"
           >
             <ArtworkThumbnail theme={theme} styleCode={getSetupStyleCode(setup, theme)} size={40} />
             <Text variant="caption" color={theme === setup.theme ? 'onSurface' : 'onSurfaceVariant'}>

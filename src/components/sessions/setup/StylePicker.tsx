@@ -13,6 +13,7 @@ import {
   getRequiredSessionCount,
   listUnlockedCodes,
 } from '@/domain/sessions/unlocks';
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import { useStyleName } from '@/hooks/library/useStyleName';
 import { useRecords } from '@/hooks/records/useRecords';
 
@@ -29,6 +30,7 @@ interface StylePickerProps {
 function StyleOptions({ kind, theme, value, onChange }: StylePickerProps): ReactNode {
   const { t } = useTranslation('sessions');
   const getStyleName = useStyleName();
+  const hasLargeText = useHasLargeText();
   const unlockedCodes = listUnlockedCodes(
     kind,
     countCompletedSessions(useRecords('session')),
@@ -42,7 +44,7 @@ function StyleOptions({ kind, theme, value, onChange }: StylePickerProps): React
         const count = getRequiredSessionCount({ kind, itemCode });
         const isLocked = !unlockedCodes.includes(itemCode);
         return (
-          <View key={itemCode} className="min-w-[33.3%] p-1">
+          <View key={itemCode} className={`p-1 ${hasLargeText ? 'w-full' : 'min-w-[33.3%]'}`}>
             <OptionTile
               label={isLocked ? t('setup.lockedStyle', { name, count }) : name}
               isSelected={itemCode === value}

@@ -23,8 +23,9 @@ export function SubjectPicker({ subjects, topPriorityId, value, onChange }: Subj
   );
   const hiddenCount = subjects.length - visibleSubjects.length;
 
+  if (subjects.length === 0) return null;
   return (
-    <Field label={t('setup.subject')} hint={subjects.length === 0 ? t('setup.noCourses') : undefined}>
+    <Field label={t('setup.subject')}>
       <View role="radiogroup" aria-label={t('setup.subject')} className="flex-row flex-wrap gap-2">
         {visibleSubjects.map(({ id, name, colorIndex }) => (
           <Chip
