@@ -15,6 +15,8 @@ export const SERVER_COMMANDS = {
     host,
     '--port',
     String(port),
+    '--timeout-keep-alive',
+    '120',
     '--log-level',
     'warning',
   ],

@@ -40,19 +40,19 @@ function ConfirmDialog({
           {request.title}
         </Text>
         <Text color="onSurfaceVariant">{request.message}</Text>
-        <View className="gap-1 pt-2">
-          <Button
-            label={request.confirmLabel}
-            variant={request.isDestructive ? 'danger' : 'primary'}
-            onPress={() => onAnswer(true)}
-          />
-          <Button
-            label={request.cancelLabel ?? t('actions.cancel')}
-            variant="ghost"
-            onPress={() => onAnswer(false)}
-          />
-        </View>
       </ScrollView>
+      <View className="gap-1 px-6 pb-4">
+        <Button
+          label={request.confirmLabel}
+          variant={request.isDestructive ? 'danger' : 'primary'}
+          onPress={() => onAnswer(true)}
+        />
+        <Button
+          label={request.cancelLabel ?? t('actions.cancel')}
+          variant="ghost"
+          onPress={() => onAnswer(false)}
+        />
+      </View>
     </Dialog>
   );
 }
