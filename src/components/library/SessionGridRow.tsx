@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { ArtworkThumbnail } from '@/components/artwork/ArtworkThumbnail';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { capitalizeText } from '@/domain/recovery/letter/french';
+import { capitalizeText } from '@/domain/input/text';
 import type { SessionRow } from '@/domain/library/sessionRows';
 import { getLocalTimes } from '@/domain/statistics/localTime';
 import { useFormatters } from '@/hooks/app/useFormatters';

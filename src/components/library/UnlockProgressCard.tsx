@@ -6,10 +6,12 @@ import { ArtworkThumbnail } from '@/components/artwork/ArtworkThumbnail';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getUnlockProgress, SESSIONS_PER_UNLOCK } from '@/domain/sessions/unlocks';
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import { useStyleName } from '@/hooks/library/useStyleName';
 
 export function UnlockProgressCard({ completedCount }: { completedCount: number }): ReactNode {
   const { t } = useTranslation('library');
+  const hasLargeText = useHasLargeText();
   const getStyleName = useStyleName();
   const { completedInStepCount, remainingCount, nextItems } = getUnlockProgress(completedCount);
   const cube = nextItems.find(({ kind }) => kind === 'cube_style');
@@ -17,14 +19,14 @@ export function UnlockProgressCard({ completedCount }: { completedCount: number 
 
   return (
     <Card tone="primary">
-      <View className="flex-row items-center gap-3">
+      <View className={`items-center gap-3 ${hasLargeText ? 'flex-col' : 'flex-row'}`}>
         <View className="h-20 w-24">
           <ArtworkThumbnail theme="cube" styleCode={cube?.itemCode ?? 'gold'} size={72} />
           <View className="absolute -bottom-1 -right-1">
             <ArtworkThumbnail theme="tea" styleCode={cup?.itemCode ?? 'gold'} size={60} />
           </View>
         </View>
-        <View accessible className="flex-1">
+        <View accessible className={hasLargeText ? 'self-stretch' : 'flex-1'}>
           <Text weight="semibold">
             {cube && cup ? t('unlock.remaining', { count: remainingCount }) : t('unlock.complete')}
           </Text>

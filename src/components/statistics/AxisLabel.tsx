@@ -1,17 +1,26 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/contexts/ThemeContext';
+import { FONT_FAMILIES, TEXT_STYLES, type ColorName } from '@/theme/tokens';
 
-/** Tick labels share the chart's fixed geometry, so they barely scale; the text around a chart does. */
-export function AxisLabel({ children, isActive }: { children: string; isActive?: boolean }): ReactNode {
+interface AxisLabelProps {
+  children: string;
+  isActive?: boolean;
+  color?: ColorName;
+}
+
+/** Labels inside a chart share its fixed geometry, so they barely scale; the text around a chart does. */
+export function AxisLabel({
+  children,
+  isActive,
+  color = isActive ? 'onSurface' : 'onSurfaceVariant',
+}: AxisLabelProps): ReactNode {
+  const { colors } = useTheme();
+  const { fontSize, lineHeight } = TEXT_STYLES.caption;
+  const fontFamily = isActive ? FONT_FAMILIES.semibold : FONT_FAMILIES.regular;
   return (
-    <Text
-      variant="caption"
-      weight={isActive ? 'semibold' : 'regular'}
-      color={isActive ? 'onSurface' : 'onSurfaceVariant'}
-      maxFontSizeMultiplier={1.1}
-    >
+    <Text maxFontSizeMultiplier={1.1} style={{ fontFamily, fontSize, lineHeight, color: colors[color] }}>
       {children}
     </Text>
   );

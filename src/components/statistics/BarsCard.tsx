@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { ColorDot } from '@/components/ui/ColorDot';
 import { Text } from '@/components/ui/Text';
-import { capitalizeText } from '@/domain/recovery/letter/french';
+import { capitalizeText } from '@/domain/input/text';
 import type { Bucket } from '@/domain/statistics/computeStatistics';
 import type { Pace } from '@/domain/statistics/pace';
 import type { PeriodKind } from '@/domain/statistics/period';
@@ -18,6 +17,7 @@ import type { SubjectSeries } from '@/hooks/statistics/useSubjectSeries';
 import { AxisLabel, ColumnAxis } from './AxisLabel';
 import { ColumnChart } from './ColumnChart';
 import { Headline } from './Headline';
+import { LegendRow } from './LegendRow';
 import { SelectionRow } from './SelectionRow';
 
 const CHART_HEIGHT = 136;
@@ -47,16 +47,10 @@ function ValueAxis({ maximum }: { maximum: number }): ReactNode {
 
 function BarBreakdown({ bar, series }: { bar: Bucket; series: SubjectSeries[] }): ReactNode {
   const { formatDuration } = useFormatters();
-  return series.map(({ key, name, color }, index) => {
+  return series.map((subject, index) => {
     const minuteCount = bar.subjectMinutes[index];
     return minuteCount ? (
-      <View key={key} accessible className="flex-row items-center gap-2">
-        <ColorDot color={color} />
-        <Text className="flex-1" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text color="onSurfaceVariant">{formatDuration(minuteCount)}</Text>
-      </View>
+      <LegendRow key={subject.key} subject={subject} value={formatDuration(minuteCount)} />
     ) : null;
   });
 }

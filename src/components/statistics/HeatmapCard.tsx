@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
-import { capitalizeText } from '@/domain/recovery/letter/french';
+import { capitalizeText } from '@/domain/input/text';
 import type { Bucket } from '@/domain/statistics/computeStatistics';
 import { listIntensityLevels } from '@/domain/statistics/scale';
 import { useFormatters } from '@/hooks/app/useFormatters';

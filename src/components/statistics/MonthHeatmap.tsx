@@ -2,13 +2,12 @@ import { daysInWeek } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import { addPlainDays, countDaysBetween } from '@/domain/calendar/plainDate';
 import { getPeriod } from '@/domain/statistics/period';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useChartLabels } from '@/hooks/statistics/useChartLabels';
 
-import { ColumnAxis } from './AxisLabel';
+import { AxisLabel, ColumnAxis } from './AxisLabel';
 import type { HeatmapProps } from './heatmap';
 
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
@@ -37,9 +36,9 @@ export function MonthHeatmap({ cells, selectedIndex, onSelect }: HeatmapProps): 
           className={`m-0.5 flex-1 items-center justify-center rounded-xl border-2 ${isSelected ? 'border-onSurface' : 'border-transparent'}`}
           style={{ backgroundColor: cell.fill }}
         >
-          <Text variant="caption" weight="medium" color={cell.textColor} maxFontSizeMultiplier={1.4}>
-            {index + 1}
-          </Text>
+          <AxisLabel color={cell.textColor} isActive={cell.minuteCount > 0}>
+            {String(index + 1)}
+          </AxisLabel>
         </View>
       </Pressable>
     );

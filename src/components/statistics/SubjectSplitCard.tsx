@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { ColorDot } from '@/components/ui/ColorDot';
 import { Text } from '@/components/ui/Text';
 import type { Statistics } from '@/domain/statistics/computeStatistics';
 import { useFormatters } from '@/hooks/app/useFormatters';
@@ -12,6 +11,7 @@ import type { SubjectSeries } from '@/hooks/statistics/useSubjectSeries';
 
 import { AxisLabel } from './AxisLabel';
 import { Donut } from './Donut';
+import { LegendRow } from './LegendRow';
 
 /** A longer legend goes below the donut, where names have the card's full width. */
 const MAX_SIDE_LEGEND_LENGTH = 4;
@@ -25,7 +25,7 @@ export function SubjectSplitCard({
 }): ReactNode {
   const { t } = useTranslation('statistics');
   const { formatDuration } = useFormatters();
-  const { formatPercent, formatEntry } = useChartLabels();
+  const { formatPercent } = useChartLabels();
   const { completedCount, abandonedCount } = statistics;
   const sessionCount = completedCount + abandonedCount;
   const isSideLegend = series.length <= MAX_SIDE_LEGEND_LENGTH;
@@ -34,32 +34,17 @@ export function SubjectSplitCard({
     <Card title={t('split.title')}>
       <View className="flex-row flex-wrap items-center justify-center gap-5">
         <Donut series={series}>
-          <Text variant="heading" maxFontSizeMultiplier={1.2}>
-            {sessionCount}
-          </Text>
+          <Text variant="heading">{sessionCount}</Text>
           <AxisLabel>{t('split.sessions', { count: sessionCount })}</AxisLabel>
         </Donut>
         <View className={`grow gap-2 ${isSideLegend ? 'basis-36' : 'basis-full'}`}>
-          {series.map(({ key, name, color, minuteCount }) => (
-            <View
-              key={key}
-              accessible
-              role="img"
-              aria-label={formatEntry(name, minuteCount)}
-              className="flex-row items-center gap-2"
-            >
-              <ColorDot color={color} />
-              <View
-                className={`flex-1 ${isSideLegend ? '' : 'flex-row flex-wrap items-center justify-between gap-x-2'}`}
-              >
-                <Text numberOfLines={2} className="shrink">
-                  {name}
-                </Text>
-                <Text variant="caption" color="onSurfaceVariant">
-                  {formatDuration(minuteCount)} · {formatPercent(minuteCount / statistics.minuteCount)}
-                </Text>
-              </View>
-            </View>
+          {series.map((subject) => (
+            <LegendRow
+              key={subject.key}
+              subject={subject}
+              value={`${formatDuration(subject.minuteCount)} · ${formatPercent(subject.minuteCount / statistics.minuteCount)}`}
+              isStacked={isSideLegend}
+            />
           ))}
         </View>
       </View>

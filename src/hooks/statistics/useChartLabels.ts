@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { capitalizeText } from '@/domain/recovery/letter/french';
+import { capitalizeText } from '@/domain/input/text';
 import type { Period } from '@/domain/statistics/period';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useToday } from '@/hooks/calendar/useToday';

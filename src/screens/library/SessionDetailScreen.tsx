@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { KpiRow } from '@/components/ui/KpiRow';
+import { OverlineFallback } from '@/components/ui/OverlineFallback';
 import { Screen } from '@/components/ui/Screen';
 import { getLocalTimes } from '@/domain/statistics/localTime';
 import { useFormatters } from '@/hooks/app/useFormatters';
@@ -37,6 +38,7 @@ export function SessionDetailScreen({ route }: StaticScreenProps<{ sessionId: st
   const { date, startTime, endTime } = getLocalTimes(session);
   return (
     <Screen title={getSubjectName(session)} overline={formatDate(date)}>
+      <OverlineFallback>{formatDate(date)}</OverlineFallback>
       <Card tone="primary">
         <ArtworkReplay theme={session.theme} styleCode={session.styleCode} />
       </Card>

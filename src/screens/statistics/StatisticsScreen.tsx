@@ -5,6 +5,7 @@ import { StartSessionButton } from '@/components/library/StartSessionButton';
 import { PeriodDashboard } from '@/components/statistics/PeriodDashboard';
 import { StepButtons } from '@/components/statistics/StepButtons';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { OverlineFallback } from '@/components/ui/OverlineFallback';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { PERIOD_KINDS } from '@/domain/statistics/period';
@@ -42,6 +43,7 @@ export function StatisticsScreen(): ReactNode {
         />
       }
     >
+      <OverlineFallback>{formatPeriod(period)}</OverlineFallback>
       <SegmentedTabs
         label={t('periodLabel')}
         options={PERIOD_KINDS.map((value) => ({ value, label: t(`periods.${value}`) }))}

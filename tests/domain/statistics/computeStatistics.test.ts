@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeStatistics, getHistoryRange } from '@/domain/statistics/computeStatistics';
 import { getPeriod } from '@/domain/statistics/period';
