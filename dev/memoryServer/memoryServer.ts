@@ -5,6 +5,7 @@ import { fromChange, toChange } from '@/services/sync/changes';
 import { respondWithFault, waitForDelay, type Fault } from './faults';
 import { createErrorResponse, type Route } from './route';
 import { createRoutes } from './routes';
+import { publishRuleSet } from './ruleSetRoutes';
 import { MemorySocket } from './socket';
 import { createServerState, findAccount, findChange, openSession, storeChange, type Account } from './state';
 
@@ -69,18 +70,8 @@ export class MemoryServer implements Pick<Services, 'apiUrl' | 'fetch' | 'create
     return entities as Entity<Type>[];
   }
 
-  /** Activates a new version, made of the active rule set with `fields` replaced. */
   publishRuleSet(fields: Partial<RuleSet> = {}): void {
-    const { ruleSet } = this.state;
-    const { version, publishedAt, changeNote } = ruleSet;
-    this.state.ruleSet = {
-      ...ruleSet,
-      version: version + 1,
-      publishedAt: this.state.now(),
-      earlierVersions: [{ version, publishedAt, changeNote }, ...ruleSet.earlierVersions],
-      ...fields,
-    };
-    this.state.signals.emit({ type: 'rule_set_published' });
+    publishRuleSet(this.state, fields);
   }
 
   private getAccount(userId: string): Account {

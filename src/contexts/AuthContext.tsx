@@ -18,7 +18,10 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactElemen
   const [service] = useState(() => new AuthService(services));
   const state = useSyncExternalStore(service.state.subscribe, service.state.get);
 
-  useEffect(() => void service.restore(), [service]);
+  useEffect(() => {
+    void service.restore();
+    return () => service.dispose();
+  }, [service]);
 
   const auth = useMemo(() => {
     const { requestCode, verifyCode, signOut, deleteAccount } = service;

@@ -2,49 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_PROFILE } from '@/domain/records';
 
+import { createAcademicYear, createSubject } from '../../dev/sampleRecords';
+
+export { createAcademicYear, createSubject };
+
 /** Sunday 10 January 2027, 10:00 in Brussels. */
 export const DEFAULT_NOW = Date.parse('2027-01-10T10:00:00+01:00');
 
 export function createProfile(fields = {}) {
   return { ...DEFAULT_PROFILE, nationalityStatus: 'eu', hasAnsweredEligibilityQuestions: true, ...fields };
-}
-
-export function createAcademicYear(fields = {}) {
-  return {
-    id: randomUUID(),
-    label: '2026-2027',
-    institutionType: 'university',
-    programme: 'Droit',
-    cycle: 'bachelor',
-    programmeCredits: 180,
-    creditsEnrolled: 60,
-    creditsEarned: 0,
-    creditsRecognised: 0,
-    recognitionSourceProgramme: null,
-    blockOneCreditsEarned: null,
-    bridgingCreditsRequired: 0,
-    bridgingCreditsEarned: null,
-    reducedLoadBasis: null,
-    hasExamsRemaining: true,
-    situations: [],
-    ...fields,
-  };
-}
-
-export function createSubject(fields = {}) {
-  return {
-    id: randomUUID(),
-    yearId: randomUUID(),
-    name: 'Droit romain',
-    credits: 5,
-    examDate: null,
-    status: 'planned',
-    curriculumBlock: 'block_1',
-    hasResit: true,
-    colorIndex: 0,
-    priorStudyHours: 0,
-    ...fields,
-  };
 }
 
 export function createTodo(fields = {}) {
@@ -133,4 +99,17 @@ export function toTypedEntities(recordsByType) {
   return Object.entries(recordsByType).flatMap(([type, entities]) =>
     entities.map((entity) => ({ type, entity })),
   );
+}
+
+/** A year with one subject, which has one to-do. */
+export function createRecordTree() {
+  const year = createAcademicYear();
+  const subject = createSubject({ yearId: year.id });
+  const todo = createTodo({ subjectId: subject.id });
+  return {
+    year,
+    subject,
+    todo,
+    records: toTypedEntities({ year: [year], subject: [subject], todo: [todo] }),
+  };
 }

@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { useAuth } from '@/contexts/AuthContext';
 import { useConfirm } from '@/contexts/ConfirmContext';
+import { useAction } from '@/hooks/app/useAction';
 import type { AccountFailure } from '@/hooks/records/useAccountReadiness';
 
 const ILLUSTRATIONS = {
@@ -36,11 +37,12 @@ export function AccountFailureState({
   onRetry,
 }: {
   failure: AccountFailure;
-  onRetry: () => void;
+  onRetry: () => Promise<void>;
 }): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const { signOut } = useAuth();
   const confirm = useConfirm();
+  const retry = useAction(onRetry);
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
@@ -52,16 +54,19 @@ export function AccountFailureState({
     if (isConfirmed) await signOut();
   }
 
+  const footer = (
+    <>
+      <Button label={t('common:actions.retry')} isLoading={retry.isPending} onPress={retry.run} />
+      <Button label={t('rows.signOut')} variant="ghost" onPress={() => void confirmSignOut()} />
+    </>
+  );
   return (
-    <Screen exit="none">
+    <Screen exit="none" footer={footer}>
       <EmptyState
         illustration={ILLUSTRATIONS[failure]}
         title={t(`gate.${failure}.title`)}
         message={t(`gate.${failure}.message`)}
-      >
-        <Button label={t('common:actions.retry')} onPress={onRetry} />
-        <Button label={t('rows.signOut')} variant="ghost" onPress={() => void confirmSignOut()} />
-      </EmptyState>
+      />
     </Screen>
   );
 }

@@ -8,13 +8,16 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useFlaggedChangeActions } from '@/hooks/settings/useFlaggedChangeActions';
-import { toTypedEntity, type FlaggedRecord } from '@/services/storage/storedRecord';
+import { toTypedEntity, type FlaggedRecord, type RejectionReason } from '@/services/storage/storedRecord';
 
 import { describeEntity } from './describeEntity';
 
 const MAX_CONTENT_LINE_COUNT = 8;
 
-function getExplanationKey({ rejection, entity }: FlaggedRecord) {
+function getExplanationKey({
+  rejection,
+  entity,
+}: FlaggedRecord): RejectionReason | 'restored' | 'deletionRefused' {
   if (rejection.reason === 'corrupt') return entity ? 'restored' : 'corrupt';
   return rejection.entity ? rejection.reason : 'deletionRefused';
 }

@@ -66,7 +66,8 @@ export function HelpGroup(): ReactNode {
         icon="chatbubble-ellipses"
         tone="incomplete"
         title={t('rows.report')}
-        onPress={() => navigation.navigate('ReportForm', { screen: 'Settings' })}
+        subtitle={t('rows.reportHint')}
+        onPress={() => navigation.navigate('ReportForm', { origin: 'Settings' })}
       />
       <ListRow
         icon="chatbubbles"

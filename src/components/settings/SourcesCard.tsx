@@ -20,7 +20,7 @@ export function SourcesCard(): ReactNode {
         {t('about.ruleSet', { academicYear, version, date: formatDate(publishedAt) })}
       </Text>
       {sources.map((source) => (
-        <View key={source.id}>
+        <View key={source.id} className={`border-t border-outline ${source.url ? '' : 'gap-3 pt-3'}`}>
           <SourceLink sourceId={source.id} />
           <Text variant="caption" color="onSurfaceVariant">
             {describeSourceState(source, translateVerdict, formatDate)}

@@ -6,6 +6,7 @@ import { useSyncSummary } from '@/hooks/settings/useSyncSummary';
 
 const APPEARANCES = {
   saved: { icon: 'cloud-done', tone: 'eligible' },
+  savedExceptFlagged: { icon: 'cloud-done', tone: 'incomplete' },
   waiting: { icon: 'cloud-upload', tone: 'incomplete' },
   offline: { icon: 'cloud-offline', tone: 'incomplete' },
   server: { icon: 'cloud-offline', tone: 'atRisk' },

@@ -12,15 +12,17 @@ function getDownloadState({ localValues, syncClient }: AccountScope): Readiness 
   const hasRuleSet = readRuleSet(localValues) !== undefined;
   if (hasRuleSet && readCheckpoint(localValues).hasCompletedPull) return 'ready';
 
-  const { isOnline, isSyncing, failure } = syncClient.status.get();
-  if (isSyncing) return 'downloading';
+  const { isOnline, failure } = syncClient.status.get();
   if (!hasRuleSet && isAppUpdateRequired(localValues)) return 'updateRequired';
   if (failure === 'server') return isOnline ? 'unreachable' : 'offline';
   return failure === 'device' ? 'storage' : 'downloading';
 }
 
 /** Opens the store and runs the sync client. `ready` means that the first pull and a rule set are stored. */
-export function useAccountReadiness(scope: AccountScope): { readiness: Readiness; retry: () => void } {
+export function useAccountReadiness(scope: AccountScope): {
+  readiness: Readiness;
+  retry: () => Promise<void>;
+} {
   const [openState, setOpenState] = useState<'opening' | 'open' | AccountFailure>('opening');
   const downloadState = useSyncExternalStore(scope.syncClient.status.subscribe, () =>
     getDownloadState(scope),
@@ -38,6 +40,7 @@ export function useAccountReadiness(scope: AccountScope): { readiness: Readiness
     return () => scope.syncClient.stop();
   }, [scope, openState]);
 
-  if (openState !== 'open') return { readiness: openState, retry: () => setOpenState('opening') };
-  return { readiness: downloadState, retry: () => void scope.syncClient.refresh() };
+  if (openState !== 'open')
+    return { readiness: openState, retry: () => Promise.resolve(setOpenState('opening')) };
+  return { readiness: downloadState, retry: () => scope.syncClient.refresh() };
 }

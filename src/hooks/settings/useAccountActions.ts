@@ -8,20 +8,22 @@ import { useShowToast } from '@/contexts/ToastContext';
 import { toPlainDate } from '@/domain/calendar/plainDate';
 import { useAction } from '@/hooks/app/useAction';
 import { unwrapResponse } from '@/services/api/client';
+import { listUnsentReports } from '@/services/reports/reportQueue';
 import { collectDeviceData } from '@/services/storage/dataExport';
 
 type Action = ReturnType<typeof useAction<[]>>;
 
 export function useSignOut(): Action {
   const { t } = useTranslation('settings');
-  const { store, syncClient } = useAccount();
+  const { store, localValues, syncClient } = useAccount();
   const { signOut } = useAuth();
   const confirm = useConfirm();
 
   return useAction(async () => {
     await syncClient.syncNow();
-    const unsentRecords = new Set([...store.listPendingRecords(), ...store.listFlaggedRecords()]);
-    const count = unsentRecords.size;
+    const refusedRecords = store.listFlaggedRecords().filter(({ rejection }) => rejection.entity);
+    const unsentRecords = new Set([...store.listPendingRecords(), ...refusedRecords]);
+    const count = unsentRecords.size + listUnsentReports(localValues).length;
     const isConfirmed = await confirm(
       count === 0
         ? { title: t('signOut.title'), message: t('signOut.message'), confirmLabel: t('signOut.confirm') }

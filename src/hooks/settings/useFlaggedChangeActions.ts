@@ -5,7 +5,7 @@ import { useConfirm } from '@/contexts/ConfirmContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/app/useAction';
-import type { FlaggedRecord } from '@/services/storage/storedRecord';
+import { toTypedEntity, type FlaggedRecord } from '@/services/storage/storedRecord';
 
 interface FlaggedChangeActions {
   resend: () => void;
@@ -22,8 +22,9 @@ export function useFlaggedChangeActions(record: FlaggedRecord): FlaggedChangeAct
   const { type, id, rejection } = record;
 
   const resend = useAction(async () => {
-    if (type === 'verdict') return;
-    await (rejection.entity ? store.saveRecord(type, rejection.entity) : store.deleteRecord(type, id));
+    const change = rejection.entity && toTypedEntity(type, rejection.entity);
+    if (type === 'verdict' || change?.type === 'verdict') return;
+    await (change ? store.saveRecords([change]) : store.deleteRecord(type, id));
     await store.dismissRejection(record);
   });
 

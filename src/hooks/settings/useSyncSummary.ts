@@ -3,22 +3,29 @@ import { useSyncExternalStore } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
 import type { SyncStatus } from '@/services/sync/syncClient';
 
-export type SyncState = 'saved' | 'waiting' | 'offline' | NonNullable<SyncStatus['failure']>;
+type SyncState = 'saved' | 'savedExceptFlagged' | 'waiting' | 'offline' | NonNullable<SyncStatus['failure']>;
 
-export interface SyncSummary extends Pick<SyncStatus, 'isSyncing' | 'lastSyncedAt'> {
+interface SyncSummary extends Pick<SyncStatus, 'isSyncing' | 'lastSyncedAt'> {
   state: SyncState;
   pendingCount: number;
 }
 
-function getSyncState({ isOnline, failure }: SyncStatus, pendingCount: number): SyncState {
+function getSyncState(
+  { isOnline, failure }: SyncStatus,
+  pendingCount: number,
+  flaggedCount: number,
+): SyncState {
   if (!isOnline && failure !== 'device') return 'offline';
-  return failure ?? (pendingCount > 0 ? 'waiting' : 'saved');
+  if (failure) return failure;
+  if (pendingCount > 0) return 'waiting';
+  return flaggedCount > 0 ? 'savedExceptFlagged' : 'saved';
 }
 
 export function useSyncSummary(): SyncSummary {
   const { store, syncClient } = useAccount();
   const status = useSyncExternalStore(syncClient.status.subscribe, syncClient.status.get);
   const pendingCount = useSyncExternalStore(store.subscribe, () => store.listPendingRecords().length);
+  const flaggedCount = useSyncExternalStore(store.subscribe, () => store.listFlaggedRecords().length);
   const { isSyncing, lastSyncedAt } = status;
-  return { state: getSyncState(status, pendingCount), pendingCount, isSyncing, lastSyncedAt };
+  return { state: getSyncState(status, pendingCount, flaggedCount), pendingCount, isSyncing, lastSyncedAt };
 }

@@ -18,7 +18,8 @@ export const settings: typeof french = {
     weeklyTargetValue: '{{hours}}\u00A0h',
     eligibilityQuestions: 'Your situation',
     eligibilityQuestionsHint: 'Nationality and entrance exams',
-    report: 'Report an error or ask a question',
+    report: 'Report an error',
+    reportHint: 'Or ask a question',
     myReports: 'My reports',
     export: 'Export my data',
     exportHint: 'A JSON file to keep wherever you like',
@@ -44,6 +45,10 @@ export const settings: typeof french = {
       saved: {
         title: 'Everything is saved',
         message: 'Your data is on this phone and in your account. You will find it on all your devices.',
+      },
+      savedExceptFlagged: {
+        title: 'Sync finished',
+        message: 'Everything is in your account, except perhaps what is left to check below.',
       },
       waiting: {
         title: 'Waiting to send',
@@ -191,7 +196,8 @@ export const settings: typeof french = {
     inAccountHint:
       'Your e-mail address, path, situation, subjects and to-dos, sessions, simulations, verdicts, letters, refusals and reports',
     onDevice: 'Only on this phone',
-    onDeviceHint: 'Your answers about financial aid, your reminders, the theme and the running session',
+    onDeviceHint:
+      'Your answers about financial aid, your reminders, your drafts, the theme and the running session',
     control: 'You stay in control',
     controlHint: 'Export your data or delete your account at any time, in Settings',
     sources: 'Sources',

@@ -16,7 +16,8 @@ export const settings = {
     weeklyTargetValue: '{{hours}} h',
     eligibilityQuestions: 'Ta situation',
     eligibilityQuestionsHint: 'Nationalité et examens d’entrée',
-    report: 'Signaler une erreur ou poser une question',
+    report: 'Signaler une erreur',
+    reportHint: 'Ou poser une question',
     myReports: 'Mes signalements',
     export: 'Exporter mes données',
     exportHint: 'Un fichier JSON, à garder où tu veux',
@@ -43,6 +44,10 @@ export const settings = {
         title: 'Tout est enregistré',
         message:
           'Tes données sont sur ce téléphone et dans ton compte. Tu les retrouves sur tous tes appareils.',
+      },
+      savedExceptFlagged: {
+        title: 'Synchronisation terminée',
+        message: 'Tout est dans ton compte, sauf peut-être ce qui reste à vérifier ci-dessous.',
       },
       waiting: {
         title: 'Envoi en attente',
@@ -198,7 +203,7 @@ export const settings = {
     inAccountHint:
       'Ton adresse e-mail, ton parcours, ta situation, tes cours et tâches, tes sessions, simulations, verdicts, lettres, refus et signalements',
     onDevice: 'Seulement sur ce téléphone',
-    onDeviceHint: 'Tes réponses sur les aides, tes rappels, le thème et la session en cours',
+    onDeviceHint: 'Tes réponses sur les aides, tes rappels, tes brouillons, le thème et la session en cours',
     control: 'Tu gardes la main',
     controlHint: 'Exporte tes données ou supprime ton compte à tout moment, dans les réglages',
     sources: 'Sources',

@@ -17,6 +17,8 @@ interface SignedInState {
   status: 'signedIn';
   user: User;
   scope: AccountScope;
+  /** False when the account was restored at launch. */
+  isNewSignIn: boolean;
 }
 
 interface SignedOutState {
@@ -44,7 +46,7 @@ export class AuthService {
   async restore(): Promise<void> {
     try {
       const [account, token] = await Promise.all([this.readUsableAccount(), this.services.tokenStore.read()]);
-      if (account && token) return this.enterAccount(account, token);
+      if (account && token) return this.enterAccount({ user: account, token, isNewSignIn: false });
       // The iOS keychain outlives an uninstall.
       if (token) await this.services.tokenStore.clear();
       this.state.set({ status: 'signedOut', reason: account && 'expired', email: account?.email ?? null });
@@ -52,6 +54,12 @@ export class AuthService {
       // Signing in again reopens the same records.
       this.state.set({ status: 'signedOut', reason: null, email: null });
     }
+  }
+
+  /** Stops all writes, so that another instance can open the same records. */
+  dispose(): void {
+    const state = this.state.get();
+    if (state.status === 'signedIn') void this.leaveAccount(state.scope);
   }
 
   readonly requestCode = (
@@ -99,7 +107,7 @@ export class AuthService {
     await tokenStore.clear();
     await writeLocalAccount(storage, { user });
     await tokenStore.write(token);
-    this.enterAccount(user, token);
+    this.enterAccount({ user, token, isNewSignIn: true });
   }
 
   private async readUsableAccount(): Promise<User | null> {
@@ -109,7 +117,15 @@ export class AuthService {
     return null;
   }
 
-  private enterAccount(user: User, token: string): void {
+  private enterAccount({
+    user,
+    token,
+    isNewSignIn,
+  }: {
+    user: User;
+    token: string;
+    isNewSignIn: boolean;
+  }): void {
     const scope: AccountScope = createAccountScope(this.services, {
       userId: user.id,
       token,
@@ -117,7 +133,7 @@ export class AuthService {
       // The next refresh tries again.
       onRefresh: () => void this.refreshUser(scope).catch(() => undefined),
     });
-    this.state.set({ status: 'signedIn', user, scope });
+    this.state.set({ status: 'signedIn', user, scope, isNewSignIn });
   }
 
   /** Returns false if `scope` has been left already: several requests can fail at once. */

@@ -17,7 +17,7 @@ export class LocalValueStore {
   load(entries: Map<string, string>): void {
     const values = [...entries]
       .filter(([key]) => key.startsWith(KEY_PREFIX))
-      .map(([key, text]) => [key.slice(KEY_PREFIX.length), parseJson(text)]);
+      .map(([key, text]) => [key.slice(KEY_PREFIX.length), parseJson(text)] as const);
     this.values.set(Object.fromEntries(values));
   }
 

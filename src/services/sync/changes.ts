@@ -1,4 +1,4 @@
-import type { Change, Entity, PushChange } from '@/domain/records';
+import type { Change, PushChange } from '@/domain/records';
 import type { ApiClient } from '@/services/api/client';
 import type { Clock } from '@/services/device/services';
 import type { LocalValueStore } from '@/services/storage/localValueStore';
@@ -19,6 +19,6 @@ export function toChange({ type, id, updatedAt, entity }: StoredRecord): PushCha
 
 /** The local record for the server's version. A rejection stays attached until it is dismissed. */
 export function fromChange({ type, id, updatedAt, data }: Change, rejection?: Rejection): StoredRecord {
-  const entity = data && ({ ...data, id } as Entity);
+  const entity = data && { ...data, id };
   return { type, id, updatedAt, entity, rejection, syncState: rejection ? 'rejected' : 'synced' };
 }

@@ -4,7 +4,7 @@ const CHECKPOINT_KEY = `${INTERNAL_KEY_PREFIX}checkpoint`;
 export const INITIAL_CURSOR = 0;
 
 /** How far this device has synchronised. */
-export interface Checkpoint {
+interface Checkpoint {
   cursor: number;
   epoch: string | null;
   /** Server time less device time. */

@@ -15,7 +15,7 @@ import { splitIntoBatches } from './batches';
 import { fromChange, toChange, type SyncDependencies } from './changes';
 
 /** The server's answer for a record, with the version that was sent. */
-export interface Receipt {
+interface Receipt {
   sentRecord: StoredRecord;
   result: PushResult;
 }
@@ -106,7 +106,10 @@ export function flagOrphans(store: RecordStore, deferrals: Receipt[]): Promise<v
       const parentReference = getParentReference(toTypedEntity(record.type, record.entity));
       const parent = parentReference && store.getStoredRecord(parentReference);
       const isParentQueued = parent?.syncState === 'pending' && parent.entity !== null;
-      return isParentQueued ? [] : [rejectRecord(record, result, 'parent_deleted')];
+      // The pull since the push skipped this record, so the copy in `result` may be outdated.
+      return isParentQueued
+        ? []
+        : [{ ...rejectRecord(record, result, 'parent_deleted'), needsRefetch: true }];
     }),
   );
 }

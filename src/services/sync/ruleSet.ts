@@ -5,7 +5,7 @@ import { INTERNAL_KEY_PREFIX, type LocalValueStore } from '@/services/storage/lo
 import type { SyncDependencies } from './changes';
 
 const SUPPORTED_SCHEMA_VERSION = 1;
-const RULE_SET_KEY = `${INTERNAL_KEY_PREFIX}ruleSet`;
+export const RULE_SET_KEY = `${INTERNAL_KEY_PREFIX}ruleSet`;
 const LAST_FETCH_KEY = `${INTERNAL_KEY_PREFIX}lastRuleSetFetch`;
 
 interface RuleSetFetch extends Pick<RuleSet, 'version' | 'schemaVersion'> {

@@ -39,6 +39,7 @@ export class SyncClient {
     lastSyncedAt: null,
     failure: null,
   });
+  readonly completedCycleCount = createObservable(0);
   private subscriptions: Unsubscribe[] = [];
   private closeSocket: Unsubscribe | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -114,6 +115,7 @@ export class SyncClient {
     this.failureCount = hasPendingRecords ? this.failureCount + 1 : 0;
     if (hasPendingRecords) this.schedule(getRetryDelayMs(this.failureCount));
     this.updateStatus({ isSyncing: false, lastSyncedAt: this.options.clock.now(), failure: null });
+    this.completedCycleCount.set(this.completedCycleCount.get() + 1);
   }
 
   private handleEnvironmentChange(): void {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestAccount } from '../../support/device';
 import { createAcademicYear, createSubject, createTodo, DEFAULT_NOW } from '../../support/factories';

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { isAppUpdateRequired, readRuleSet } from '@/services/sync/ruleSet';
-
 import { createTestAccount } from '../../support/device';
 import {
   createAcademicYear,
   createLetter,
+  createRecordTree,
   createStudySession,
   createSubject,
   createTodo,
@@ -14,9 +13,7 @@ import {
 } from '../../support/factories';
 
 const DAY_MS = 86_400_000;
-const year = createAcademicYear();
-const subject = createSubject({ yearId: year.id });
-const todo = createTodo({ subjectId: subject.id });
+const { year, subject, todo, records } = createRecordTree();
 
 let now;
 let account;
@@ -40,7 +37,7 @@ beforeEach(async () => {
   now = DEFAULT_NOW;
   account = createTestAccount(() => ++now);
   server = account.server;
-  server.putRecords(account.userId, toTypedEntities({ year: [year], subject: [subject], todo: [todo] }));
+  server.putRecords(account.userId, records);
   phone = await account.addDevice({ clock: { now: () => ++now } });
   tablet = await account.addDevice({ clock: { now: () => ++now } });
 });
@@ -222,93 +219,5 @@ describe('refusals', () => {
     await phone.store.saveRecord('subject', { ...subject, name: 'Kept' });
     await expect(phone.sync()).rejects.toMatchObject({ name: 'ApiError' });
     expect(phone.store.listPendingRecords()).toMatchObject([{ entity: { name: 'Kept' } }]);
-  });
-});
-
-describe('recovery', () => {
-  function restoreDatabase(snapshot) {
-    server.state.accounts.set(account.userId, snapshot);
-    server.state.epoch = randomUUID();
-  }
-
-  function takeSnapshot() {
-    const stored = server.state.accounts.get(account.userId);
-    return { ...stored, rows: new Map(stored.rows) };
-  }
-
-  test('after a database restore, a device sends back a synced session that it has not loaded', async () => {
-    const snapshot = takeSnapshot();
-    const session = createStudySession();
-    await phone.store.saveRecord('session', session);
-    await phone.sync();
-    restoreDatabase(snapshot);
-    await (await phone.restart()).sync();
-    expect(account.listServerRecords('session')).toEqual([session]);
-  });
-
-  test('after a database restore, a deleted record stays deleted', async () => {
-    const snapshot = takeSnapshot();
-    await phone.store.deleteRecord('todo', todo.id);
-    await phone.sync();
-    restoreDatabase(snapshot);
-    await (await phone.restart()).sync();
-    expect(account.listServerRecords('todo')).toEqual([]);
-  });
-
-  test('a restore between a pull and a push does not flag a child of a lost parent', async () => {
-    const newTodo = createTodo({ subjectId: subject.id });
-    const { fetch } = phone.services;
-    phone.services.fetch = (request) => {
-      if (request.method === 'POST') {
-        restoreDatabase({ ...takeSnapshot(), rows: new Map(), cursor: 0 });
-        phone.services.fetch = fetch;
-      }
-      return fetch(request);
-    };
-    await phone.store.saveRecord('todo', newTodo);
-    await phone.sync();
-    expect(account.listServerRecords('todo')).toContainEqual(newTodo);
-  });
-
-  test('a page whose storage write failed is pulled again', async () => {
-    await tablet.store.saveRecord('subject', { ...subject, name: 'Edited' });
-    await tablet.sync();
-    jest.spyOn(phone.services.storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
-    await expect(phone.sync()).rejects.toThrow('Disk full');
-    await phone.sync();
-    expect(phone.store.list('subject')[0].name).toBe('Edited');
-  });
-
-  test('a corrupt record is fetched again', async () => {
-    await phone.services.storage.setItem(
-      `user/${account.userId}/record/subject/${subject.id}`,
-      '{"updatedAt":17',
-    );
-    const restartedPhone = await phone.restart();
-    await restartedPhone.sync();
-    expect(restartedPhone.store.list('subject')).toEqual([subject]);
-  });
-});
-
-describe('rule set', () => {
-  test('an unchanged rule set is not fetched again', async () => {
-    server.requestLog.length = 0;
-    await (await phone.restart()).sync();
-    expect(server.requestLog).toEqual(['GET /sync']);
-  });
-
-  test('a new version is stored, even while pushes fail', async () => {
-    server.publishRuleSet();
-    server.setFault('serverError', 'POST /sync');
-    await phone.store.saveRecord('subject', { ...subject, name: 'Edited' });
-    await expect(phone.sync()).rejects.toMatchObject({ status: 503 });
-    expect(readRuleSet(phone.localValues).version).toBe(2);
-  });
-
-  test('a newer schemaVersion keeps the last usable rule set and requires an update', async () => {
-    server.publishRuleSet({ schemaVersion: 2 });
-    await phone.sync();
-    expect(readRuleSet(phone.localValues).version).toBe(1);
-    expect(isAppUpdateRequired(phone.localValues)).toBe(true);
   });
 });
