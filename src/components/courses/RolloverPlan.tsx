@@ -6,7 +6,7 @@ import { ChoiceList } from '@/components/ui/ChoiceList';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { MAX_ENROLLED_CREDITS } from '@/domain/planning/limits';
+import { MAX_ANNUAL_CREDITS } from '@/domain/path/yearForm';
 import type { Rollover } from '@/domain/planning/rollover';
 import type { RolloverForm, YearPlan } from '@/hooks/courses/useRolloverForm';
 
@@ -48,7 +48,7 @@ export function RolloverPlan({ rollover, form }: { rollover: Rollover; form: Rol
                 label={t('rollover.enrolled')}
                 subtitle={programme}
                 min={1}
-                max={MAX_ENROLLED_CREDITS}
+                max={MAX_ANNUAL_CREDITS}
                 value={enrolledCredits[id] ?? NaN}
                 onChange={(value) => setAnswers({ enrolledCredits: { ...enrolledCredits, [id]: value } })}
               />

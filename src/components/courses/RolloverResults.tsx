@@ -34,6 +34,18 @@ export function RolloverResults({ rollover, form }: { rollover: Rollover; form: 
           ))}
         </ListGroup>
       )}
+      {subjects.length > 0 && form.ambiguousCredits > 0 && (
+        <ListGroup>
+          <SwitchRow
+            title={t('rollover.overlap')}
+            subtitle={t('rollover.overlapHint', {
+              earned: t('common:credits', { count: form.ambiguousCredits }),
+            })}
+            value={form.deductsOverlap}
+            onChange={(deductsOverlap) => form.setAnswers({ deductsOverlap })}
+          />
+        </ListGroup>
+      )}
       {unlistedUnits.length > 0 && (
         <SectionTitle>{t('rollover.unlistedResults', { year: pastLabel })}</SectionTitle>
       )}

@@ -20,13 +20,13 @@ export function StepperInput({ label, color = 'onSurface', ...inputProps }: Step
   return (
     <TextInput
       aria-label={label}
-      placeholder="–"
+      placeholder="?"
       placeholderTextColor={colors.onSurfaceVariant}
       selectionColor={colors.link}
       keyboardAppearance={name}
       maxFontSizeMultiplier={maxScale}
       selectTextOnFocus
-      className="min-h-11 p-0 text-center font-poppins-semibold text-title"
+      className="min-h-11 p-0 text-center font-poppins-semibold text-title outline-none"
       style={{ color: colors[color], width: BASE_WIDTH * Math.min(Math.max(fontScale, 1), maxScale) }}
       {...inputProps}
     />

@@ -35,7 +35,7 @@ function NewTodoField({ subjectId, hint }: { subjectId: string; hint?: string })
     <TextField
       label={t('todos.label')}
       isLabelHidden
-      placeholder={t('todos.placeholder')}
+      placeholder={t('todos.label')}
       hint={hint}
       error={isTooLong ? t('todos.tooLong', { length: text.length, max: MAX_TODO_LENGTH }) : undefined}
       value={typedText}

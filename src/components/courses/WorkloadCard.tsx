@@ -18,7 +18,7 @@ export function WorkloadCard({ subject }: { subject: Subject }): ReactNode {
   const { state, totalHours, studiedHours, remainingHours, weeklyHours, daysToExam } =
     useComputeWorkload()(subject);
   const createKpi = (hours: number, label: string): { value: string; label: string } => ({
-    value: t('hours', { hours: formatNumber(hours) }),
+    value: t('hours', { hours: formatNumber(hours < 10 ? hours : Math.round(hours)) }),
     label,
   });
   const kpis = [createKpi(totalHours, t('subject.total')), createKpi(studiedHours, t('subject.studied'))];

@@ -6,10 +6,13 @@ import { View } from 'react-native';
 import { ListingWarnings } from '@/components/courses/ListingWarnings';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { StatusBadge } from '@/components/verdict/StatusBadge';
+import { STATUS_STYLES } from '@/components/verdict/statusStyles';
 import { useShowToast } from '@/contexts/ToastContext';
 import type { Verdict } from '@/domain/eligibility';
+import { describeNeed } from '@/domain/eligibility/wording';
 import { createBorderlineGrades, type OpenUnit } from '@/domain/planning/projection';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 import { useWhatIf } from '@/hooks/whatIf/useWhatIf';
@@ -29,6 +32,7 @@ interface GradeSimulatorProps {
 
 export function GradeSimulator({ verdict, units, yearId }: GradeSimulatorProps): ReactNode {
   const { t } = useTranslation('whatIf');
+  const { t: tVerdict } = useTranslation('verdict');
   const navigation = useNavigation();
   const showToast = useShowToast();
   const ruleSet = useRuleSet();
@@ -74,7 +78,7 @@ export function GradeSimulator({ verdict, units, yearId }: GradeSimulatorProps):
       <ListingWarnings />
       <ProjectionCard current={verdict} projected={projected} hasGrades={hasGrades} />
       <View className="flex-row flex-wrap gap-2">
-        <Chip icon="sparkles" label={t('minimum.title')} onPress={() => setOpenSheet('minimum')} />
+        <Chip icon="sparkles" label={t('minimum.open')} onPress={() => setOpenSheet('minimum')} />
         <Chip
           icon="git-branch-outline"
           label={t('scenarios.open')}
@@ -84,6 +88,9 @@ export function GradeSimulator({ verdict, units, yearId }: GradeSimulatorProps):
       {units.map((unit) => (
         <GradeRow key={unit.key} unit={unit} text={texts[unit.key] ?? ''} onChange={setText} />
       ))}
+      {hasGrades && (
+        <Notice {...STATUS_STYLES[projected.status]} message={describeNeed(projected, tVerdict)} />
+      )}
       {hasGrades && (
         <Button variant="ghost" label={t('clear')} onPress={() => replaceGrades({ grades: {} })} />
       )}

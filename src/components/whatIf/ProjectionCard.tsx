@@ -9,7 +9,6 @@ import { Disclaimer } from '@/components/verdict/Disclaimer';
 import { STATUS_STYLES } from '@/components/verdict/statusStyles';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getParameter, type Verdict } from '@/domain/eligibility';
-import { describeReason } from '@/domain/eligibility/wording';
 import { countGainedCredits } from '@/domain/planning/projection';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
@@ -21,21 +20,16 @@ interface ProjectionCardProps {
   hasGrades: boolean;
 }
 
+/** Its height does not depend on the grades, so that the steppers below it stay under the finger. */
 export function ProjectionCard({ current, projected, hasGrades }: ProjectionCardProps): ReactNode {
-  const { t } = useTranslation(['whatIf', 'verdict']);
+  const { t } = useTranslation('whatIf');
   const { t: tVerdict } = useTranslation('verdict');
   const { fills } = useTheme();
   const passGrade = getParameter(useRuleSet(), 'passGrade');
   const { tone } = STATUS_STYLES[projected.status];
-  const { milestone, reason } = projected;
+  const { milestone } = projected;
   const scope = milestone?.scope ?? 'total';
   const gainedCredits = countGainedCredits(current, projected);
-  // For these reasons, the figure alone would not explain the status.
-  const showsReason =
-    !milestone ||
-    reason === 'annual_programme_passed' ||
-    reason === 'jury_decision' ||
-    projected.requiresAnnualProgramme;
 
   function describeDifference(): string {
     if (!hasGrades) return t('prompt', { passGrade });
@@ -69,14 +63,9 @@ export function ProjectionCard({ current, projected, hasGrades }: ProjectionCard
         </>
       )}
       <View className="gap-1">
-        <Text weight="medium" className="text-center">
+        <Text variant="caption" weight="medium" className="text-center">
           {describeDifference()}
         </Text>
-        {showsReason && (
-          <Text color="onSurfaceVariant" className="text-center">
-            {projected.status === 'at_risk' ? t('wholeProgramme') : describeReason(projected, tVerdict)}
-          </Text>
-        )}
         <Disclaimer />
       </View>
     </Card>

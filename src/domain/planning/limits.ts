@@ -8,4 +8,3 @@ export const MAX_TODO_LENGTH = 200;
 export const MAX_SIMULATION_NAME_LENGTH = 80;
 export const MIN_WEEKLY_TARGET_HOURS = 1;
 export const MAX_WEEKLY_TARGET_HOURS = 80;
-export const MAX_ENROLLED_CREDITS = 120;

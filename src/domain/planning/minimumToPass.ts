@@ -70,23 +70,18 @@ function findYearMinimum(
   units: OpenUnit[],
   isEligibleWith: (results: SubjectResult[]) => boolean,
 ): OpenUnit[] | null {
-  const { id: yearId, creditsEnrolled, creditsRecognised } = summary.year;
+  const yearId = summary.year.id;
   const unfinishedBlock = findUnfinishedBlock(summary) ?? 'after_block_1';
-  const usefulCredits = creditsEnrolled + creditsRecognised;
+  const openCredits = sumCredits(units);
   const tables = {
-    block: listSelections(
-      units.filter(({ curriculumBlock }) => curriculumBlock === unfinishedBlock),
-      usefulCredits,
-    ),
-    other: listSelections(
-      units.filter(({ curriculumBlock }) => curriculumBlock !== unfinishedBlock),
-      usefulCredits,
-    ),
+    block: listSelections(units.filter(({ curriculumBlock }) => curriculumBlock === unfinishedBlock)),
+    other: listSelections(units.filter(({ curriculumBlock }) => curriculumBlock !== unfinishedBlock)),
   };
   const isEligible: SplitPredicate = ({ totalCredits, blockCredits }) =>
     isEligibleWith([
       toFinalResult({ yearId, credits: blockCredits, curriculumBlock: unfinishedBlock }, true),
       toFinalResult({ yearId, credits: totalCredits - blockCredits, curriculumBlock: 'after_block_1' }, true),
+      toFinalResult({ yearId, credits: openCredits - totalCredits, curriculumBlock: 'after_block_1' }, false),
     ]);
 
   const totalCredits = findLowestTotal(tables, isEligible);

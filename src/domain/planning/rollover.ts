@@ -11,7 +11,12 @@ import { foldText } from '@/domain/input/text';
 import type { AcademicYear, Subject, TypedEntity } from '@/domain/records';
 
 import { listYearOpenUnits, toFinalResult, type OpenUnit } from './projection';
-import { isPassedSubject, listYearSubjects, type PlanningInput } from './subjects';
+import {
+  countPossiblyStoredCredits,
+  isPassedSubject,
+  listYearSubjects,
+  type PlanningInput,
+} from './subjects';
 
 export interface Rollover {
   /** The latest academic year of the path that is over. */
@@ -68,6 +73,26 @@ function closeYear(summary: YearSummary, subjects: readonly Subject[]): Academic
     ),
   };
   return toStoredFigures(totals, subjects);
+}
+
+/** Takes the subjects that `earnedCredits` passes out of the stored figures that already include them. */
+export function deductStoredOverlap(
+  input: PlanningInput,
+  units: readonly OpenUnit[],
+  earnedCredits: EarnedCredits,
+): PlanningInput {
+  const years = input.years.map((year) => {
+    let remainingCredits = countPossiblyStoredCredits(year, input.subjects);
+    const storedResults = units
+      .filter(({ key, subject }) => subject?.yearId === year.id && earnedCredits[key])
+      .map((unit) => {
+        const credits = Math.min(unit.credits, remainingCredits);
+        remainingCredits -= credits;
+        return toFinalResult({ ...unit, credits }, true);
+      });
+    return storedResults.length > 0 ? toStoredFigures(year, storedResults) : year;
+  });
+  return { ...input, years };
 }
 
 /** `input` with a final result for each of `units`. Unchanged records keep their identity. */

@@ -10,6 +10,7 @@ import {
   type VerdictInput,
   type YearSummary,
 } from '@/domain/eligibility';
+import { clampNumber } from '@/domain/input/number';
 import type { AcademicYear, Subject, TypedEntity } from '@/domain/records';
 
 import { SUBJECT_COLOR_COUNT } from './limits';
@@ -74,17 +75,17 @@ export function createPlannedSubject(
 }
 
 /**
- * Whether passing `subject` may count its credits twice: the stored figure and the listed subjects
- * together exceed the annual programme, so the figure already includes some of those subjects.
+ * The credits that the stored figure of `year` must share with its `subjects`, because together they
+ * exceed the annual programme. Passing those subjects would count them twice.
  */
-export function mayBeInStoredFigures(
-  subject: Subject,
-  year: AcademicYear,
-  subjects: readonly Subject[],
-): boolean {
-  const otherSubjects = subjects.filter(({ id, yearId }) => yearId === year.id && id !== subject.id);
-  const accountedCredits = year.creditsEarned + sumCredits(otherSubjects) + subject.credits;
-  return year.creditsEarned > 0 && accountedCredits > year.creditsEnrolled;
+export function countOverlappingCredits(year: AcademicYear, subjects: readonly Subject[]): number {
+  const listedCredits = sumCredits(subjects.filter(({ yearId }) => yearId === year.id));
+  return clampNumber(year.creditsEarned + listedCredits - year.creditsEnrolled, 0, year.creditsEarned);
+}
+
+/** As `countOverlappingCredits`, except that a figure declared final may include any subject. */
+export function countPossiblyStoredCredits(year: AcademicYear, subjects: readonly Subject[]): number {
+  return year.hasExamsRemaining ? countOverlappingCredits(year, subjects) : year.creditsEarned;
 }
 
 /** The records that itemise a passed `subject` whose credits the stored figures of `year` include. */

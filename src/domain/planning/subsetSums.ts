@@ -1,4 +1,3 @@
-import { MAX_SUBJECT_CREDITS } from './limits';
 import type { OpenUnit } from './projection';
 
 export interface Selection {
@@ -7,10 +6,10 @@ export interface Selection {
 }
 
 /** At each index, the fewest `units` whose credits add up to that index. */
-function listSubjectSelections(units: OpenUnit[], maxCredits: number): (OpenUnit[] | undefined)[] {
+function listSubjectSelections(units: OpenUnit[]): (OpenUnit[] | undefined)[] {
   const selections: (OpenUnit[] | undefined)[] = [[]];
   for (const unit of units) {
-    for (let sum = Math.min(selections.length - 1, maxCredits - unit.credits); sum >= 0; sum--) {
+    for (let sum = selections.length - 1; sum >= 0; sum--) {
       const base = selections[sum];
       const existing = selections[sum + unit.credits];
       if (base && (!existing || base.length + 1 < existing.length)) {
@@ -24,14 +23,10 @@ function listSubjectSelections(units: OpenUnit[], maxCredits: number): (OpenUnit
 /**
  * At each index, a selection of that many credits, if one exists. The subjects behind an unlisted
  * unit are unknown, so any part of it can be taken; it only tops up the listed subjects.
- * Sums stop one subject beyond `usefulCredits`, after which no credit changes a verdict.
  */
-export function listSelections(units: OpenUnit[], usefulCredits: number): (Selection | undefined)[] {
+export function listSelections(units: OpenUnit[]): (Selection | undefined)[] {
   const unlistedUnit = units.find(({ subject }) => subject === null);
-  const subjectSelections = listSubjectSelections(
-    units.filter(({ subject }) => subject !== null),
-    usefulCredits + MAX_SUBJECT_CREDITS,
-  );
+  const subjectSelections = listSubjectSelections(units.filter(({ subject }) => subject !== null));
   const availableCredits = unlistedUnit?.credits ?? 0;
   let listedSum = 0;
   return Array.from({ length: subjectSelections.length + availableCredits }, (_, sum) => {

@@ -19,15 +19,17 @@ export interface Workload {
   daysToExam: number | null;
 }
 
+/** The history can hold 10,000 sessions, so each costs one lookup and no iterator step. */
 export function sumMinutesBySubject(
   sessions: readonly Pick<StudySession, 'subjectId' | 'focusedMin'>[],
-): ReadonlyMap<string, number> {
-  const minutesBySubjectId = new Map<string, number>();
-  for (const { subjectId, focusedMin } of sessions) {
-    if (subjectId === null) continue;
-    minutesBySubjectId.set(subjectId, (minutesBySubjectId.get(subjectId) ?? 0) + focusedMin);
-  }
-  return minutesBySubjectId;
+): ReadonlyMap<string | null, { minuteCount: number }> {
+  const totals = new Map<string | null, { minuteCount: number }>();
+  sessions.forEach(({ subjectId, focusedMin }) => {
+    const total = totals.get(subjectId);
+    if (total) total.minuteCount += focusedMin;
+    else totals.set(subjectId, { minuteCount: focusedMin });
+  });
+  return totals;
 }
 
 export function countDaysToExam(subject: Subject, today: PlainDate): number | null {

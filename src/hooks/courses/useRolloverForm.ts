@@ -4,6 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { getParameter, summarizePath, type YearSummary } from '@/domain/eligibility';
 import {
   continueProgrammes,
+  deductStoredOverlap,
   enterFinalResults,
   listChangedRecords,
   listContinuations,
@@ -11,6 +12,7 @@ import {
   type EarnedCredits,
   type Rollover,
 } from '@/domain/planning/rollover';
+import { countPossiblyStoredCredits } from '@/domain/planning/subjects';
 import { useRecordActions } from '@/hooks/records/useRecordActions';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
@@ -25,12 +27,16 @@ interface RolloverAnswers {
   /** By the id of the past year that the new one follows. */
   enrolledCredits: Record<string, number>;
   carriesSubjects: boolean;
+  /** The passed subjects are among the credits that the past year already stores. */
+  deductsOverlap: boolean;
 }
 
 export interface RolloverForm extends RolloverAnswers {
   setAnswers: (answers: Partial<RolloverAnswers>) => void;
   /** The past years with the answers entered. */
   closedYears: YearSummary[];
+  /** The stored credits that may include some of the subjects. */
+  ambiguousCredits: number;
   continuations: Continuation[];
   isDirty: boolean;
   isValid: boolean;
@@ -45,8 +51,9 @@ export function useRolloverForm(rollover: Rollover): RolloverForm {
   const ruleSet = useRuleSet();
   const [edits, setEdits] = useState<Partial<RolloverAnswers>>({});
 
-  const { earnedCredits = {}, carriesSubjects = true } = edits;
-  const closedInput = enterFinalResults(input, rollover.units, earnedCredits, ruleSet);
+  const { earnedCredits = {}, carriesSubjects = true, deductsOverlap = true } = edits;
+  const baseInput = deductsOverlap ? deductStoredOverlap(input, rollover.units, earnedCredits) : input;
+  const closedInput = enterFinalResults(baseInput, rollover.units, earnedCredits, ruleSet);
   const continuations = listContinuations(closedInput, rollover, ruleSet);
   const requestedPlan = edits.plan ?? 'same';
   const plan = requestedPlan === 'same' && continuations.length === 0 ? 'other' : requestedPlan;
@@ -74,6 +81,11 @@ export function useRolloverForm(rollover: Rollover): RolloverForm {
     plan,
     enrolledCredits,
     carriesSubjects,
+    deductsOverlap,
+    ambiguousCredits: input.years
+      .filter(({ label }) => label === rollover.pastLabel)
+      .filter((year) => countPossiblyStoredCredits(year, input.subjects) > 0)
+      .reduce((sum, { creditsEarned }) => sum + creditsEarned, 0),
     setAnswers: (answers) => setEdits((current) => ({ ...current, ...answers })),
     closedYears: summarizePath(closedInput, ruleSet).filter(({ year }) => year.label === rollover.pastLabel),
     continuations,

@@ -21,7 +21,7 @@ export function useComputeWorkload(): (subject: Subject) => SubjectWorkload {
   return useCallback(
     (subject) => ({
       subject,
-      ...computeWorkload(subject, minutesBySubjectId.get(subject.id) ?? 0, today, ruleSet),
+      ...computeWorkload(subject, minutesBySubjectId.get(subject.id)?.minuteCount ?? 0, today, ruleSet),
     }),
     [minutesBySubjectId, today, ruleSet],
   );

@@ -4,7 +4,7 @@ export const courses: typeof french = {
   title: 'Your courses',
   add: 'Add a subject',
   paste: 'Paste a list',
-  whatIf: 'Simulate my grades',
+  whatIf: 'What if?',
   finished: 'Results known',
   required: 'Required',
   hours: '{{hours}} h',
@@ -42,6 +42,8 @@ export const courses: typeof french = {
       'You put {{listed}} credits in block 1, but you had {{available}} left to pass. Your verdict could be wrong.',
     bridging:
       'You put {{listed}} credits in the bridging programme, but you had {{available}} left to pass. Your verdict could be wrong.',
+    overlap:
+      'Your year already shows {{earned}} earned outside this list. Mark those subjects as passed, so that they do not count twice.',
     editYear: 'Edit my year',
   },
   week: {
@@ -114,7 +116,6 @@ export const courses: typeof french = {
     title: 'To do',
     empty: 'Break this subject into small tasks: you will find them in your sessions.',
     label: 'New to-do',
-    placeholder: 'Reread chapter 4',
     add: 'Add the to-do',
     delete: 'Delete: {{text}}',
     deleted: 'To-do deleted',
@@ -193,6 +194,9 @@ export const courses: typeof french = {
     results: 'Which subjects did you pass in {{year}}?',
     unlistedResults: 'Credits passed in {{year}}, beyond listed subjects',
     notPassed: 'Not passed',
+    overlap: 'Already counted in my year',
+    overlapHint:
+      'Your year already shows {{earned}} earned. Turn this off if the subjects above come on top.',
     unlistedMax: 'out of {{credits}}',
     total_one: '{{count}} of {{enrolled}} credits earned',
     total_other: '{{count}} of {{enrolled}} credits earned',

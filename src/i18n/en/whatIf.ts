@@ -3,13 +3,12 @@ import type { whatIf as french } from '../fr/whatIf';
 export const whatIf: typeof french = {
   title: 'What if?',
   transition: 'Today: {{current}}. With these grades: {{projected}}.',
-  prompt: 'Give each subject a grade. Under {{passGrade}}, the failure is final.',
+  prompt: 'Grade your subjects. Under {{passGrade}}, a failure is final.',
   gained: '+{{credits}} compared with today',
-  unchanged: 'No more credits than today for this milestone',
+  unchanged: 'No extra credits for this milestone',
   grade: 'Grade: {{name}}',
   gradeInvalid: 'Enter a grade from 0 to {{maxGrade}}, such as 9.5.',
   clear: 'Clear the grades',
-  wholeProgramme: 'Only passing your whole annual programme can still be enough.',
   cleared: 'Grades cleared',
   replaced: 'Grades replaced',
   unlisted: {
@@ -31,6 +30,7 @@ export const whatIf: typeof french = {
   },
   minimum: {
     title: 'The minimum to pass',
+    open: 'Minimum to pass',
     found: 'to pass, at the least, to be eligible in {{year}}',
     unlisted: 'At least {{credits}}',
     caution: 'This is the bare minimum, and other combinations may work too. Keep a margin.',
@@ -56,7 +56,7 @@ export const whatIf: typeof french = {
   },
   scenarios: {
     title: 'Your options',
-    open: 'Reorient',
+    open: 'My options',
     compare: 'Compare my options',
     intro: 'Your verdict for {{year}}, depending on your choice.',
     deadline: 'You can lighten or reorient until {{date}}. Your faculty may close earlier.',

@@ -2,7 +2,7 @@ export const courses = {
   title: 'Tes cours',
   add: 'Ajouter un cours',
   paste: 'Coller une liste',
-  whatIf: 'Simuler mes notes',
+  whatIf: 'Et si… ?',
   finished: 'Résultats connus',
   required: 'Requis',
   hours: '{{hours}} h',
@@ -41,6 +41,8 @@ export const courses = {
       'Tu as classé {{listed}} crédits en bloc 1, alors qu’il t’en restait {{available}} à réussir. Ton verdict pourrait être faussé.',
     bridging:
       'Tu as classé {{listed}} crédits en passerelle, alors qu’il t’en restait {{available}} à réussir. Ton verdict pourrait être faussé.',
+    overlap:
+      'Ton année indique déjà {{earned}} acquis hors de cette liste. Marque les cours concernés comme réussis, pour ne pas les compter deux fois.',
     editYear: 'Modifier mon année',
   },
   week: {
@@ -113,7 +115,6 @@ export const courses = {
     title: 'À faire',
     empty: 'Découpe ce cours en petites tâches : tu les retrouveras dans tes sessions.',
     label: 'Nouvelle tâche',
-    placeholder: 'Relire le chapitre 4',
     add: 'Ajouter la tâche',
     delete: 'Supprimer : {{text}}',
     deleted: 'Tâche supprimée',
@@ -194,6 +195,8 @@ export const courses = {
     results: 'Quels cours as-tu réussis en {{year}} ?',
     unlistedResults: 'Crédits réussis en {{year}}, hors cours listés',
     notPassed: 'Non réussi',
+    overlap: 'Déjà comptés dans mon année',
+    overlapHint: 'Ton année indique déjà {{earned}} acquis. Désactive si les cours ci-dessus s’y ajoutent.',
     unlistedMax: 'sur {{credits}}',
     total_one: '{{count}} crédit acquis sur {{enrolled}}',
     total_other: '{{count}} crédits acquis sur {{enrolled}}',

@@ -1,13 +1,12 @@
 export const whatIf = {
   title: 'Et si… ?',
   transition: 'Aujourd’hui : {{current}}. Avec ces notes : {{projected}}.',
-  prompt: 'Donne une note à chaque cours. Sous {{passGrade}}, l’échec est définitif.',
+  prompt: 'Note tes cours. Sous {{passGrade}}, l’échec est définitif.',
   gained: '+{{credits}} par rapport à aujourd’hui',
-  unchanged: 'Aucun crédit de plus qu’aujourd’hui pour cette balise',
+  unchanged: 'Aucun crédit de plus pour cette balise',
   grade: 'Note : {{name}}',
   gradeInvalid: 'Écris une note de 0 à {{maxGrade}}, comme 9,5.',
   clear: 'Effacer les notes',
-  wholeProgramme: 'Seule la réussite de tout ton programme annuel peut encore suffire.',
   cleared: 'Notes effacées',
   replaced: 'Notes remplacées',
   unlisted: {
@@ -29,6 +28,7 @@ export const whatIf = {
   },
   minimum: {
     title: 'Le minimum à réussir',
+    open: 'Minimum à réussir',
     found: 'à réussir, au minimum, pour être finançable en {{year}}',
     unlisted: 'Au moins {{credits}}',
     caution: 'C’est le strict minimum, et d’autres combinaisons peuvent convenir. Garde de la marge.',
@@ -54,7 +54,7 @@ export const whatIf = {
   },
   scenarios: {
     title: 'Tes options',
-    open: 'Me réorienter',
+    open: 'Mes options',
     compare: 'Comparer mes options',
     intro: 'Ton verdict pour {{year}}, selon ton choix.',
     deadline: 'Tu peux alléger ou te réorienter jusqu’au {{date}}. Ta faculté peut clôturer plus tôt.',

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import ruleSet from '../../../server/rulesets/2026-2027.json';
+import { createAtRiskRecords } from '../../fixtures/courses';
 import { createAcademicYear, createProfile, createSubject } from '../../support/factories';
 
 export const rules = ruleSet;
@@ -12,18 +13,6 @@ export function createInput(years, subjects = [], currentDate = TODAY) {
 
 export function createPastYear(fields) {
   return createAcademicYear({ label: '2025-2026', hasExamsRemaining: false, ...fields });
-}
-
-/** A second enrolment with 22 credits of block 1 to earn, in a programme of 44 of which 27 are listed. */
-export function createAtRiskRecords() {
-  const currentYear = createAcademicYear({ creditsEnrolled: 44 });
-  const subject = [
-    { name: 'Droit romain', credits: 8, examDate: '2027-01-22' },
-    { name: 'Économie politique', credits: 6, examDate: '2027-01-27' },
-    { name: 'Droit constitutionnel', credits: 8, examDate: '2027-06-09' },
-    { name: 'Droit des biens', credits: 5, examDate: '2027-06-14', curriculumBlock: 'after_block_1' },
-  ].map((fields, colorIndex) => createSubject({ yearId: currentYear.id, colorIndex, ...fields }));
-  return { year: [createPastYear({ creditsEarned: 38 }), currentYear], subject };
 }
 
 export function createAtRiskInput(currentDate = TODAY) {
