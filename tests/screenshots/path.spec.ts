@@ -18,8 +18,9 @@ test('path setup', async ({ page, openApp, capture, t }) => {
   await capture('path-editor-errors');
   await fill('programme', 'Droit');
   await fill('creditsEarned', '38');
-  await press(t('path:editor.saveAndAdd', { year: '2026-2027' }));
-  await expect(page.getByText('2026-2027', { exact: true })).toBeVisible();
+  await press(t('actions.save'));
+  await capture('path-one-year');
+  await press(t('path:addYear', { year: '2026-2027' }));
 
   await fill('creditsEarned', '12');
   await fill('blockOneCreditsEarned', '8');
@@ -35,7 +36,6 @@ test('path setup', async ({ page, openApp, capture, t }) => {
   await capture('path-editor-situations');
   await press(t('actions.close'));
   await press(t('discard.confirm'));
-  await capture('path-one-year');
 
   await press(t('path:seeVerdict'));
   await page.getByRole('radio', { name: '1', exact: true }).click();
@@ -67,4 +67,17 @@ test('a duplicate year', async ({ page, openApp, capture, t }) => {
   await capture('home-duplicate');
   await button.click();
   await capture('path-duplicate');
+});
+
+test('a master with a bridging programme', async ({ page, openApp, capture, t }) => {
+  const fields = {
+    cycle: 'master',
+    programmeCredits: 120,
+    bridgingCreditsRequired: 45,
+    situations: ['passerelle'],
+  };
+  const year = createAcademicYear({ ...fields, creditsEarned: 20, bridgingCreditsEarned: 15 });
+  await openApp({ path: `/path/year?yearId=${year.id}`, records: toTypedEntities({ year: [year] }) });
+  await expect(page.getByText(t('path:editor.editTitle'))).toBeVisible();
+  await capture('path-editor-master');
 });

@@ -49,6 +49,10 @@ const SCENARIOS = {
   complex: { years: createYears(COMPLEX_YEARS), hasExplanation: true },
   nationality: { years: createYears([60]), profile: { nationalityStatus: 'non_eu' } },
   'current-year-missing': { years: createYears([25, null, null]) },
+  'unconfirmed-results': { years: createYears([38, { creditsEnrolled: 44, hasExamsRemaining: true }, null]) },
+  'programme-changed': {
+    years: createYears([10, 20, { programme: 'Psychologie', creditsEarned: 15, hasExamsRemaining: true }]),
+  },
   'missing-field': { years: createYears([45, 25]) },
   empty: { years: [] },
 };

@@ -13,6 +13,7 @@ import { findNextStartYear } from '@/domain/path/yearFormValues';
 import type { AcademicYear } from '@/domain/records';
 import { useAction } from '@/hooks/app/useAction';
 import { useDiscardGuard } from '@/hooks/app/useDiscardGuard';
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import { useDeleteYear } from '@/hooks/path/useDeleteYear';
 import { useYearForm } from '@/hooks/path/useYearForm';
 import { useRecordActions } from '@/hooks/records/useRecordActions';
@@ -40,7 +41,8 @@ export function YearEditorForm({ existingYear, startYear }: YearEditorFormProps)
   const { saveRecord } = useRecordActions();
   const deleteYear = useDeleteYear();
   const nextStartYear = findNextStartYear({ ...path, years: [...path.years, form.year] }, useRuleSet());
-  const canAddNext = !existingYear && nextStartYear === form.values.startYear + 1;
+  // With large text, a second pinned button would leave no room for the form.
+  const canAddNext = !useHasLargeText() && !existingYear && nextStartYear === form.values.startYear + 1;
 
   const saving = useAction((isAddingNext: boolean) =>
     form.handleSubmit(async () => {

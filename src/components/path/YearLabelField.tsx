@@ -8,6 +8,7 @@ import { Tile } from '@/components/ui/Tile';
 import { formatAcademicYear, getCurrentStartYear, getParameter } from '@/domain/eligibility';
 import { useToday } from '@/hooks/calendar/useToday';
 import type { YearForm } from '@/hooks/path/useYearForm';
+import { useRecords } from '@/hooks/records/useRecords';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
 const MAX_PAST_YEAR_COUNT = 50;
@@ -18,11 +19,12 @@ export function YearLabelField({ form }: { form: YearForm }): ReactNode {
   const currentStartYear = getCurrentStartYear(useToday(), ruleSet);
   const { startYear } = form.values;
   const isNeutralised = startYear === getParameter(ruleSet, 'neutralisedStartYear');
+  const firstYearHint = useRecords('year').length === 0 ? t('editor.firstYearHint') : undefined;
   return (
     <Field
       isLabelHidden
       label={t('editor.label')}
-      hint={isNeutralised ? t('editor.neutralised') : undefined}
+      hint={isNeutralised ? t('editor.neutralised') : firstYearHint}
       error={form.getErrorMessage('startYear')}
     >
       <Tile>

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
+import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { MilestoneResult } from '@/domain/eligibility';
 import type { Tone } from '@/theme/tokens';
 
+const MAX_INSET_FONT_SCALE = 1.1;
 const WIDTH = 224;
 const STROKE_WIDTH = 18;
 const RADIUS = (WIDTH - STROKE_WIDTH) / 2;
@@ -22,50 +24,53 @@ export function CreditGauge({ milestone, tone }: { milestone: MilestoneResult; t
   // "38 / 1" would read as an error, so a surplus names the requirement in the caption.
   const isExceeded = count > required;
   const unit = t(`unit.${scope}`, { count: isExceeded ? count : required });
+  const caption = (
+    <Text variant="caption" color="onSurfaceVariant" className="min-h-6 text-center">
+      {isExceeded ? t('home.required', { unit, required }) : unit}
+    </Text>
+  );
+  // Enlarged text does not fit under the arc.
+  const isCaptionOutside = useServices().getFontScale() > MAX_INSET_FONT_SCALE;
   return (
     <View
       accessible
       role="img"
       aria-label={t('home.gauge', { credits: t(`scope.${scope}`, { count }), required })}
-      style={{ width: WIDTH, height: HEIGHT }}
+      className="items-center"
     >
-      <Svg width={WIDTH} height={HEIGHT}>
-        <Path
-          d={ARC_PATH}
-          fill="none"
-          stroke={colors.track}
-          strokeWidth={STROKE_WIDTH - 4}
-          strokeLinecap="round"
-        />
-        {count > 0 && (
+      <View style={{ width: WIDTH, height: HEIGHT }}>
+        <Svg width={WIDTH} height={HEIGHT}>
           <Path
             d={ARC_PATH}
             fill="none"
-            stroke={fills[tone]}
-            strokeWidth={STROKE_WIDTH}
+            stroke={colors.track}
+            strokeWidth={STROKE_WIDTH - 4}
             strokeLinecap="round"
-            strokeDasharray={[ARC_LENGTH * Math.min(count / required, 1), 2 * ARC_LENGTH]}
           />
-        )}
-      </Svg>
-      <View className="absolute inset-x-6 bottom-0 items-center">
-        <View className="flex-row items-baseline gap-1">
-          <Text variant="figure">{count}</Text>
-          {!isExceeded && (
-            <Text variant="heading" weight="regular" color="onSurfaceVariant" maxFontSizeMultiplier={1.1}>
-              / {required}
-            </Text>
+          {count > 0 && (
+            <Path
+              d={ARC_PATH}
+              fill="none"
+              stroke={fills[tone]}
+              strokeWidth={STROKE_WIDTH}
+              strokeLinecap="round"
+              strokeDasharray={[ARC_LENGTH * Math.min(count / required, 1), 2 * ARC_LENGTH]}
+            />
           )}
+        </Svg>
+        <View className="absolute inset-x-6 bottom-0 items-center">
+          <View className="-mb-1.5 flex-row items-baseline gap-1">
+            <Text variant="figure">{count}</Text>
+            {!isExceeded && (
+              <Text variant="heading" weight="regular" color="onSurfaceVariant">
+                / {required}
+              </Text>
+            )}
+          </View>
+          {!isCaptionOutside && caption}
         </View>
-        <Text
-          variant="caption"
-          color="onSurfaceVariant"
-          maxFontSizeMultiplier={1.1}
-          className="-mt-1.5 min-h-7 text-center"
-        >
-          {isExceeded ? t('home.required', { unit, required }) : unit}
-        </Text>
       </View>
+      {isCaptionOutside && caption}
     </View>
   );
 }

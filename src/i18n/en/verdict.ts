@@ -184,7 +184,7 @@ export const verdict: typeof french = {
     currentYearTitle: 'Studying in {{year}}?',
     currentYearMessage: 'Add this year to see whether you will be eligible next year.',
     unconfirmedResults: 'Your final {{year}} results are missing: this verdict may change.',
-    currentYearScope: 'For {{year}}, not for next year',
+    currentYearScope: 'Verdict for the current year, {{year}}',
     externalYear:
       'Your latest year was outside the Fédération or in adult education: this verdict assumes a new programme, with no credits recognised.',
     notices_one: '{{count}} point to check',

@@ -182,7 +182,7 @@ export const verdict = {
     currentYearTitle: 'Tu étudies en {{year}} ?',
     currentYearMessage: 'Ajoute cette année pour savoir si tu seras finançable l’an prochain.',
     unconfirmedResults: 'Tes résultats définitifs de {{year}} manquent : ce verdict peut changer.',
-    currentYearScope: 'Pour {{year}}, pas pour l’an prochain',
+    currentYearScope: 'Verdict pour l’année en cours, {{year}}',
     externalYear:
       'Ta dernière année était hors Fédération ou en promotion sociale : ce verdict suppose un nouveau cursus, sans crédits valorisés.',
     notices_one: '{{count}} point à vérifier',

@@ -66,7 +66,7 @@ export function EligibilityQuestionsScreen({
           <Button
             label={t('common:actions.save')}
             className="grow"
-            onPress={handleSubmit((answers) => saving.run(answers))}
+            onPress={() => void handleSubmit((answers) => saving.run(answers))()}
           />
         </View>
       }

@@ -37,7 +37,7 @@ describe('Home', () => {
   test('says that a path without the current year gives no verdict for next year', async () => {
     await renderPath(createYears([20, null, null]));
 
-    expect(screen.getByText('For 2026-2027, not for next year')).toBeOnTheScreen();
+    expect(screen.getByText('Verdict for the current year, 2026-2027')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add 2026-2027' })).toBeOnTheScreen();
   });
 
