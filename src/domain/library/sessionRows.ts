@@ -3,7 +3,7 @@ import type { StudySession } from '../records';
 import { fromEpochDay, getStartEpochDay, toEpochDay } from '../statistics/localTime';
 import { getPeriod } from '../statistics/period';
 
-export interface SessionGroup {
+interface SessionGroup {
   kind: 'thisWeek' | 'lastWeek' | 'month';
   firstDate: PlainDate;
 }

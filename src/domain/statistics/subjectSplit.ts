@@ -1,7 +1,7 @@
 import type { Subject } from '../records';
 import type { SubjectTotal } from './computeStatistics';
 
-export interface SubjectShare extends SubjectTotal {
+interface SubjectShare extends SubjectTotal {
   /** Null for the sessions without a subject, and when no colour is free for a deleted subject. */
   colorIndex: number | null;
 }

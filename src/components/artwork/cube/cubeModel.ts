@@ -2,7 +2,7 @@
 export type Vector = readonly [x: number, y: number, z: number];
 export type Axis = 0 | 1 | 2;
 
-export interface Move {
+interface Move {
   axis: Axis;
   /** The coordinate of the turning layer on `axis`: 1 or -1. */
   layer: number;
@@ -86,7 +86,7 @@ export const SOLUTION_STAGES = {
   lastLayerPermutation: "R U R' U' R' F R2 U' R' U' R U R' F'",
 };
 
-export interface SolutionStep {
+interface SolutionStep {
   /** The state before `move`. */
   state: CubeState;
   move: Move;
