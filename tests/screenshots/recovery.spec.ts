@@ -99,10 +99,10 @@ test('refusal stages', async ({ page, openApp, capture, t }) => {
   const refusalsByStage = {
     due: createRefusal({ timeLimitDays: 5 }),
     'unknown-limit': createRefusal({ kind: 'appeal_rejected', timeLimitDays: null }),
+    overdue: createRefusal({ kind: 'exam_irregularity', decisionDate: '2027-01-04', timeLimitDays: null }),
     'formal-notice': createRefusal(waiting),
     'deemed-accepted': createRefusal({ ...waiting, formalNoticeSentDate: '2026-12-10' }),
     waiting: createRefusal({ decisionDate: '2026-12-20', appealSentDate: '2026-12-22' }),
-    overdue: createRefusal({ kind: 'exam_irregularity', decisionDate: '2027-01-04', timeLimitDays: null }),
     rejected: createRefusal({ ...waiting, outcome: 'rejected' }),
   };
   await openApp({ records: createRecords({ refusal: Object.values(refusalsByStage) }), path: '/plan' });

@@ -23,7 +23,10 @@ export function AidSummaryCard({ possibleCount }: { possibleCount: number }): Re
       <View accessible className="items-center">
         <Text variant="figure">{possibleCount}</Text>
         <Text color="onSurfaceVariant" className="text-center">
-          {t('aid.possibleCount', { count: possibleCount, totalCount: aidEntries.length })}
+          {t(possibleCount === aidEntries.length ? 'aid.totalCount' : 'aid.possibleCount', {
+            count: possibleCount,
+            totalCount: aidEntries.length,
+          })}
         </Text>
       </View>
       {answeredCount > 0 && (

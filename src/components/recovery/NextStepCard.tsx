@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { selectNextStep, type NextStepCode } from '@/domain/recovery/nextStep';
-import { isOpenStage, type TrackedRefusal } from '@/domain/recovery/refusal';
+import type { TrackedRefusal } from '@/domain/recovery/refusal';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useToday } from '@/hooks/calendar/useToday';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
@@ -78,7 +78,9 @@ function VerdictStep(): ReactNode {
     <StepCard
       overline={t('plan.nextStep')}
       title={t(`plan.steps.${code}.title`)}
-      message={t(`plan.steps.${code}.message`, { date: dueDate ? formatDate(dueDate) : '' })}
+      message={t(`plan.steps.${code}.message`, {
+        date: dueDate ? formatDate(dueDate, code === 'ask_derogation' ? 'long' : 'dayMonth') : '',
+      })}
       actionLabel={t(`plan.steps.${code}.action`)}
       onPress={actions[code]}
     />
@@ -87,6 +89,6 @@ function VerdictStep(): ReactNode {
 
 /** An open refusal takes precedence over the verdict, since its time limit is counted in days. */
 export function NextStepCard(): ReactNode {
-  const openRefusal = useTrackedRefusals().find(({ stage }) => isOpenStage(stage));
+  const openRefusal = useTrackedRefusals().find(({ isOpen }) => isOpen);
   return openRefusal ? <RefusalStep {...openRefusal} /> : <VerdictStep />;
 }

@@ -17,7 +17,7 @@ export type NextStepCode =
   | 'ask_late_derogation'
   | 'prepare_next_year';
 
-export interface NextStep {
+interface NextStep {
   code: NextStepCode;
   dueDate?: PlainDate;
 }

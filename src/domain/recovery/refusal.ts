@@ -1,6 +1,4 @@
-import { isSunday } from 'date-fns/isSunday';
-
-import { addPlainDays, parsePlainDate, type PlainDate } from '@/domain/calendar/plainDate';
+import { addPlainDays, countDaysBetween, parsePlainDate, type PlainDate } from '@/domain/calendar/plainDate';
 import type { Refusal, RuleSet, Schemas } from '@/domain/records';
 
 type RefusalRules = Pick<RuleSet, 'remedies' | 'internalAppeal'>;
@@ -28,17 +26,22 @@ export interface TrackedRefusal {
   /** Undefined when the active rule set no longer lists `refusal.kind`. */
   remedy: Schemas['Remedy'] | undefined;
   stage: RefusalStage;
+  isOpen: boolean;
 }
+
+// The computed dueDate is the earliest reading, so a case that has just passed it may still be saved.
+const OVERDUE_OPEN_DAYS = 14;
+const WORKING_DAYS_PER_WEEK = 6;
 
 const STAGES_BY_URGENCY: readonly RefusalStageCode[] = [
   'appeal_due',
   'time_limit_unknown',
+  'appeal_overdue',
   'formal_notice_available',
   'deemed_accepted',
   'awaiting_notice_reply',
   'awaiting_decision',
   'appeal_sent',
-  'appeal_overdue',
   'rejected',
   'accepted',
 ];
@@ -48,17 +51,12 @@ const STAGES_BY_URGENCY: readonly RefusalStageCode[] = [
  * and never moving the last day to the next working day, gives the earliest reading.
  */
 function addTimeLimit(startDate: PlainDate, dayCount: number, isWorkingDays: boolean): PlainDate {
-  if (!isWorkingDays) return addPlainDays(startDate, dayCount);
-  let date = startDate;
-  for (let remainingCount = dayCount; remainingCount > 0;) {
-    date = addPlainDays(date, 1);
-    if (!isSunday(parsePlainDate(date))) remainingCount -= 1;
-  }
-  return date;
+  const sundayCount = Math.floor((parsePlainDate(startDate).getDay() + dayCount - 1) / WORKING_DAYS_PER_WEEK);
+  return addPlainDays(startDate, dayCount + (isWorkingDays ? sundayCount : 0));
 }
 
 /** Returns the earlier of the printed and the legal time limit, or null if neither is known. */
-export function getAppealDueDate(
+function getAppealDueDate(
   refusal: Pick<Refusal, 'decisionDate' | 'timeLimitDays' | 'isWorkingDays'>,
   remedy: Schemas['Remedy'] | undefined,
 ): PlainDate | null {
@@ -93,7 +91,10 @@ function getStage(
 
 export function trackRefusal(refusal: Refusal, rules: RefusalRules, today: PlainDate): TrackedRefusal {
   const remedy = rules.remedies.find(({ code }) => code === refusal.kind);
-  return { refusal, remedy, stage: getStage(refusal, remedy, rules.internalAppeal, today) };
+  const stage = getStage(refusal, remedy, rules.internalAppeal, today);
+  const hasLapsed =
+    stage.code === 'appeal_overdue' && countDaysBetween(stage.dueDate ?? today, today) > OVERDUE_OPEN_DAYS;
+  return { refusal, remedy, stage, isOpen: refusal.outcome === null && !hasLapsed };
 }
 
 /** Returns the most urgent refusal first. */
@@ -105,14 +106,11 @@ export function trackRefusals(
   return refusals
     .map((refusal) => trackRefusal(refusal, rules, today))
     .sort(
-      ({ stage: left }, { stage: right }) =>
-        STAGES_BY_URGENCY.indexOf(left.code) - STAGES_BY_URGENCY.indexOf(right.code) ||
-        (left.dueDate ?? '').localeCompare(right.dueDate ?? ''),
+      (left, right) =>
+        Number(right.isOpen) - Number(left.isOpen) ||
+        STAGES_BY_URGENCY.indexOf(left.stage.code) - STAGES_BY_URGENCY.indexOf(right.stage.code) ||
+        (left.stage.dueDate ?? '').localeCompare(right.stage.dueDate ?? ''),
     );
-}
-
-export function isOpenStage({ code }: RefusalStage): boolean {
-  return code !== 'accepted' && code !== 'rejected' && code !== 'appeal_overdue';
 }
 
 export function hasCountdown({ code }: RefusalStage): boolean {

@@ -5,7 +5,7 @@ import type { TrackedRefusal } from './refusal';
 const APPEAL_LEAD_DAYS = [10, 5, 2, 1, 0];
 const FOLLOW_UP_DAYS = 3;
 
-export interface RefusalAlert {
+interface RefusalAlert {
   code: 'appeal_due' | 'time_limit_unknown' | 'formal_notice_available' | 'deemed_accepted';
   lastDate: PlainDate;
   /** The days before `lastDate` on which the alert fires, in descending order. */

@@ -11,7 +11,13 @@ import { useRecordActions } from '@/hooks/records/useRecordActions';
 
 import { useStudentRecord } from './useStudentRecord';
 
-type LetterActionName = 'exportPdf' | 'share' | 'copy' | 'rewrite';
+interface LetterActions extends Record<
+  'exportPdf' | 'share' | 'copy' | 'rewrite',
+  { run: () => void; isPending: boolean }
+> {
+  /** The text was edited, or the path has changed since it was composed. */
+  isRewritable: boolean;
+}
 
 /** Returns a function that asks before a letter's edited text is replaced. */
 export function useConfirmRewrite(): () => Promise<boolean> {
@@ -27,9 +33,7 @@ export function useConfirmRewrite(): () => Promise<boolean> {
     });
 }
 
-export function useLetterActions(
-  letter: Letter,
-): Record<LetterActionName, { run: () => void; isPending: boolean }> {
+export function useLetterActions(letter: Letter): LetterActions {
   const { t } = useTranslation(['recovery', 'common']);
   const { documents } = useServices();
   const { saveRecord } = useRecordActions();
@@ -39,7 +43,10 @@ export function useLetterActions(
   // The addressee sees the file name, so it is French like the letter.
   const title = t(`letters.kinds.${letter.kind}.title`, { lng: 'fr' });
 
+  const composedBody = composeLetter(letter.kind, { ...record, fields: letter.fields });
+
   return {
+    isRewritable: composedBody !== letter.body,
     exportPdf: useAction(
       () => documents.sharePdf({ fileName: `${title}.pdf`, html: renderLetterHtml(title, letter.body) }),
       t('exportFailed'),
@@ -53,9 +60,8 @@ export function useLetterActions(
       showToast({ message: t('letters.copied') });
     }, t('common:errors.action')),
     rewrite: useAction(async () => {
-      if (!(await confirmRewrite())) return;
-      const body = composeLetter(letter.kind, { ...record, fields: letter.fields });
-      await saveRecord('letter', { ...letter, body, isEdited: false });
+      if (letter.isEdited && !(await confirmRewrite())) return;
+      await saveRecord('letter', { ...letter, body: composedBody, isEdited: false });
     }),
   };
 }

@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { sanitizeText } from '@/domain/input/text';
 import type { Letter } from '@/domain/records';
 import { composeLetter } from '@/domain/recovery/letter/composeLetter';
-import { MAX_BODY_LENGTH, type LetterFields, type LetterKind } from '@/domain/recovery/letter/fields';
+import type { LetterFields, LetterKind } from '@/domain/recovery/letter/fields';
 import { createInitialFields } from '@/domain/recovery/letter/initialFields';
 import { useToday } from '@/hooks/calendar/useToday';
 import { useRecords } from '@/hooks/records/useRecords';
@@ -53,9 +53,7 @@ export function useLetterDraft({ kind, letterId, exemptionCode, refusalId }: Let
     const fields = Object.fromEntries(
       Object.entries({ ...letter.fields, ...changes }).map(([name, value]) => [name, sanitizeText(value)]),
     );
-    const body = isEdited
-      ? letter.body
-      : composeLetter(letter.kind, { ...record, fields }).slice(0, MAX_BODY_LENGTH);
+    const body = isEdited ? letter.body : composeLetter(letter.kind, { ...record, fields });
     return { ...letter, fields, body, isEdited };
   }
 

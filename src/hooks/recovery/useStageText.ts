@@ -22,7 +22,10 @@ export function useStageText(stage: RefusalStage): StageText {
   const today = useToday();
   const { formalNoticeDays } = useRuleSet().internalAppeal;
   const { code, dueDate } = stage;
-  const values = { date: dueDate ? formatDate(dueDate, 'weekday') : '', formalNoticeDays };
+  const values = {
+    date: dueDate ? formatDate(dueDate, 'weekday').replace(/ (?=\S+$)/, '\u00A0') : '',
+    formalNoticeDays,
+  };
   const count = dueDate && hasCountdown(stage) ? countDaysBetween(today, dueDate) : null;
   const badge = t(`refusals.stages.${code}.badge`);
   const countdown = count ? t('refusals.dueIn', { count }) : t('refusals.lastDay');

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { LetterStepFields } from '@/components/recovery/letter/LetterStepFields';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
@@ -32,22 +33,22 @@ export function LetterFormScreen({ route }: StaticScreenProps<LetterFormParams>)
   });
 
   const footer = (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row items-center gap-2">
       {stepIndex > 0 && (
-        <Button
-          variant="secondary"
+        <IconButton
+          icon="arrow-back"
           label={t('letters.previous')}
           onPress={() => setStepIndex(stepIndex - 1)}
         />
       )}
       {stepIndex < steps.length - 1 ? (
         <Button
-          className="grow"
+          className="flex-1"
           label={t('common:actions.continue')}
           onPress={() => setStepIndex(stepIndex + 1)}
         />
       ) : (
-        <Button className="grow" label={t('letters.showLetter')} onPress={showLetter.run} />
+        <Button className="flex-1" label={t('letters.showLetter')} onPress={showLetter.run} />
       )}
     </View>
   );
@@ -67,7 +68,9 @@ export function LetterFormScreen({ route }: StaticScreenProps<LetterFormParams>)
       {letter.isEdited && stepIndex === 0 && (
         <Notice icon="create-outline" message={t('letters.editedNotice')} />
       )}
-      <LetterStepFields step={step} kind={letter.kind} fields={letter.fields} onChange={updateFields} />
+      <View className="gap-5">
+        <LetterStepFields step={step} kind={letter.kind} fields={letter.fields} onChange={updateFields} />
+      </View>
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ import { useLetterActions } from '@/hooks/recovery/useLetterActions';
 function LetterView({ letter }: { letter: Letter }): ReactNode {
   const { t } = useTranslation('recovery', { keyPrefix: 'letters' });
   const navigation = useNavigation();
-  const { exportPdf, share, copy, rewrite } = useLetterActions(letter);
+  const { exportPdf, share, copy, rewrite, isRewritable } = useLetterActions(letter);
   const deleteLetter = useDeletion('letter', letter.id);
   const { id: letterId, kind, body } = letter;
   const footer = (
@@ -46,7 +46,7 @@ function LetterView({ letter }: { letter: Letter }): ReactNode {
           label={t('actions.editText')}
           onPress={() => navigation.navigate('LetterText', { letterId })}
         />
-        {letter.isEdited && <Chip icon="refresh" label={t('actions.rewrite')} onPress={rewrite.run} />}
+        {isRewritable && <Chip icon="refresh" label={t('actions.rewrite')} onPress={rewrite.run} />}
       </View>
       <LetterWarnings body={body} />
       <LetterPreview body={body} />

@@ -8,7 +8,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Disclaimer } from '@/components/verdict/Disclaimer';
 import { isPossibleMatch } from '@/domain/recovery/matcher';
-import { isOpenStage } from '@/domain/recovery/refusal';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useAidMatches, useExemptionMatches } from '@/hooks/recovery/useMatches';
 import { useTrackedRefusals } from '@/hooks/recovery/useTrackedRefusals';
@@ -19,7 +18,7 @@ export function RecoveryPlanScreen(): ReactNode {
   const optionCount = useExemptionMatches().filter(isPossibleMatch).length;
   const aidCount = useAidMatches().filter(isPossibleMatch).length;
   const draftCount = useRecords('letter').length;
-  const refusalCount = useTrackedRefusals().filter(({ stage }) => isOpenStage(stage)).length;
+  const refusalCount = useTrackedRefusals().filter(({ isOpen }) => isOpen).length;
   return (
     <Screen title={t('plan.title')}>
       <NextStepCard />

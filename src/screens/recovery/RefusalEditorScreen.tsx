@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DecisionFields, ProgressFields } from '@/components/recovery/refusal/RefusalFields';
 import { Button } from '@/components/ui/Button';
@@ -30,8 +31,10 @@ export function RefusalEditorScreen({ route }: Props): ReactNode {
       exit="close"
       footer={<Button label={t('common:actions.save')} isLoading={isSaving} onPress={submit} />}
     >
-      {!(refusal && field) && <DecisionFields control={form.control} />}
-      {refusal && <ProgressFields control={form.control} />}
+      <View className="gap-5">
+        {!(refusal && field) && <DecisionFields control={form.control} />}
+        {refusal && <ProgressFields control={form.control} />}
+      </View>
     </Screen>
   );
 }

@@ -26,6 +26,7 @@ export function RefusalScreen({ route }: StaticScreenProps<{ refusalId: string }
   if (!tracked) return <MissingEntryScreen />;
 
   const { refusal, remedy, stage } = tracked;
+  const isLodged = refusal.appealSentDate !== null || refusal.outcome !== null;
   return (
     <Screen
       title={remedy ? localize(remedy.title) : t('refusals.detailTitle')}
@@ -38,13 +39,18 @@ export function RefusalScreen({ route }: StaticScreenProps<{ refusalId: string }
       }
     >
       <StageCard {...tracked} />
-      {remedy && (
+      {remedy && !isLodged && (
         <Card title={t('refusals.remedyTitle')}>
           <Text color="onSurfaceVariant">{localize(remedy.description)}</Text>
           <EntrySources {...remedy} />
         </Card>
       )}
       <RefusalTimeline {...tracked} />
+      {remedy && isLodged && (
+        <Card title={t('matches.sources')}>
+          <EntrySources {...remedy} />
+        </Card>
+      )}
       {stage.dueDate && (
         <Notice message={t(refusal.appealSentDate ? 'refusals.waitingNote' : 'refusals.countingNote')} />
       )}

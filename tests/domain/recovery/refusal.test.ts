@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addPlainDays } from '@/domain/calendar/plainDate';
 import { findRefusalDateErrors, trackRefusal, trackRefusals } from '@/domain/recovery/refusal';
@@ -52,15 +52,15 @@ describe('trackRefusal', () => {
     expect(track({ timeLimitDays: null }).stage).toEqual({ code: 'time_limit_unknown', dueDate: null });
   });
 
-  test('dueDate is never later than under a Monday-to-Friday count', () => {
+  test('a working-day dueDate equals a day-by-day count that skips Sundays only', () => {
     fc.assert(
       fc.property(fc.nat(730), fc.integer({ min: 1, max: 60 }), (offset, timeLimitDays) => {
         const decisionDate = addPlainDays(FRIDAY, offset);
-        const weekdays = Array.from({ length: 100 }, (_, index) =>
+        const workingDays = Array.from({ length: 100 }, (_, index) =>
           addPlainDays(decisionDate, index + 1),
-        ).filter((date) => ![0, 6].includes(new Date(date).getUTCDay()));
+        ).filter((date) => new Date(date).getUTCDay() !== 0);
         const { dueDate } = track({ decisionDate, timeLimitDays, isWorkingDays: true }).stage;
-        return dueDate <= weekdays[timeLimitDays - 1];
+        return dueDate === workingDays[timeLimitDays - 1];
       }),
     );
   });
@@ -131,4 +131,11 @@ describe('getRefusalAlert', () => {
   test('a refusal with an outcome has no alert', () => {
     expect(getRefusalAlert(track({ outcome: 'accepted' }))).toBeNull();
   });
+});
+
+test.each([
+  ['2027-01-27', true],
+  ['2027-01-28', false],
+])('on %s, a case overdue since 13 January has isOpen %s', (today, expected) => {
+  expect(track({}, today).isOpen).toBe(expected);
 });

@@ -15,7 +15,7 @@ export function LetterPreview({ body }: { body: string }): ReactNode {
           selectable
           accessibilityLanguage="fr"
           weight={role === 'subject' ? 'semibold' : 'regular'}
-          className={role === 'addressee' || role === 'date' ? 'text-right' : ''}
+          className={['addressee', 'date', 'signature'].includes(role) ? 'text-right' : ''}
           style={{ color: COLORS.light.onSurface }}
         >
           {text}

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_WEEKLY_TARGET_HOURS } from '@/domain/planning/limits';
+import { listAnnexLines } from '@/domain/recovery/letter/composeLetter';
 import { parseWeeklyHours, type LetterStep } from '@/domain/recovery/letter/fields';
 
 import { CircumstancesStep } from './CircumstancesStep';
@@ -32,7 +36,19 @@ function PlanStep(props: LetterStepProps): ReactNode {
 }
 
 function AnnexesStep(props: LetterStepProps): ReactNode {
-  return <LetterTextField {...props} name="annexes" />;
+  const { t } = useTranslation('recovery', { keyPrefix: 'letters' });
+  const lines = listAnnexLines(props.fields);
+  return (
+    <>
+      <LetterTextField {...props} name="annexes" />
+      {lines.length > 0 && (
+        <Card title={t('annexList')}>
+          <Text color="onSurfaceVariant">{lines.join('\n')}</Text>
+        </Card>
+      )}
+      <Notice icon="paper-plane-outline" message={t('sendingNotice')} />
+    </>
+  );
 }
 
 const STEP_COMPONENTS = {

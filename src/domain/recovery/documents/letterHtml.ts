@@ -9,10 +9,10 @@ const STYLE_SHEET = `
   p { margin: 0 0 9pt; white-space: pre-wrap; }
   .addressee, .date { margin-left: 52%; }
   .addressee { margin-bottom: 16pt; }
+  .signature { margin: 40pt 0 14pt 52%; break-before: avoid; }
   .subject { margin: 20pt 0 16pt; font-weight: bold; }
-  p:nth-last-of-type(-n + 3) { break-inside: avoid; }
-  p:nth-last-of-type(-n + 2), footer { break-before: avoid; }
-  footer { margin-top: 18pt; font-size: 7.5pt; color: ${COLORS.light.onSurfaceVariant}; }
+  .signature ~ p { break-inside: avoid; }
+  footer { break-before: avoid; margin-top: 18pt; font-size: 7.5pt; color: ${COLORS.light.onSurfaceVariant}; }
 `;
 
 const DISCLAIMER =

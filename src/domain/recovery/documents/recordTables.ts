@@ -116,18 +116,20 @@ export function renderMilestoneTable({ t, tVerdict, verdict, writeReference }: R
 }
 
 export function renderSubjectTables({ t, path, subjects }: RecordContext): (Html | null)[] {
+  const columns: Column[] = [
+    [t('document.columns.subject')],
+    [t('document.columns.credits'), 'number'],
+    [t('document.columns.result'), 'result'],
+  ];
+  const statusLabels = t('document.subjectStatus', { returnObjects: true });
   return path.map(({ year }) =>
     renderTable(
-      t('document.subjects', { year: year.label }) + ` · ${year.programme}`,
-      [
-        [t('document.columns.subject')],
-        [t('document.columns.credits'), 'number'],
-        [t('document.columns.result'), 'result'],
-      ],
+      `${t('document.subjects', { year: year.label })} · ${year.programme}`,
+      columns,
       subjects
         .filter(({ yearId }) => yearId === year.id)
         .sort((left, right) => left.name.localeCompare(right.name))
-        .map(({ name, credits, status }) => [name, credits, t(`document.subjectStatus.${status}`)]),
+        .map(({ name, credits, status }) => [name, credits, statusLabels[status]]),
     ),
   );
 }

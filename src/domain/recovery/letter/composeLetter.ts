@@ -14,9 +14,11 @@ import { REQUEST_WRITERS } from './requests';
 
 export const SUBJECT_PREFIX = 'Objet\u00A0:';
 
+export const CLOSING = 'Veuillez agréer, Madame, Monsieur, l’expression de ma considération distinguée.';
+
 const GROUND_STATEMENTS: Record<Ground, string> = {
   illness: 'j’ai connu des problèmes de santé',
-  bereavement: 'j’ai traversé un deuil',
+  bereavement: 'j’ai vécu un deuil',
   work: 'j’ai dû travailler',
   social: 'j’ai rencontré des difficultés d’ordre social',
   other: 'j’ai rencontré des difficultés',
@@ -56,6 +58,15 @@ function writeCircumstance(fields: LetterFields, ground: Ground, annexedGrounds:
   );
 }
 
+function writeCircumstances(fields: LetterFields): string[] {
+  const grounds = listSelectedGrounds(fields);
+  const annexedGrounds = grounds.filter((ground) => getAnnexName(fields, ground));
+  const introduction = `${grounds.length > 1 ? 'Plusieurs circonstances ont' : 'Une circonstance particulière a'} pesé sur mes études.`;
+  return grounds.map((ground, index) =>
+    joinSentences(index === 0 && introduction, writeCircumstance(fields, ground, annexedGrounds)),
+  );
+}
+
 function writePlan(kind: LetterKind, context: LetterContext): string {
   const weeklyHours = parseWeeklyHours(context.fields);
   return joinSentences(
@@ -66,24 +77,32 @@ function writePlan(kind: LetterKind, context: LetterContext): string {
   );
 }
 
-function writeAnnexes(names: string[]): string {
-  if (names.length === 0) return '';
-  const lines = names.map((name, index) => `${index + 1}. ${capitalizeText(name)}`);
-  return [`${names.length > 1 ? 'Annexes' : 'Annexe'}\u00A0:`, ...lines].join('\n');
+/** The numbered annexes: the evidence of each circumstance, then the other attachments. */
+export function listAnnexLines(fields: LetterFields): string[] {
+  return [
+    ...listSelectedGrounds(fields).map((ground) => getAnnexName(fields, ground)),
+    ...splitLines(fields.annexes),
+  ]
+    .filter(Boolean)
+    .map((name, index) => `${index + 1}. ${capitalizeText(name)}`);
+}
+
+function writeAnnexes(fields: LetterFields): string {
+  const lines = listAnnexLines(fields);
+  if (lines.length === 0) return '';
+  return [`${lines.length > 1 ? 'Annexes' : 'Annexe'}\u00A0:`, ...lines].join('\n');
 }
 
 /** Returns the French text of a letter, with a blank line between paragraphs. */
 export function composeLetter(kind: LetterKind, context: LetterContext): string {
   const { fields } = context;
   const { subject, opening, conclusion } = REQUEST_WRITERS[kind](context);
-  const isArgued = kind !== 'formal_notice';
-  const grounds = isArgued ? listSelectedGrounds(fields) : [];
-  const annexedGrounds = grounds.filter((ground) => getAnnexName(fields, ground));
+
   const isContested = kind === 'internal_appeal' && fields.contestsStatus === 'yes';
   const argumentation = [
-    isContested ? joinSentences(writeOwnCount(context), toSentence(fields.argument ?? '')) : '',
+    isContested ? joinSentences(toSentence(fields.argument ?? ''), writeOwnCount(context)) : '',
     writePath(context),
-    ...grounds.map((ground) => writeCircumstance(fields, ground, annexedGrounds)),
+    ...writeCircumstances(fields),
     toSentence(fields.changes ?? ''),
     writePlan(kind, context),
   ];
@@ -92,14 +111,11 @@ export function composeLetter(kind: LetterKind, context: LetterContext): string 
     `${SUBJECT_PREFIX} ${subject}`,
     'Madame, Monsieur,',
     ...opening,
-    ...(isArgued ? argumentation : []),
+    ...(kind === 'formal_notice' ? [] : argumentation),
     conclusion,
-    'Veuillez agréer, Madame, Monsieur, l’expression de ma considération distinguée.',
+    CLOSING,
     writeField(fields, 'senderName'),
-    writeAnnexes([
-      ...annexedGrounds.map((ground) => getAnnexName(fields, ground)),
-      ...splitLines(fields.annexes),
-    ]),
+    writeAnnexes(fields),
   ]
     .filter(Boolean)
     .join('\n\n');

@@ -79,7 +79,7 @@ export function toggleGround(fields: LetterFields, ground: Ground): LetterFields
   return { grounds: grounds.join(',') };
 }
 
-export type PeriodError = 'unreadable' | 'end_before_start';
+type PeriodError = 'unreadable' | 'end_before_start';
 
 export function findPeriodError(
   fields: LetterFields,

@@ -4,7 +4,7 @@ import type { Letter, Refusal } from '@/domain/records';
 import type { StudentRecord } from './context';
 import { copyKnownFields, type LetterFields, type LetterKind } from './fields';
 
-export interface LetterOrigin {
+interface LetterOrigin {
   kind: LetterKind;
   exemptionCode?: string;
   refusal?: Refusal;

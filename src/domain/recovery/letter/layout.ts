@@ -1,12 +1,12 @@
-import { SUBJECT_PREFIX } from './composeLetter';
+import { CLOSING, SUBJECT_PREFIX } from './composeLetter';
 
 // Measured on the PDF's 11 pt body, and rounded down.
 const CHARACTERS_PER_LINE = 92;
 const LINES_IN_TWO_PAGES = 100;
 const HEADER_ROLES = ['sender', 'addressee', 'date'] as const;
 
-export interface LetterBlock {
-  role: (typeof HEADER_ROLES)[number] | 'subject' | 'paragraph';
+interface LetterBlock {
+  role: (typeof HEADER_ROLES)[number] | 'subject' | 'signature' | 'paragraph';
   text: string;
 }
 
@@ -15,10 +15,11 @@ export function splitLetterBlocks(body: string): LetterBlock[] {
   const texts = body.trim().split(/\n\s*\n/);
   const subjectIndex = texts.findIndex((text) => text.replace(' :', '\u00A0:').startsWith(SUBJECT_PREFIX));
   const headerRoles = subjectIndex === HEADER_ROLES.length ? HEADER_ROLES : [];
-  return texts.map((text, index) => ({
-    role: index === subjectIndex ? 'subject' : (headerRoles[index] ?? 'paragraph'),
-    text,
-  }));
+  return texts.map((text, index) => {
+    if (index === subjectIndex) return { role: 'subject', text };
+    if (texts[index - 1] === CLOSING) return { role: 'signature', text };
+    return { role: headerRoles[index] ?? 'paragraph', text };
+  });
 }
 
 export function mayExceedTwoPages(body: string): boolean {

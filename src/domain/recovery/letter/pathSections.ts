@@ -66,26 +66,42 @@ function writeEligibilityBasis({ reason, milestone }: Verdict): string {
     return 'J’ai acquis la totalité des crédits de mon dernier programme annuel';
   if (reason !== 'milestone_met' || !milestone)
     return 'Aucun seuil de crédits ne m’est applicable à ce stade';
-  return `J’ai acquis ou valorisé ${writeCredits(milestone.creditsCounted)}${SCOPE_NAMES[milestone.scope]}, pour ${milestone.creditsRequired} requis à ce stade`;
+  const requirement =
+    milestone.kind === 'first_unit'
+      ? 'd’une unité d’enseignement'
+      : `de ${writeCredits(milestone.creditsRequired)}`;
+  return `J’ai acquis ou valorisé ${writeCredits(milestone.creditsCounted)}${SCOPE_NAMES[milestone.scope]}, alors que le seuil applicable est ${requirement}`;
 }
 
-export function writeOwnCount({ verdict, fields, ruleSet }: LetterContext): string {
+function writeEnrolmentCount(count: number): string {
+  if (count === 0) return 'aucune inscription n’entre';
+  return count === 1 ? 'une seule inscription entre' : `${count}\u00A0inscriptions entrent`;
+}
+
+function writeExcludedYears({ verdict, ruleSet }: LetterContext): string {
+  const years = verdict.trace.years.filter(({ exclusion }) => exclusion && exclusion !== 'other_cycle');
+  if (years.length === 0) return '';
+  const labels = writeList(years.map(({ label }) => label));
+  const citations = [...new Set(years.map((year) => writeCitation(ruleSet, year)))].join('');
+  return years.length === 1
+    ? `L’année ${labels} n’est pas comptée${citations}.`
+    : `Les années ${labels} ne sont pas comptées${citations}.`;
+}
+
+export function writeOwnCount(context: LetterContext): string {
+  const { verdict, fields, ruleSet } = context;
   if (!doesVerdictSupportChallenge(verdict, fields)) return '';
   const { enrolmentCount, extraEnrolmentCount, trace } = verdict;
-  const excludedLabels = trace.years
-    .filter(({ exclusion }) => exclusion && exclusion !== 'other_cycle')
-    .map(({ label }) => label);
   const [extraEnrolment] = trace.extraEnrolments;
-  const count =
-    enrolmentCount === 0
-      ? 'aucune inscription n’entre'
-      : writeCount(enrolmentCount, 'inscription entre', 'inscriptions entrent');
+  const extras =
+    extraEnrolmentCount === 1
+      ? 'une inscription supplémentaire'
+      : `${extraEnrolmentCount}\u00A0inscriptions supplémentaires`;
   return joinSentences(
-    `Selon mon décompte, ${count} en ligne de compte dans ce cycle.`,
-    excludedLabels.length === 1 && `L’année ${writeList(excludedLabels)} n’est pas comptée.`,
-    excludedLabels.length > 1 && `Les années ${writeList(excludedLabels)} ne sont pas comptées.`,
+    `Selon mon décompte, ${writeEnrolmentCount(enrolmentCount)} en ligne de compte dans ce cycle.`,
+    writeExcludedYears(context),
     extraEnrolment !== undefined &&
-      `Mon parcours me donne droit à ${writeCount(extraEnrolmentCount, 'inscription supplémentaire', 'inscriptions supplémentaires')}${writeCitation(ruleSet, extraEnrolment)}.`,
+      `Mon parcours me donne droit à ${extras}${writeCitation(ruleSet, extraEnrolment)}.`,
     `${writeEligibilityBasis(verdict)}${writeCitation(ruleSet, verdict)}.`,
     'J’estime donc être finançable.',
   );
@@ -103,7 +119,7 @@ export function writeRemainingWork({ path, subjects, fields }: LetterContext): s
     .slice(0, MAX_LISTED_SUBJECT_COUNT)
     .map(({ name, credits }) => `${quoteText(name)} (${writeCredits(credits)})`);
   return joinSentences(
-    `Il me reste ${writeCredits(remainingCredits)} à acquérir dans ce cursus.`,
+    `À ce jour, il me reste ${writeCredits(remainingCredits)} à acquérir dans ce cursus.`,
     names.length > 0 && `Je dois notamment valider ${writeList(names)}.`,
   );
 }

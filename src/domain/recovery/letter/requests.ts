@@ -11,7 +11,7 @@ import type { LetterKind } from './fields';
 import { joinSentences, writeCount } from './french';
 
 /** The parts that differ between the kinds of letter. */
-export interface LetterRequest {
+interface LetterRequest {
   subject: string;
   opening: string[];
   conclusion: string;
@@ -73,7 +73,7 @@ function writeFormalNotice(context: LetterContext): LetterRequest {
       `Par la présente, je mets votre établissement en demeure de me notifier sa décision sur le recours interne que j’ai introduit le ${appealSentDate}.`,
       `Ce recours vise la décision du ${writeDateField(fields, 'decisionDate')} refusant mon inscription ${writeEnrolment(context)}.`,
       joinSentences(
-        `Lorsqu’aucune décision n’a été notifiée ${writeCount(responseDays, 'jour', 'jours')} après l’introduction du recours, l’établissement dispose, à dater de la mise en demeure, d’un délai de ${writeCount(formalNoticeDays, 'jour', 'jours')} pour notifier la sienne.`,
+        `Lorsqu’aucune décision n’a été notifiée ${writeCount(responseDays, 'jour', 'jours')} après l’introduction du recours, l’établissement dispose, à dater de la mise en demeure, d’un délai de ${writeCount(formalNoticeDays, 'jour', 'jours')} pour la notifier.`,
         `À défaut, sa décision est réputée positive${writeCitation(ruleSet, ruleSet.internalAppeal)}.`,
       ),
     ],

@@ -105,6 +105,9 @@ export const letters: typeof french.letters = {
       end_before_start: 'The end comes before the start.',
     },
   },
+  annexList: 'Your annexes',
+  sendingNotice:
+    'Jalon sends nothing for you. Sign your letter, attach these documents and keep dated proof of sending.',
   editedNotice: 'You have edited the text by hand. Your answers will not replace it unless you agree.',
   placeholders: 'Still to fill in: {{placeholders}}.',
   tooLong: 'Your letter may run over two pages. A shorter one will be read more closely.',

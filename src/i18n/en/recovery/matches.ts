@@ -19,6 +19,8 @@ export const aid: typeof french.aid = {
   groups: { yes: 'You may qualify', unknown: 'To check', no: 'Probably not for you' },
   possibleCount_one: 'possible out of {{totalCount}}',
   possibleCount_other: 'possible out of {{totalCount}}',
+  totalCount_one: 'kind of aid to look through',
+  totalCount_other: 'kinds of aid to look through',
   progress: 'Questions answered: {{answeredCount}} of {{totalCount}}',
   answer: 'Narrow down with a few questions',
   editAnswers: 'Change my answers',

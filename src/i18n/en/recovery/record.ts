@@ -29,7 +29,7 @@ export const document: typeof french.document = {
   programme: 'Programme',
   enrolmentCount: 'Enrolments counted',
   creditsCounted: 'Credits counted',
-  creditsOutOf: '{{credits}}, of {{required}} required',
+  creditsOutOf: '{{credits}} ({{required}} required)',
   basis: 'Legal basis',
   path: 'Academic path',
   columns: {

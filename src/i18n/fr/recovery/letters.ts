@@ -106,6 +106,9 @@ export const letters = {
       end_before_start: 'La fin précède le début.',
     },
   },
+  annexList: 'Tes annexes',
+  sendingNotice:
+    'Jalon n’envoie rien à ta place. Signe ta lettre, joins ces pièces et garde une preuve datée de ton envoi.',
   editedNotice: 'Tu as modifié le texte à la main. Tes réponses ne le remplaceront pas sans ton accord.',
   placeholders: 'Il reste à compléter : {{placeholders}}.',
   tooLong: 'Ta lettre risque de dépasser deux pages. Plus courte, elle sera mieux lue.',

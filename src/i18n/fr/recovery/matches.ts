@@ -17,6 +17,8 @@ export const aid = {
   groups: { yes: 'Tu y as peut-être droit', unknown: 'À vérifier', no: 'Probablement pas pour toi' },
   possibleCount_one: 'aide possible sur {{totalCount}}',
   possibleCount_other: 'aides possibles sur {{totalCount}}',
+  totalCount_one: 'aide à passer en revue',
+  totalCount_other: 'aides à passer en revue',
   progress: 'Questions répondues : {{answeredCount}} sur {{totalCount}}',
   answer: 'Affiner avec quelques questions',
   editAnswers: 'Modifier mes réponses',

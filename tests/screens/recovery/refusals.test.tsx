@@ -1,0 +1,92 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { toPlainDate } from '@/domain/calendar/plainDate';
+
+import { createYears } from '../../fixtures/paths';
+import { createRefusal } from '../../support/factories';
+import { advanceTime, renderApp } from '../../support/renderApp';
+
+const DAY_MS = 86_400_000;
+
+function pressButton(app, name) {
+  return app.user.press(screen.getByRole('button', { name }));
+}
+
+function listReminderDates({ services }) {
+  return [...services.notifier.scheduled.values()]
+    .filter(({ id }) => id.startsWith('refusal:'))
+    .map(({ fireAt }) => toPlainDate(fireAt));
+}
+
+function renderRefusal(fields) {
+  const refusal = createRefusal(fields);
+  return renderApp({
+    records: { refusal: [refusal] },
+    path: `plan/refusals/${refusal.id}`,
+    prepare: ({ services }) => services.notifier.requestPermission(),
+  });
+}
+
+test('a new refusal shows its remedy and countdown, and schedules reminders', async () => {
+  const app = await renderApp({ path: 'plan/refusal-form' });
+  await app.user.press(screen.getByText('Enrolment or reorientation refused'));
+  await fireEvent.changeText(screen.getByLabelText('Date of the decision'), '8/1');
+  await fireEvent.changeText(screen.getByLabelText('Stated time limit, in days'), '5');
+  await pressButton(app, 'Save');
+  await advanceTime();
+
+  expect(screen.getByText('Internal appeal')).toBeOnTheScreen();
+  expect(screen.getByText('Act by Wednesday 13 January')).toBeOnTheScreen();
+  expect(listReminderDates(app)).toEqual(['2027-01-11', '2027-01-12', '2027-01-13']);
+});
+
+test('an open refusal is the next step of an eligible student', async () => {
+  await renderApp({ records: { year: createYears([60]), refusal: [createRefusal()] }, path: 'plan' });
+  expect(screen.getByText('Internal appeal · 13 days left')).toBeOnTheScreen();
+});
+
+test('the appeal letter opens with the date of the refusal', async () => {
+  const app = await renderRefusal();
+  await pressButton(app, 'Write my appeal');
+  await pressButton(app, 'Continue');
+  expect(screen.getByLabelText('Date of the refusal')).toHaveDisplayValue('8 January 2027');
+});
+
+test('recording the appeal replaces its reminders with that of the formal notice', async () => {
+  const app = await renderRefusal();
+  await pressButton(app, 'I have sent my appeal');
+  await pressButton(app, 'Save');
+  await advanceTime();
+
+  expect(screen.getByText('Answer expected by Tuesday 9 February')).toBeOnTheScreen();
+  expect(listReminderDates(app)).toEqual(['2027-02-10', '2027-02-13']);
+});
+
+test('16 days after the formal notice, the appeal is deemed accepted', async () => {
+  const app = await renderRefusal({ decisionDate: '2026-12-01', appealSentDate: '2026-12-04' });
+  await pressButton(app, 'I have sent the formal notice');
+  await pressButton(app, 'Save');
+
+  await app.restart({ downtimeMs: 16 * DAY_MS, path: 'plan' });
+
+  expect(screen.getByText('Silence counts as consent')).toBeOnTheScreen();
+});
+
+test('a premature formal notice is refused with its cause', async () => {
+  const app = await renderRefusal({ appealSentDate: '2027-01-09' });
+  await pressButton(app, 'Edit');
+  await fireEvent.changeText(screen.getByLabelText('Formal notice sent on'), '10/01/2027');
+  await pressButton(app, 'Save');
+
+  expect(screen.getByText(/only 30 days after the appeal/)).toBeOnTheScreen();
+  expect(await app.listServerRecords('refusal')).toMatchObject([{ formalNoticeSentDate: null }]);
+});
+
+test('deleting a refusal cancels its reminders', async () => {
+  const app = await renderRefusal();
+  expect(listReminderDates(app)).not.toEqual([]);
+  await pressButton(app, 'Delete this case');
+  await pressButton(app, 'Delete');
+  await advanceTime();
+  expect(listReminderDates(app)).toEqual([]);
+});
