@@ -174,7 +174,7 @@ export const verdict = {
     plan: 'Mon plan',
     why: 'Pourquoi ?',
     gauge: '{{credits}}, pour {{required}} requis',
-    required: '{{unit}} · {{required}} requis',
+    required: '{{unit}} · {{required}} requis',
     milestone: 'Balise {{year}} · {{milestone}}',
     nextMilestone: 'Prochaine balise, {{year}} · {{milestone}}',
     juryLead: 'Ton jury peut faire une exception',

@@ -38,9 +38,9 @@ export function HomeScreen(): ReactNode {
       }
     >
       <SyncNotices />
+      <YearRolloverCard />
       <VerdictCard verdict={verdict} />
       <ListingWarnings />
-      <YearRolloverCard />
       <ReportAnswerNotice />
       <ReminderBanners />
       {isComplete && <VerdictAssumptions verdict={verdict} />}

@@ -41,6 +41,10 @@ def create_error(code: LiteralString, path: FieldPath, detail: str) -> InitError
     return InitErrorDetails(type=error, loc=path, input=None)
 
 
+def is_source_reference(path: FieldPath) -> bool:
+    return path[-1] == "sourceId" or path[-2:-1] == ("sourceIds",)
+
+
 def find_unknown_sources(
     value: object, source_ids: set[str], path: FieldPath = ()
 ) -> Iterator[InitErrorDetails]:
@@ -51,9 +55,8 @@ def find_unknown_sources(
     elif isinstance(value, list):
         for index, child in enumerate(value):
             yield from find_unknown_sources(child, source_ids, (*path, index))
-    elif isinstance(value, str) and value not in source_ids:
-        if path[-1] == "sourceId" or path[-2:-1] == ("sourceIds",):
-            yield create_error("unknown_source", path, f"{value} is not the id of a source")
+    elif value is not None and is_source_reference(path) and value not in source_ids:
+        yield create_error("unknown_source", path, f"{value} is not the id of a source")
 
 
 def find_duplicate_codes(sections: dict[str, Any]) -> Iterator[InitErrorDetails]:
