@@ -68,7 +68,7 @@ test('a deleted source blocks publication until the field that cites it is corre
   openApp,
 }) => {
   await openApp({ role: 'maintainer', path: '/rules/entry/sources?entryKey=student_job_act' });
-  await pressButton(page, 'Delete from the draft');
+  await pressButton(page, 'Delete this entry');
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await pressButton(page, 'Settings');
   await pressButton(page, /^Rules admin/);
@@ -79,7 +79,7 @@ test('a deleted source blocks publication until the field that cites it is corre
   await expect(page.getByRole('alert').filter({ hasText: 'This source no longer exists' })).toBeVisible();
   await pressButton(page, 'Remove: Deleted entry');
   await pressButton(page, 'Cite a source');
-  await page.getByRole('radio').first().click();
+  await page.getByRole('dialog').getByRole('radio').first().click();
   await pressButton(page, 'Save to the draft');
 
   await expect(page.getByText('The draft is consistent')).toBeVisible();

@@ -24,6 +24,7 @@ const test = base.extend({
 test('sections and forms', async ({ page, openApp, capture, press, openRow, t }) => {
   test.slow();
   await openApp({ role: 'maintainer', path: '/rules' });
+  await expect(page.getByText(t('admin:home.noDraftTitle'))).toBeVisible();
   await capture('admin-home');
 
   for (const section of [
@@ -47,7 +48,7 @@ test('sections and forms', async ({ page, openApp, capture, press, openRow, t })
   await press('admin:lists.aidEntries.add');
   await press('admin:lists.sourceIds.add');
   await capture('admin-option-sheet');
-  await page.getByRole('radio').first().click();
+  await page.getByRole('dialog').getByRole('radio').first().click();
   await press('admin:form.save');
   await capture('admin-form-errors');
 });
@@ -126,6 +127,7 @@ test.describe(() => {
   test('announcement and verdict history', async ({ page, stack, openApp, capture, press, t }) => {
     const maintainer = await createAccount(stack, { role: 'maintainer' });
     const student = await openApp({ records: createStudentRecords(50), now: Date.now() });
+    await expect(page.getByText(t('verdict:status.not_eligible'), { exact: true })).toBeVisible();
     await expect.poll(() => listStoredVerdicts(student)).toHaveLength(1);
 
     await publishBlockOneMilestone(maintainer, { minCumulativeCredits: 45 });

@@ -8,7 +8,18 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, Text, cast, func, literal_column, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Text,
+    Uuid,
+    any_,
+    cast,
+    func,
+    literal,
+    literal_column,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jalon.accounts.models import User
@@ -25,6 +36,11 @@ SUBJECT_RESULT_FIELDS = ["year_id", "credits", "status", "curriculum_block", "ha
 
 def get_student_date(instant_ms: int) -> date:
     return datetime.fromtimestamp(instant_ms / 1000, STUDENT_TIME_ZONE).date()
+
+
+def match_any(user_ids: Sequence[UUID]) -> ColumnElement[Any]:
+    """One array parameter, where `in_` would render and bind a parameter for each id."""
+    return any_(literal(user_ids, ARRAY(Uuid)))
 
 
 def _build_json_object(values: dict[str, Any]) -> ColumnElement[Any]:
@@ -55,5 +71,5 @@ _PATH_JSON = cast(
 
 async def load_paths(session: AsyncSession, user_ids: Sequence[UUID]) -> dict[UUID, str]:
     """Returns each user's years, subjects and profile as one line of JSON."""
-    rows = await session.execute(select(User.id, _PATH_JSON).where(User.id.in_(user_ids)))
+    rows = await session.execute(select(User.id, _PATH_JSON).where(User.id == match_any(user_ids)))
     return dict(rows.all())

@@ -16,7 +16,7 @@ from jalon.rulesets.service import get_active_version, get_rule_set_row
 from jalon.sync.records.verdict import VerdictResult, VerdictRow
 from jalon.verdicts.engine import run_engine
 from jalon.verdicts.models import StatusEmailRow, VerdictCheckRow
-from jalon.verdicts.paths import BATCH_SIZE, get_student_date, load_paths
+from jalon.verdicts.paths import BATCH_SIZE, get_student_date, load_paths, match_any
 
 
 @dataclass(frozen=True)
@@ -80,7 +80,7 @@ async def _load_stored_results(
         select(latest_verdict)
         .select_from(User)
         .join(latest_verdict, true())
-        .where(User.id.in_(user_ids))
+        .where(User.id == match_any(user_ids))
     )
     return {row.user_id: VerdictResult.model_validate(row, from_attributes=True) for row in rows}
 
@@ -102,7 +102,7 @@ async def _store_changed_verdicts(
 
     cursors = await session.execute(
         update(User)
-        .where(User.id.in_(user_ids))
+        .where(User.id == match_any(user_ids))
         .values(sync_cursor=User.sync_cursor + 1)
         .returning(User.id, User.sync_cursor)
     )
@@ -111,8 +111,14 @@ async def _store_changed_verdicts(
         "computed_at": now_ms,
         "updated_at": now_ms,
     }
+    previous_versions = {
+        evaluation.user_id: evaluation.previous_version
+        for evaluation in evaluations
+        if evaluation.previous_result != evaluation.result
+    }
     rows = [
         {"user_id": user_id, "id": uuid4(), "server_version": cursor}
+        | {"previous_rule_set_version": previous_versions.get(user_id)}
         | shared_values
         | results[user_id].model_dump(by_alias=False)
         for user_id, cursor in cursors
@@ -146,13 +152,19 @@ async def _mark_checked(
     session: AsyncSession, user_ids: Sequence[UUID], active_version: int, today: date
 ) -> None:
     await session.execute(
-        update(User).where(User.id.in_(user_ids), User.verdict_stale).values(verdict_stale=False)
+        update(User)
+        .where(User.id == match_any(user_ids), User.verdict_stale)
+        .values(verdict_stale=False)
     )
-    await session.execute(delete(VerdictCheckRow).where(VerdictCheckRow.user_id.in_(user_ids)))
+    await session.execute(
+        delete(VerdictCheckRow).where(VerdictCheckRow.user_id == match_any(user_ids))
+    )
     await session.execute(
         insert(VerdictCheckRow).from_select(
             ["user_id", "rule_set_version", "checked_on"],
-            select(User.id, literal(active_version), literal(today)).where(User.id.in_(user_ids)),
+            select(User.id, literal(active_version), literal(today)).where(
+                User.id == match_any(user_ids)
+            ),
         )
     )
 
@@ -163,7 +175,7 @@ async def recompute_users(resources: Resources, user_ids: Sequence[UUID]) -> Non
         # A push takes the same lock, so no path changes between its reading and its verdict.
         await session.execute(
             select(User.id)
-            .where(User.id.in_(user_ids))
+            .where(User.id == match_any(user_ids))
             .order_by(User.id)
             .with_for_update(key_share=True)
         )
@@ -171,7 +183,7 @@ async def recompute_users(resources: Resources, user_ids: Sequence[UUID]) -> Non
         today = get_student_date(now_ms)
         active_version = await get_active_version(session)
         outdated_users = await session.execute(
-            _select_outdated_users(active_version, today).where(User.id.in_(user_ids))
+            _select_outdated_users(active_version, today).where(User.id == match_any(user_ids))
         )
         checked_versions = {
             user_id: version or active_version for user_id, version in outdated_users

@@ -9,6 +9,7 @@ down_revision = "0001"
 
 
 def upgrade() -> None:
+    op.add_column("verdicts", sa.Column("previous_rule_set_version", sa.Integer(), nullable=True))
     op.create_table(
         "rule_sets",
         sa.Column("version", sa.Integer(), autoincrement=False, nullable=False),
@@ -68,3 +69,4 @@ def downgrade() -> None:
     op.drop_table("status_emails")
     op.drop_table("impact_previews")
     op.drop_table("rule_sets")
+    op.drop_column("verdicts", "previous_rule_set_version")

@@ -67,6 +67,21 @@ def test_publication_recomputes_every_batch(create_client, maintainer, run_jobs,
     ] * 5
 
 
+def test_only_a_verdict_changed_by_the_rules_names_the_previous_version(
+    student, maintainer, run_jobs
+):
+    first_year, second_year = create_path(45)
+    student.push(first_year, second_year)
+    run_jobs()
+    publish_draft(maintainer, create_draft(40))
+    run_jobs()
+    publish_draft(maintainer, create_draft(40, base_version=2))
+    student.push(edit_change(second_year, creditsEarned=10))
+    run_jobs()
+    verdicts = list_verdicts(student)
+    assert [verdict["previousRuleSetVersion"] for verdict in verdicts] == [None, 1, None]
+
+
 def test_sweep_recovers_the_task_of_a_push(student, enqueued_jobs, run_sweep):
     student.push(*create_path(45))
     enqueued_jobs.clear()

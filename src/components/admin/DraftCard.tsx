@@ -21,7 +21,7 @@ export function DraftCard({ changeCount: count }: { changeCount: number }): Reac
           {t('home.active', { academicYear, date: formatDate(publishedAt) })}
         </Text>
         <Text variant="title" role="heading">
-          {count > 0 ? t('home.draftTitle', { version: version + 1 }) : t('version', { version })}
+          {count > 0 ? t('home.draftTitle', { version: version + 1 }) : t('home.noDraftTitle')}
         </Text>
         <Text color="onSurfaceVariant">{t(count > 0 ? 'home.draftMessage' : 'home.noDraftMessage')}</Text>
       </View>

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { StatusBadge } from '@/components/verdict/StatusBadge';
-import { listVersions } from '@/domain/rules/announcement';
-import { listHistoryEntries, type HistoryEntry } from '@/domain/rules/history';
+import type { StoredVerdict } from '@/domain/records';
+import { listCausingVersions, sortNewestFirst } from '@/domain/rules/history';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
@@ -15,11 +15,11 @@ import { useRuleSet } from '@/hooks/records/useRuleSet';
 const INITIAL_ENTRY_COUNT = 3;
 const PAGE_SIZE = 10;
 
-function HistoryRow({ verdict, isAfterRuleChange }: HistoryEntry): ReactNode {
+function HistoryRow({ verdict }: { verdict: StoredVerdict }): ReactNode {
   const { t } = useTranslation(['admin', 'verdict']);
   const { formatDate, localize } = useFormatters();
   const { status, reason, creditsCounted, creditsRequired, targetYear, ruleSetVersion, computedAt } = verdict;
-  const version = listVersions(useRuleSet()).find((candidate) => candidate.version === ruleSetVersion);
+  const causingVersions = listCausingVersions(verdict, useRuleSet());
 
   return (
     <View accessible className="gap-1 border-t border-outline pt-3">
@@ -32,11 +32,11 @@ function HistoryRow({ verdict, isAfterRuleChange }: HistoryEntry): ReactNode {
         )}
       </View>
       <Text>{t(`verdict:reason.${reason}`)}</Text>
-      {isAfterRuleChange && version && (
-        <Text variant="caption" color="link">
-          {t('verdictHistory.newRules', { note: localize(version.changeNote) })}
+      {causingVersions.map(({ version, changeNote }) => (
+        <Text key={version} variant="caption" color="link">
+          {t('verdictHistory.newRules', { note: localize(changeNote) })}
         </Text>
-      )}
+      ))}
       <Text variant="caption" color="onSurfaceVariant">
         {t('verdictHistory.details', {
           date: formatDate(computedAt, 'medium'),
@@ -52,14 +52,14 @@ function HistoryRow({ verdict, isAfterRuleChange }: HistoryEntry): ReactNode {
 export function VerdictHistory(): ReactNode {
   const { t } = useTranslation('admin');
   const verdicts = useRecords('verdict');
-  const entries = useMemo(() => listHistoryEntries(verdicts), [verdicts]);
+  const entries = useMemo(() => sortNewestFirst(verdicts), [verdicts]);
   const [visibleCount, setVisibleCount] = useState(INITIAL_ENTRY_COUNT);
 
   return (
     <Card title={t('verdictHistory.title')}>
       {entries.length === 0 && <Text color="onSurfaceVariant">{t('verdictHistory.empty')}</Text>}
       {entries.slice(0, visibleCount).map((entry) => (
-        <HistoryRow key={entry.verdict.id} {...entry} />
+        <HistoryRow key={entry.id} verdict={entry} />
       ))}
       {entries.length > visibleCount && (
         <Button

@@ -9,7 +9,7 @@ export const SECTION_STYLES: Record<SectionName, { icon: IconName; tone: Tone }>
   parameters: { icon: 'options', tone: 'atRisk' },
   citations: { icon: 'bookmark', tone: 'incomplete' },
   exemptions: { icon: 'shield-checkmark', tone: 'eligible' },
-  remedies: { icon: 'scale', tone: 'notEligible' },
+  remedies: { icon: 'megaphone', tone: 'notEligible' },
   internalAppeal: { icon: 'hourglass', tone: 'link' },
   aidEntries: { icon: 'wallet', tone: 'atRisk' },
   aidQuestions: { icon: 'help-circle', tone: 'incomplete' },

@@ -1,17 +1,15 @@
-import type { StoredVerdict } from '@/domain/records';
+import type { RuleSet, StoredVerdict } from '@/domain/records';
 
-export interface HistoryEntry {
-  verdict: StoredVerdict;
-  /** Whether it is the first entry under a later version of the rules. */
-  isAfterRuleChange: boolean;
+import { listVersions, type RuleSetVersion } from './announcement';
+
+export function sortNewestFirst(verdicts: readonly StoredVerdict[]): StoredVerdict[] {
+  return [...verdicts].sort((first, second) => second.computedAt - first.computedAt);
 }
 
-/** Newest first. */
-export function listHistoryEntries(verdicts: readonly StoredVerdict[]): HistoryEntry[] {
-  return [...verdicts]
-    .sort((first, second) => second.computedAt - first.computedAt)
-    .map((verdict, index, sortedVerdicts) => ({
-      verdict,
-      isAfterRuleChange: verdict.ruleSetVersion > (sortedVerdicts[index + 1]?.ruleSetVersion ?? Infinity),
-    }));
+/** The publications that led to `verdict`. Empty if an edit of the path, or the date, did. */
+export function listCausingVersions(verdict: StoredVerdict, ruleSet: RuleSet): RuleSetVersion[] {
+  const { ruleSetVersion, previousRuleSetVersion } = verdict;
+  return listVersions(ruleSet).filter(
+    ({ version }) => version > (previousRuleSetVersion ?? ruleSetVersion) && version <= ruleSetVersion,
+  );
 }

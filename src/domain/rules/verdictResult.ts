@@ -2,7 +2,10 @@ import type { Verdict } from '@/domain/eligibility';
 import type { StoredVerdict } from '@/domain/records';
 
 /** The part of a verdict that the server stores, and whose change is announced. */
-export type VerdictResult = Omit<StoredVerdict, 'id' | 'ruleSetVersion' | 'computedAt'>;
+export type VerdictResult = Omit<
+  StoredVerdict,
+  'id' | 'ruleSetVersion' | 'previousRuleSetVersion' | 'computedAt'
+>;
 
 export function getVerdictResult(verdict: Verdict): VerdictResult {
   const { status, reason, targetYear, milestoneCode, creditsCounted, creditsRequired, articleRef, missing } =

@@ -12,8 +12,6 @@ export interface Option {
   label: string;
 }
 
-const NON_LEAP_YEAR = 2027;
-
 /** Puts entries, fields and values into words. Message keys come from the schema, and a test checks that each exists. */
 export class RuleWording {
   constructor(
@@ -114,13 +112,7 @@ export class RuleWording {
             : '',
         ];
       case 'deadlines':
-        return [
-          formatters.formatDate(
-            new Date(NON_LEAP_YEAR, Number(entry.month) - 1, Number(entry.day)),
-            'dayMonth',
-          ),
-          this.getChoiceLabel('audience', entry.audience),
-        ];
+        return [this.getChoiceLabel('audience', entry.audience)];
       case 'sources':
         return [
           entry.verifiedOn

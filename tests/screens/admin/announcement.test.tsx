@@ -28,6 +28,7 @@ function createStoredVerdict(fields) {
   return {
     id: randomUUID(),
     ruleSetVersion: 1,
+    previousRuleSetVersion: null,
     status: 'at_risk',
     reason: 'exams_remaining',
     targetYear: '2027-2028',

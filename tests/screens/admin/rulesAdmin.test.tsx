@@ -108,7 +108,7 @@ test('publishing activates the version and ends the draft', async () => {
   await pressButtons(app, 'Publish now');
 
   expect(app.server.state.ruleSet).toMatchObject({ version: 2, changeNote: CHANGE_NOTE });
-  expect(await screen.findByText('Version 2')).toBeOnTheScreen();
+  expect(await screen.findByText('v2')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Review and publish' })).toBeNull();
 });
 

@@ -26,6 +26,9 @@ class VerdictResult(Schema):
 
 class StoredVerdict(VerdictResult):
     rule_set_version: Count
+    previous_rule_set_version: Count | None = Field(
+        description="Set if the same path had another result under that earlier version"
+    )
     computed_at: Instant
 
 
@@ -38,6 +41,7 @@ class VerdictRow(RecordRow):
     __tablename__ = "verdicts"
 
     rule_set_version: Mapped[int]
+    previous_rule_set_version: Mapped[int | None]
     status: Mapped[str]
     reason: Mapped[str]
     target_year: Mapped[str]

@@ -13,12 +13,12 @@ interface FormFieldProps {
   wording: RuleWording;
 }
 
-/** Subscribes to one top-level field, so that a keystroke renders that field alone. */
+/** Subscribes to one top-level field and its descendants, so that a keystroke renders that field alone. */
 export function FormField({ control, field, wording }: FormFieldProps): ReactNode {
   const {
     field: { onChange, ref, ...state },
     fieldState: { error },
-  } = useController({ control, name: field.name });
+  } = useController({ control, name: field.name, exact: false });
   return (
     <FieldControl
       field={field}

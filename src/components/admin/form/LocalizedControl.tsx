@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/ui/Field';
@@ -10,6 +10,7 @@ import { describeControlError, getChildError, type ControlProps } from './contro
 
 const LANGUAGES = ['fr', 'en'] as const;
 const PARAGRAPH_FIELD_NAMES = ['description', 'note', 'warning', 'changeNote'];
+const MAX_SINGLE_LINE_LENGTH = 38;
 
 export function LocalizedControl({
   field,
@@ -23,6 +24,11 @@ export function LocalizedControl({
 }: ControlProps<'localized'>): ReactNode {
   const { t } = useTranslation('admin');
   const texts = toEntry(value);
+  // Decided once, since switching to a multiline input would drop the focus.
+  const [isMultiline] = useState(
+    PARAGRAPH_FIELD_NAMES.includes(field.name) ||
+      LANGUAGES.some((language) => toText(texts[language]).length > MAX_SINGLE_LINE_LENGTH),
+  );
   const focusedLanguage = LANGUAGES.find((language) => getChildError(error, language)) ?? 'fr';
 
   return (
@@ -40,7 +46,7 @@ export function LocalizedControl({
           error={describeControlError({ error: getChildError(error, language), field, wording })}
           value={toText(texts[language])}
           onChangeText={(text) => onChange({ ...texts, [language]: text })}
-          multiline={PARAGRAPH_FIELD_NAMES.includes(field.name)}
+          multiline={isMultiline}
           trailing={
             <Text
               variant="caption"

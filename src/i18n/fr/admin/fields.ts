@@ -110,9 +110,9 @@ export const fields = {
   },
   choices: {
     kind: {
-      first_unit: 'Première UE du bloc 1',
-      block_one: 'Bloc 1',
-      late_block_one: 'Bloc 1, après une réorientation tardive',
+      first_unit: 'Première UE du bloc 1',
+      block_one: 'Bloc 1',
+      late_block_one: 'Bloc 1, après une réorientation tardive',
       total: 'Total du cursus',
       bridging: 'Toute la passerelle, plus les crédits exigés',
       total_with_short_bridging: 'Total, avec une passerelle courte',
@@ -120,7 +120,7 @@ export const fields = {
     },
     audience: {
       all: 'Tout le monde',
-      first_year: 'Bloc 1',
+      first_year: 'Bloc 1',
       not_enrolled: 'Non-inscrits',
     },
     letterKind: {
@@ -142,9 +142,9 @@ export const fields = {
     status_not_eligible: 'Le verdict est « Non finançable »',
     reason_jury_decision: 'Le jury peut accorder une exception',
     reason_milestone_missed: 'Une balise est manquée',
-    block_one_at_risk: 'La balise du bloc 1 est à risque',
+    block_one_at_risk: 'La balise du bloc 1 est à risque',
     reorientation_helps: 'Une réorientation aiderait',
-    first_year: 'Le bloc 1 n’est pas terminé',
+    first_year: 'Le bloc 1 n’est pas terminé',
     enrolled: 'Une inscription est en cours',
     minimum_annual_credits: 'Le PAE atteint le minimum des allocations familiales',
   },
