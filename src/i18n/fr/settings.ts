@@ -147,7 +147,7 @@ export const settings = {
       'Elle n’existe que sur ce téléphone. Si tu te déconnectes maintenant, elle sera perdue.',
     unsentMessage_other:
       'Elles n’existent que sur ce téléphone. Si tu te déconnectes maintenant, elles seront perdues.',
-    unsentConfirm: 'Me déconnecter quand même',
+    unsentConfirm: 'Effacer et quitter',
   },
   deleteAccount: {
     title: 'Supprimer ton compte ?',
