@@ -12,6 +12,7 @@ from jalon.auth.router import router as auth_router
 from jalon.body_limit import BodyLimitMiddleware
 from jalon.errors import ErrorResponse, register_error_handlers
 from jalon.health import router as health_router
+from jalon.no_store import NoStoreMiddleware
 from jalon.realtime.router import router as realtime_router
 from jalon.realtime.router import webhooks
 from jalon.reports.router import router as reports_router
@@ -59,6 +60,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         webhooks=webhooks,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

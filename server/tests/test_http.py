@@ -16,3 +16,8 @@ def test_production_app_allows_no_cross_origin_request(client):
     response = client.get("/health", headers={"Origin": "https://example.org"})
 
     assert "Access-Control-Allow-Origin" not in response.headers
+
+
+@pytest.mark.parametrize("path", ["/sync", "/reports/mine", "/unknown"])
+def test_response_forbids_caching(student, path):
+    assert student.get(path).headers["Cache-Control"] == "no-store"

@@ -5,7 +5,15 @@ from pydantic import AfterValidator, EmailStr, StringConstraints
 from jalon.accounts.schemas import Account
 from jalon.schemas import Language, Schema
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def _normalize_address(address: str) -> str:
+    # A mail header would decode an RFC 2047 encoded word, and name another recipient.
+    if "=?" in address:
+        raise ValueError("an e-mail address cannot contain '=?'")
+    return address.lower()
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(_normalize_address)]
 
 
 class CodeRequest(Schema):

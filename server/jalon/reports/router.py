@@ -85,5 +85,5 @@ async def close_report(
 async def get_report_screenshot(id: UUID, user: CurrentUser, session: SessionDep) -> Response:
     """For the report's author and for maintainers."""
     screenshot = await service.load_screenshot(session, user, id)
-    headers = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
+    headers = {"X-Content-Type-Options": "nosniff"}
     return Response(screenshot.content, media_type=screenshot.media_type, headers=headers)

@@ -48,7 +48,10 @@ def test_address_is_trimmed_and_lower_cased(client, outbox):
     assert response.json()["user"]["email"] == EMAIL
 
 
-@pytest.mark.parametrize("email", ["lea", "lea@", "a@example.org\r\nBcc: b@example.org", "\ud800"])
+@pytest.mark.parametrize(
+    "email",
+    ["lea", "lea@", "a@example.org\r\nBcc: b@example.org", "\ud800", "=?utf-8?q?tom?=@example.org"],
+)
 def test_malformed_address_is_refused(client, outbox, email):
     response = client.post_json("/auth/code", {"email": email, "language": "fr"})
 

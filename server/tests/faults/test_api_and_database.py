@@ -3,7 +3,7 @@ from contextlib import contextmanager
 
 import httpx
 import pytest
-from sqlalchemy import text
+from sqlalchemy import make_url, text
 
 from dev.stack import find_free_port, run_api_process, wait_until
 from tests.support.clients import get_error
@@ -18,7 +18,8 @@ API_CONNECTIONS = (
 @pytest.fixture
 def faulty_database_url(settings):
     """Its connections carry a name, so that a test can terminate them and no others."""
-    return f"{settings.database_url}?application_name=faulty"
+    url = make_url(settings.database_url).update_query_dict({"application_name": "faulty"})
+    return url.render_as_string(hide_password=False)
 
 
 @pytest.fixture

@@ -15,7 +15,10 @@ export function ContextBadges({ screen, ruleSetVersion, hasScreenshot }: Context
   const { t } = useTranslation('reports');
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Badge icon="phone-portrait" label={t(`origins.${findOrigin(screen) ?? 'unknown'}`)} />
+      <Badge
+        icon="phone-portrait"
+        label={t('origin', { name: t(`origins.${findOrigin(screen) ?? 'unknown'}`) })}
+      />
       <Badge icon="book" label={t('ruleSetVersion', { version: ruleSetVersion })} />
       {hasScreenshot && <Badge icon="image" label={t('screenshot.short')} />}
     </View>

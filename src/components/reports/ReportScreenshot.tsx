@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, useWindowDimensions, View } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { useReportScreenshot } from '@/hooks/reports/useReportScreenshot';
 
 /** Tall enough to read the text of a phone's whole screen. */
-const WINDOW_HEIGHT_SHARE = 0.7;
+const IMAGE_STYLE = { height: 560 };
 
 export function ReportScreenshot({ reportId }: { reportId: string }): ReactNode {
   const { t } = useTranslation(['reports', 'common']);
-  const { height } = useWindowDimensions();
   const { data: uri, isFetching, refetch } = useReportScreenshot(reportId);
   if (isFetching) return <LoadingState />;
   if (uri === undefined) {
@@ -23,13 +23,14 @@ export function ReportScreenshot({ reportId }: { reportId: string }): ReactNode 
     );
   }
   return (
-    <View className="overflow-hidden rounded-tile bg-surface p-3">
+    <View className="gap-3 rounded-tile bg-surface p-4">
+      <Text weight="semibold">{t('screenshot.attached')}</Text>
       <Image
         source={{ uri }}
         accessible
         aria-label={t('screenshot.attached')}
         resizeMode="contain"
-        style={{ height: height * WINDOW_HEIGHT_SHARE }}
+        style={IMAGE_STYLE}
       />
     </View>
   );

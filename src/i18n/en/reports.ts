@@ -3,7 +3,8 @@ import type { reports as french } from '../fr/reports';
 export const reports: typeof french = {
   kinds: { error: 'Error', question: 'Question' },
   statuses: { waiting: 'Waiting', refused: 'Not sent', open: 'Sent', answered: 'Answered', closed: 'Closed' },
-  origins: { Home: 'Home', Explanation: 'Why this verdict', Settings: 'Settings', unknown: 'Another screen' },
+  origins: { Home: 'Home', Explanation: 'Why this verdict', Settings: 'Settings', unknown: 'other' },
+  origin: 'Screen: {{name}}',
   ruleSetVersion: 'Rules v{{version}}',
   textProblems: {
     empty: 'Write a few words before sending.',
@@ -21,7 +22,7 @@ export const reports: typeof french = {
     textHint: 'Your path is not attached: mention the years and credits that matter.',
     context: 'Attached to your message',
     notice:
-      'The answer will arrive in the app. If a deadline is running, do not wait for it: contact your institution.',
+      'The answer will arrive in the app. If a deadline is near, do not wait: contact your institution.',
     send: 'Send',
   },
   screenshot: {
@@ -46,8 +47,7 @@ export const reports: typeof french = {
     title: 'My reports',
     write: 'New message',
     emptyTitle: 'No reports yet',
-    emptyMessage:
-      'An error in your verdict, or a question about a rule? Write to us: the answer will appear here.',
+    emptyMessage: 'An error in your verdict, or a question about a rule? Write to us.',
     answerHeading: 'Answer from the team · {{date}}',
     waiting: 'Saved on this phone. It will be sent as soon as possible.',
     refused: 'The server did not accept it. Your text is kept.',
@@ -71,7 +71,7 @@ export const reports: typeof french = {
       closed_other: '{{count}} closed reports',
     },
     empty: {
-      open: { title: 'All caught up', message: 'New questions and errors will arrive here.' },
+      open: { title: 'All caught up', message: 'New messages will arrive here.' },
       answered: { title: 'No answered reports', message: 'A report moves here once you answer it.' },
       closed: { title: 'No closed reports', message: 'Close a report when nothing is left to do.' },
     },

@@ -11,8 +11,9 @@ export const reports = {
     Home: 'Accueil',
     Explanation: 'Pourquoi ce verdict',
     Settings: 'Réglages',
-    unknown: 'Autre écran',
+    unknown: 'autre',
   },
+  origin: 'Écran : {{name}}',
   ruleSetVersion: 'Règles v{{version}}',
   textProblems: {
     empty: 'Écris quelques mots avant d’envoyer.',
@@ -30,7 +31,7 @@ export const reports = {
     textHint: 'Ton parcours n’est pas joint : cite les années et les crédits utiles.',
     context: 'Joint à ton message',
     notice:
-      'La réponse arrivera dans l’app. Si un délai court, ne l’attends pas : contacte ton établissement.',
+      'La réponse arrivera dans l’app. Si une échéance approche, n’attends pas : contacte ton établissement.',
     send: 'Envoyer',
   },
   screenshot: {
@@ -55,8 +56,7 @@ export const reports = {
     title: 'Mes signalements',
     write: 'Nouveau message',
     emptyTitle: 'Aucun signalement',
-    emptyMessage:
-      'Une erreur dans ton verdict, une question sur une règle ? Écris-nous : la réponse s’affichera ici.',
+    emptyMessage: 'Une erreur dans ton verdict, une question sur une règle ? Écris-nous.',
     answerHeading: 'Réponse de l’équipe · {{date}}',
     waiting: 'Enregistré sur ce téléphone. Il partira tout seul dès que possible.',
     refused: 'Le serveur ne l’a pas accepté. Ton texte est conservé.',
@@ -74,15 +74,15 @@ export const reports = {
     counts: {
       open_one: '{{count}} à traiter',
       open_other: '{{count}} à traiter',
-      answered_one: '{{count}} répondu',
-      answered_other: '{{count}} répondus',
+      answered_one: '{{count}} avec réponse',
+      answered_other: '{{count}} avec réponse',
       closed_one: '{{count}} clôturé',
       closed_other: '{{count}} clôturés',
     },
     empty: {
-      open: { title: 'Tout est traité', message: 'Les nouvelles questions et erreurs arriveront ici.' },
+      open: { title: 'Tout est traité', message: 'Les nouveaux messages arriveront ici.' },
       answered: {
-        title: 'Aucun signalement répondu',
+        title: 'Aucune réponse envoyée',
         message: 'Un signalement passe ici dès que tu y réponds.',
       },
       closed: {

@@ -46,7 +46,7 @@ export function MyReportsScreen(): ReactNode {
           'status' in item ? <SentReportTile report={item} /> : <UnsentReportTile report={item} />
         }
         emptyState={
-          <EmptyState illustration="mail" title={t('own.emptyTitle')} message={t('own.emptyMessage')} />
+          <EmptyState illustration="inbox" title={t('own.emptyTitle')} message={t('own.emptyMessage')} />
         }
       />
     </Screen>

@@ -4,8 +4,6 @@ import { unwrapResponse, type ApiClient } from '@/services/api/client';
 import type { Attachments } from '@/services/device/services';
 
 const PAYLOAD_TOO_LARGE_STATUS = 413;
-/** Keeps the argument list of `String.fromCharCode` within the engine's limit. */
-const ENCODING_CHUNK_BYTES = 8192;
 
 export async function uploadReport(
   api: ApiClient,
@@ -33,13 +31,14 @@ export function isRefusal(error: unknown): boolean {
 
 /** Resolves to a data URI, which keeps a student's screenshot out of the image cache on disk. */
 export async function downloadScreenshot(api: ApiClient, id: string): Promise<string> {
-  const request = api.GET('/reports/{id}/screenshot', { params: { path: { id } }, parseAs: 'arrayBuffer' });
-  const bytes = new Uint8Array(await unwrapResponse(request));
-  let binaryText = '';
-  for (let offset = 0; offset < bytes.length; offset += ENCODING_CHUNK_BYTES) {
-    const chunk = bytes.subarray(offset, offset + ENCODING_CHUNK_BYTES);
-    binaryText += Reflect.apply(String.fromCharCode, null, chunk) as string;
-  }
-  const { response } = await request;
-  return `data:${response.headers.get('Content-Type')};base64,${btoa(binaryText)}`;
+  const image = await unwrapResponse(
+    api.GET('/reports/{id}/screenshot', { params: { path: { id } }, parseAs: 'blob' }),
+  );
+  // FileReader encodes off the JavaScript thread, where megabytes would drop frames.
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(new Error(`Could not read the screenshot of report ${id}`));
+    reader.readAsDataURL(image);
+  });
 }
