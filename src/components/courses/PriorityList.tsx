@@ -7,12 +7,14 @@ import { Icon } from '@/components/ui/Icon';
 import { RowText } from '@/components/ui/RowText';
 import { Text } from '@/components/ui/Text';
 import type { Priority } from '@/domain/planning/priorities';
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import { useStartSession } from '@/hooks/courses/useStartSession';
 
 const COLLAPSED_COUNT = 3;
 
 function PriorityRow({ priority, rank }: { priority: Priority; rank: number }): ReactNode {
   const { t } = useTranslation(['courses', 'common']);
+  const hasLargeText = useHasLargeText();
   const startSession = useStartSession();
   const { subject, reason, daysToExam } = priority;
 
@@ -31,12 +33,14 @@ function PriorityRow({ priority, rank }: { priority: Priority; rank: number }): 
       onPress={() => startSession(subject.id)}
       className="min-h-11 flex-row items-center gap-2.5 py-1 active:opacity-60"
     >
-      <View className="h-6 w-6 items-center justify-center rounded-full bg-surface">
-        <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1}>
-          {rank}
-        </Text>
-      </View>
-      <RowText title={subject.name} subtitle={explanation} />
+      {!hasLargeText && (
+        <View className="h-6 w-6 items-center justify-center rounded-full bg-surface">
+          <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1}>
+            {rank}
+          </Text>
+        </View>
+      )}
+      <RowText title={hasLargeText ? `${rank}. ${subject.name}` : subject.name} subtitle={explanation} />
       <Icon name="play-circle" size={28} color="link" />
     </Pressable>
   );

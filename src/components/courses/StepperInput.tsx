@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
+import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { TEXT_STYLES, type ColorName } from '@/theme/tokens';
 
@@ -15,8 +16,8 @@ interface StepperInputProps extends Pick<TextInputProps, 'value' | 'onChangeText
 /** The value of a `Stepper`, for numbers that are quicker to type than to step to. */
 export function StepperInput({ label, color = 'onSurface', ...inputProps }: StepperInputProps): ReactNode {
   const { name, colors } = useTheme();
-  const { maxScale } = TEXT_STYLES.title;
-  const { fontScale } = useWindowDimensions();
+  const { fontSize, maxScale } = TEXT_STYLES.title;
+  const fontScale = useServices().getFontScale();
   return (
     <TextInput
       aria-label={label}
@@ -26,8 +27,12 @@ export function StepperInput({ label, color = 'onSurface', ...inputProps }: Step
       keyboardAppearance={name}
       maxFontSizeMultiplier={maxScale}
       selectTextOnFocus
-      className="min-h-11 p-0 text-center font-poppins-semibold text-title outline-none"
-      style={{ color: colors[color], width: BASE_WIDTH * Math.min(Math.max(fontScale, 1), maxScale) }}
+      className="min-h-11 p-0 text-center font-poppins-semibold outline-none"
+      style={{
+        color: colors[color],
+        fontSize,
+        width: BASE_WIDTH * Math.min(Math.max(fontScale, 1), maxScale),
+      }}
       {...inputProps}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -29,11 +29,6 @@ interface SubjectFieldsProps {
 
 export function SubjectFields({ form, isNew }: SubjectFieldsProps): ReactNode {
   const { t } = useTranslation(['courses', 'common']);
-  const { field: name, fieldState: nameState } = useController({ control: form.control, name: 'name' });
-  const { field: hours, fieldState: hoursState } = useController({
-    control: form.control,
-    name: 'priorStudyHours',
-  });
   const values = form.watch();
   const { errors, isSubmitted } = form.formState;
   const blocks = usePathSummary().find(({ year }) => year.id === values.yearId)?.curriculumBlocks ?? [];
@@ -43,20 +38,26 @@ export function SubjectFields({ form, isNew }: SubjectFieldsProps): ReactNode {
       shouldValidate: isSubmitted,
     });
   const hasResit = values.status === 'failed' && values.hasResit;
-  const nameError = t(nameState.error?.type === 'too_big' ? 'editor.nameTooLong' : 'editor.nameMissing', {
+  const nameError = t(errors.name?.type === 'too_big' ? 'editor.nameTooLong' : 'editor.nameMissing', {
     max: MAX_SUBJECT_NAME_LENGTH,
   });
 
   return (
     <>
-      <TextField
-        ref={name.ref}
-        label={t('editor.name')}
-        placeholder={t('editor.namePlaceholder')}
-        error={nameState.error && nameError}
-        value={name.value}
-        onChangeText={name.onChange}
-        autoFocus={isNew}
+      <Controller
+        control={form.control}
+        name="name"
+        render={({ field }) => (
+          <TextField
+            ref={field.ref}
+            label={t('editor.name')}
+            placeholder={t('editor.namePlaceholder')}
+            error={errors.name && nameError}
+            value={field.value}
+            onChangeText={field.onChange}
+            autoFocus={isNew}
+          />
+        )}
       />
       <IntegerField
         label={t('editor.credits')}
@@ -94,15 +95,21 @@ export function SubjectFields({ form, isNew }: SubjectFieldsProps): ReactNode {
         onChange={(examDate) => setValues({ examDate })}
       />
       <ColorPicker value={values.colorIndex} onChange={(colorIndex) => setValues({ colorIndex })} />
-      <TextField
-        ref={hours.ref}
-        label={t('editor.priorHours')}
-        hint={t('editor.priorHoursHint')}
-        error={hoursState.error && t('editor.priorHoursInvalid', { max: MAX_PRIOR_STUDY_HOURS })}
-        placeholder="0"
-        inputMode="decimal"
-        value={hours.value}
-        onChangeText={hours.onChange}
+      <Controller
+        control={form.control}
+        name="priorStudyHours"
+        render={({ field }) => (
+          <TextField
+            ref={field.ref}
+            label={t('editor.priorHours')}
+            hint={t('editor.priorHoursHint')}
+            error={errors.priorStudyHours && t('editor.priorHoursInvalid', { max: MAX_PRIOR_STUDY_HOURS })}
+            placeholder="0"
+            inputMode="decimal"
+            value={field.value}
+            onChangeText={field.onChange}
+          />
+        )}
       />
     </>
   );

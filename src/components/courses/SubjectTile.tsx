@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ColorDot } from '@/components/ui/ColorDot';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import type { SubjectWorkload } from '@/hooks/courses/useWorkloads';
 import { getSubjectColor } from '@/theme/color';
 
+import { StudyProgressBar } from './StudyProgressBar';
 import { SubjectBadge } from './SubjectBadge';
 
 interface SubjectTileProps {
@@ -23,8 +23,7 @@ export function SubjectTile({ workload, openTodoCount, isRequired }: SubjectTile
   const { t } = useTranslation(['courses', 'common']);
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
-  const { subject, state, totalHours, studiedHours, weeklyHours } = workload;
-  const color = getSubjectColor(subject.colorIndex);
+  const { subject, state, totalHours, weeklyHours } = workload;
   const isOpen = state !== 'closed';
 
   const details = [
@@ -44,7 +43,7 @@ export function SubjectTile({ workload, openTodoCount, isRequired }: SubjectTile
   return (
     <Tile className="gap-1" onPress={() => navigation.navigate('Subject', { subjectId: subject.id })}>
       <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-        <ColorDot color={color} />
+        <ColorDot color={getSubjectColor(subject.colorIndex)} />
         <Text weight="semibold" className="min-w-36 flex-1">
           {subject.name}
         </Text>
@@ -63,16 +62,7 @@ export function SubjectTile({ workload, openTodoCount, isRequired }: SubjectTile
       </View>
       {isOpen && (
         <View className="pt-1">
-          <ProgressBar
-            progress={studiedHours / totalHours}
-            label={t('studyProgress', {
-              name: subject.name,
-              studied: Math.round(studiedHours),
-              total: totalHours,
-            })}
-            color={color}
-            height={6}
-          />
+          <StudyProgressBar workload={workload} height={6} />
         </View>
       )}
     </Tile>

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Priority } from '@/domain/planning/priorities';
 import { isOverloaded, sumWeeklyHours, type Workload } from '@/domain/planning/workload';
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import { useProfile } from '@/hooks/records/useProfile';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
@@ -24,6 +25,7 @@ export function WeekCard({ workloads, priorities }: WeekCardProps): ReactNode {
   const { t } = useTranslation('courses');
   const navigation = useNavigation();
   const { weeklyTargetHours } = useProfile();
+  const hasLargeText = useHasLargeText();
   const requiredHours = sumWeeklyHours(workloads);
   const hasOverload = isOverloaded(requiredHours, weeklyTargetHours, useRuleSet());
   const undatedCount = workloads.filter(({ state }) => state === 'no_date').length;
@@ -31,8 +33,8 @@ export function WeekCard({ workloads, priorities }: WeekCardProps): ReactNode {
 
   return (
     <Card tone={hasOverload ? 'notEligible' : undefined}>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className={hasLargeText ? 'gap-3' : 'flex-row items-center gap-3'}>
+        <View className={hasLargeText ? '' : 'flex-1'}>
           <View className="flex-row items-center gap-2">
             <Icon name={hasOverload ? 'flame' : 'calendar-clear'} size={17} color={color} />
             <Text weight="semibold" color={color} role="heading" className="shrink">
@@ -50,7 +52,7 @@ export function WeekCard({ workloads, priorities }: WeekCardProps): ReactNode {
           role="button"
           aria-label={t('week.editTarget')}
           onPress={() => navigation.navigate('WeeklyTarget')}
-          className="active:opacity-60"
+          className="self-start active:opacity-60"
         >
           <GoalRing targetHours={weeklyTargetHours} />
           <View className="absolute -bottom-1 -right-1 h-6 w-6 items-center justify-center rounded-full bg-primary">

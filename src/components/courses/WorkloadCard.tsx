@@ -5,18 +5,18 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { KpiRow } from '@/components/ui/KpiRow';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { Subject } from '@/domain/records';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useComputeWorkload } from '@/hooks/courses/useWorkloads';
-import { getSubjectColor } from '@/theme/color';
+
+import { StudyProgressBar } from './StudyProgressBar';
 
 export function WorkloadCard({ subject }: { subject: Subject }): ReactNode {
   const { t } = useTranslation('courses');
   const { formatDate, formatNumber } = useFormatters();
-  const { state, totalHours, studiedHours, remainingHours, weeklyHours, daysToExam } =
-    useComputeWorkload()(subject);
+  const workload = useComputeWorkload()(subject);
+  const { state, totalHours, studiedHours, remainingHours, weeklyHours, daysToExam } = workload;
   const createKpi = (hours: number, label: string): { value: string; label: string } => ({
     value: t('hours', { hours: formatNumber(hours < 10 ? hours : Math.round(hours)) }),
     label,
@@ -37,15 +37,7 @@ export function WorkloadCard({ subject }: { subject: Subject }): ReactNode {
         </Text>
       </View>
       <KpiRow items={kpis} />
-      <ProgressBar
-        progress={studiedHours / totalHours}
-        label={t('studyProgress', {
-          name: subject.name,
-          studied: Math.round(studiedHours),
-          total: totalHours,
-        })}
-        color={getSubjectColor(subject.colorIndex)}
-      />
+      <StudyProgressBar workload={workload} />
       <Text variant="caption" color="onSurfaceVariant">
         {t('subject.formula', { hours: formatNumber(totalHours / subject.credits) })}
       </Text>

@@ -14,6 +14,7 @@ import { useShowToast } from '@/contexts/ToastContext';
 import type { Verdict } from '@/domain/eligibility';
 import { describeNeed } from '@/domain/eligibility/wording';
 import { createBorderlineGrades, type OpenUnit } from '@/domain/planning/projection';
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 import { useWhatIf } from '@/hooks/whatIf/useWhatIf';
 
@@ -35,6 +36,7 @@ export function GradeSimulator({ verdict, units, yearId }: GradeSimulatorProps):
   const { t: tVerdict } = useTranslation('verdict');
   const navigation = useNavigation();
   const showToast = useShowToast();
+  const hasLargeText = useHasLargeText();
   const ruleSet = useRuleSet();
   const {
     texts,
@@ -66,7 +68,7 @@ export function GradeSimulator({ verdict, units, yearId }: GradeSimulatorProps):
       title={t('title')}
       overline={openedSimulation?.name}
       // The header does not scroll, so the result stays visible beside any row.
-      actions={hasGrades && <StatusBadge status={projected.status} size="small" />}
+      actions={hasGrades && !hasLargeText && <StatusBadge status={projected.status} size="small" />}
       footer={
         <Button
           label={t('simulations.save')}

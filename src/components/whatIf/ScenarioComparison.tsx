@@ -1,27 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { STATUS_STYLES } from '@/components/verdict/statusStyles';
 import type { ScenarioOutcome } from '@/domain/planning/scenarios';
-
-/** At the default text size. Larger text widens the columns until they stack. */
-const MIN_COLUMN_WIDTH = 88;
+import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 
 export type ScenarioKind = 'stay' | 'lighten' | 'reorient';
 
 function ScenarioColumn({ kind, outcome }: { kind: ScenarioKind; outcome: ScenarioOutcome }): ReactNode {
   const { t } = useTranslation(['whatIf', 'verdict']);
-  const { fontScale } = useWindowDimensions();
   const { verdict, creditsToPass } = outcome;
   const { tone, icon } = STATUS_STYLES[verdict.status];
   return (
     <View
       accessible
-      className="flex-1 items-center gap-1 rounded-tile bg-surface px-1.5 py-4"
-      style={{ minWidth: MIN_COLUMN_WIDTH * fontScale }}
+      className={`items-center gap-1 rounded-tile bg-surface px-1.5 py-4 ${useHasLargeText() ? '' : 'flex-1'}`}
     >
       <Text weight="semibold" className="pb-1 text-center">
         {t(`scenarios.name.${kind}`)}
@@ -48,7 +44,7 @@ export function ScenarioComparison({
   outcomes: Record<ScenarioKind, ScenarioOutcome | undefined>;
 }): ReactNode {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className={useHasLargeText() ? 'gap-2' : 'flex-row gap-2'}>
       {(['stay', 'lighten', 'reorient'] as const).map(
         (kind) => outcomes[kind] && <ScenarioColumn key={kind} kind={kind} outcome={outcomes[kind]} />,
       )}

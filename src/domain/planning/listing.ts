@@ -9,7 +9,7 @@ import {
 import { getProgrammeSizes } from '@/domain/eligibility/programmes';
 
 /** How many credits of one scope a year can list as subjects, and how many it does. */
-export interface ListingCapacity {
+interface ListingCapacity {
   scope: CreditScope;
   listedCredits: number;
   availableCredits: number;

@@ -15,7 +15,7 @@ import { countDaysToExam } from './workload';
 const UNDATED_EXAM_DAYS = 365;
 const MIN_NEED = 1;
 
-export type PriorityReason = 'reaches_milestone' | 'required' | 'counts_toward_milestone' | 'other';
+type PriorityReason = 'reaches_milestone' | 'required' | 'counts_toward_milestone' | 'other';
 
 export interface Priority {
   subject: Subject;

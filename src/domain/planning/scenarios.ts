@@ -18,7 +18,7 @@ import { isOpenSubject, listCurrentYears, type PlanningInput } from './subjects'
 /** Stands for any programme that the student has not followed. It is never shown or stored. */
 const SIMULATED_PROGRAMME = '#simulated-programme';
 
-export type MidYearClosure = 'not_first_year' | 'deadline_passed' | 'results_final';
+type MidYearClosure = 'not_first_year' | 'deadline_passed' | 'results_final';
 
 export interface ScenarioOptions {
   /** The current year to change; null when the latest year is over. */

@@ -7,7 +7,7 @@ import { isOpenSubject } from './subjects';
 const DAYS_PER_WEEK = 7;
 const MINUTES_PER_HOUR = 60;
 
-export type WorkloadState = 'scheduled' | 'exam_today' | 'exam_past' | 'no_date' | 'closed';
+type WorkloadState = 'scheduled' | 'exam_today' | 'exam_past' | 'no_date' | 'closed';
 
 export interface Workload {
   state: WorkloadState;

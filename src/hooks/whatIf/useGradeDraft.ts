@@ -3,7 +3,7 @@ import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 import { useReportFailure } from '@/hooks/app/useAction';
 import { useLocalValue } from '@/hooks/records/useLocalValue';
 
-export interface GradeDraft {
+interface GradeDraft {
   /** What is typed in each row, by `OpenUnit.key`. */
   texts: Record<string, string>;
   /** The saved simulation that the draft was opened from. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import ruleSet from '../../../server/rulesets/2026-2027.json';
 import { createAtRiskRecords } from '../../fixtures/courses';

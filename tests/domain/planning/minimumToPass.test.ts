@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeVerdict } from '@/domain/eligibility';
 import { listExceededCapacities } from '@/domain/planning/listing';

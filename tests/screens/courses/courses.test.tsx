@@ -127,7 +127,7 @@ describe('Pasted list', () => {
   test('puts only the marked subjects in block 1 when they cannot all belong to it', async () => {
     const app = await pasteList(createAtRiskYears(), 'Droit romain;20\nDroit des biens;5');
 
-    await fireEvent(screen.getByRole('switch', { name: 'Droit romain' }), 'valueChange', true);
+    await fireEvent(screen.getByLabelText('Droit romain'), 'valueChange', true);
     await app.user.press(getButton('Add 2 subjects'));
 
     const subjects = await app.listServerRecords('subject');

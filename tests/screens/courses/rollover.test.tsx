@@ -10,8 +10,8 @@ const getButton = (name) => screen.getByRole('button', { name });
 async function openRollover() {
   const app = await renderApp({ records: createAtRiskRecords(), now: SEPTEMBER });
   await app.user.press(getButton('Enter my results'));
-  await fireEvent(screen.getByRole('switch', { name: 'Droit romain' }), 'valueChange', true);
-  await fireEvent(screen.getByRole('switch', { name: 'Droit constitutionnel' }), 'valueChange', true);
+  await fireEvent(screen.getByLabelText('Droit romain'), 'valueChange', true);
+  await fireEvent(screen.getByLabelText('Droit constitutionnel'), 'valueChange', true);
   return app;
 }
 
@@ -60,12 +60,8 @@ test.each([
     });
     await renderApp({ records, now: SEPTEMBER, path: 'new-year' });
 
-    await fireEvent(screen.getByRole('switch', { name: 'Droit romain' }), 'valueChange', true);
-    await fireEvent(
-      screen.getByRole('switch', { name: 'Already counted in my year' }),
-      'valueChange',
-      isIncluded,
-    );
+    await fireEvent(screen.getByLabelText('Droit romain'), 'valueChange', true);
+    await fireEvent(screen.getByLabelText('Already counted in my year'), 'valueChange', isIncluded);
 
     expect(screen.getByText(`${total} of 44 credits earned`)).toBeOnTheScreen();
   },
@@ -74,11 +70,7 @@ test.each([
 test('carries nothing over when the switch is off', async () => {
   const app = await openRollover();
 
-  await fireEvent(
-    screen.getByRole('switch', { name: 'Carry over 2 unpassed subjects' }),
-    'valueChange',
-    false,
-  );
+  await fireEvent(screen.getByLabelText('Carry over 2 unpassed subjects'), 'valueChange', false);
   await app.user.press(getButton('Save'));
 
   expect(await app.listServerRecords('subject')).toHaveLength(4);

@@ -1,6 +1,6 @@
 import { foldText, normalizeText } from '@/domain/input/text';
 
-export type Delimiter = '\t' | ';' | '|' | ',';
+type Delimiter = '\t' | ';' | '|' | ',';
 
 export interface Header {
   delimiter: Delimiter;

@@ -18,7 +18,7 @@ const MONTH_COUNT = 12;
 const TOTAL_NAME =
   /^(sous-|sub-?|grand )?(total|totaux|somme)( (general|des|du|de|bloc|q\d|credits|ects)\b.*)?$/;
 
-export type SkipReason =
+type SkipReason =
   | 'missing_credits'
   | 'ambiguous_credits'
   | 'invalid_credits'
