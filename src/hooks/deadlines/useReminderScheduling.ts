@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useLinkBuilder, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -14,7 +14,8 @@ export function useReminderScheduling(): void {
   const { notifier, clock } = useServices();
   const { permission } = useNotificationPermission();
   const reminders = usePlannedReminders();
-  const linkTo = useLinkTo();
+  const navigation = useNavigation();
+  const { buildAction } = useLinkBuilder();
   const [scheduleReminders] = useState(() =>
     createReminderScheduler(notifier, (id) => !id.startsWith(SESSION_REMINDER_PREFIX)),
   );
@@ -23,5 +24,9 @@ export function useReminderScheduling(): void {
     if (permission === 'granted') scheduleReminders(selectUpcomingReminders(reminders, clock.now()));
   }, [permission, reminders, scheduleReminders, clock]);
 
-  useEffect(() => notifier.subscribeToOpen(linkTo), [notifier, linkTo]);
+  // Not `useLinkTo`: the reminder that launched the app arrives before the container accepts actions.
+  useEffect(
+    () => notifier.subscribeToOpen((path) => navigation.dispatch(buildAction(path))),
+    [notifier, navigation, buildAction],
+  );
 }

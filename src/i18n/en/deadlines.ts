@@ -26,6 +26,12 @@ export const deadlines: typeof french = {
     message: 'Your reminders appear on Home when you open Jalon.',
     openSettings: 'Open phone settings',
   },
+  exactAlarms: {
+    title: 'Alerts on time',
+    message:
+      'Android can delay the alert at the end of a cycle by several minutes. To prevent this, allow Jalon in “Alarms & reminders”.',
+    dismiss: 'Hide',
+  },
   reminders: {
     title: 'Reminders',
     deadlines: { title: 'Deadlines', subtitle: '14, 7 and 2 days before' },

@@ -25,6 +25,12 @@ export const deadlines = {
     message: 'Tes rappels s’affichent sur l’accueil, quand tu ouvres Jalon.',
     openSettings: 'Ouvrir les réglages',
   },
+  exactAlarms: {
+    title: 'Des alertes à l’heure',
+    message:
+      'Android peut retarder l’alerte de fin de cycle de plusieurs minutes. Pour l’éviter, autorise Jalon dans « Alarmes et rappels ».',
+    dismiss: 'Masquer',
+  },
   reminders: {
     title: 'Rappels',
     deadlines: { title: 'Échéances', subtitle: '14, 7 et 2 jours avant' },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ExactAlarmNotice } from '@/components/deadlines/ExactAlarmNotice';
 import { PermissionNotice } from '@/components/deadlines/PermissionNotice';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -56,6 +57,7 @@ export function ReminderSettingsScreen(): ReactNode {
           </View>
         )}
       </ListGroup>
+      <ExactAlarmNotice />
       <Text variant="caption" color="onSurfaceVariant" className="px-1">
         {t('reminders.footnote')}
       </Text>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ExactAlarmNotice } from '@/components/deadlines/ExactAlarmNotice';
 import { CommitmentPicker } from '@/components/sessions/setup/CommitmentPicker';
 import { RhythmPicker } from '@/components/sessions/setup/RhythmPicker';
 import { SessionPreview } from '@/components/sessions/setup/SessionPreview';
@@ -34,6 +35,7 @@ export function SessionSetupScreen({ route }: StaticScreenProps<StudyParams>): R
         </>
       }
     >
+      <ExactAlarmNotice isDismissible />
       <SessionPreview setup={setup} onChange={updateSetup} />
       <View className="gap-4">
         <RhythmPicker setup={setup} onChange={updateSetup} />

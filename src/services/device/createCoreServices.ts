@@ -21,7 +21,7 @@ export function createCoreServices(apiUrl: string): CoreServices {
     },
     storage: AsyncStorage,
     clock: { now: () => Date.now() },
-    network: createNetworkMonitor(apiUrl),
+    network: createNetworkMonitor(),
     appState: appStateMonitor,
   };
 }

@@ -3,13 +3,9 @@ import { AppState } from 'react-native';
 
 import type { AppStateMonitor, NetworkMonitor } from './services';
 
-export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
-  // The default reachability probe is a third-party address.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: (response) => Promise.resolve(response.ok),
-  });
+export function createNetworkMonitor(): NetworkMonitor {
+  // Only `isConnected` is read. The probe would poll a third-party address every minute on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
   };

@@ -62,7 +62,10 @@ export function createNotifier(): Notifier {
   return {
     schedule: scheduleReminder,
     cancel: Notifications.cancelScheduledNotificationAsync,
-    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    async cancelAll() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    },
     permission: async () => toPermission(await Notifications.getPermissionsAsync()),
     async requestPermission() {
       await registerChannel();

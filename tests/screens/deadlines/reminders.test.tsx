@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { needsExactAlarmConsent, openExactAlarmSettings } from '@/services/device/exactAlarms';
+
 import { createAcademicYear, createProfile, createSubject } from '../../support/factories';
 import { advanceTime, renderApp } from '../../support/renderApp';
+
+jest.mock('@/services/device/exactAlarms');
 
 const year = createAcademicYear();
 const subject = createSubject({ yearId: year.id, examDate: '2027-01-22' });
@@ -65,6 +69,17 @@ test('a tapped reminder opens its screen', async () => {
   expect(await screen.findByRole('heading', { name: 'Deadlines' })).toBeOnTheScreen();
 });
 
+test('a reminder that launched the app opens its screen', async () => {
+  await renderApp({
+    prepare: ({ services }) =>
+      jest.spyOn(services.notifier, 'subscribeToOpen').mockImplementationOnce((listener) => {
+        listener('/deadlines');
+        return () => undefined;
+      }),
+  });
+  expect(await screen.findByRole('heading', { name: 'Deadlines' })).toBeOnTheScreen();
+});
+
 test('accepting the invitation on Home schedules the reminders', async () => {
   const app = await renderWithPermission('undetermined');
   await app.user.press(screen.getByRole('button', { name: 'Turn on reminders' }));
@@ -88,4 +103,23 @@ test('a dismissed banner stays hidden after a restart', async () => {
   await app.restart();
   await advanceTime(100);
   expect(screen.queryByText('Exam on Friday 22 January.')).toBeNull();
+});
+
+describe('when exact alarms need consent', () => {
+  beforeEach(() => void jest.mocked(needsExactAlarmConsent).mockReturnValue(true));
+  afterEach(() => void jest.mocked(needsExactAlarmConsent).mockReturnValue(false));
+
+  test('the Study tab opens the exact alarm setting', async () => {
+    const app = await renderWithPermission('granted', { path: 'study' });
+    await app.user.press(screen.getByRole('button', { name: 'Open phone settings' }));
+    expect(openExactAlarmSettings).toHaveBeenCalled();
+  });
+
+  test('a dismissed exact alarm notice remains only in the reminder settings', async () => {
+    const app = await renderWithPermission('granted', { path: 'study' });
+    await app.user.press(screen.getByRole('button', { name: 'Hide' }));
+    expect(screen.queryByText('Alerts on time')).toBeNull();
+    await app.restart({ path: 'settings/reminders' });
+    expect(await screen.findByText('Alerts on time')).toBeOnTheScreen();
+  });
 });

@@ -8,6 +8,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -26,6 +28,11 @@ test('schedule uses a date trigger for a future reminder', async () => {
 
 test('schedule uses an immediate trigger for a reminder that is due', async () => {
   expect(await getScheduledTrigger(Date.now())).toEqual({ channelId: 'reminders' });
+});
+
+test('cancelAll removes the delivered notifications', async () => {
+  await createNotifier().cancelAll();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 test('permission is undetermined while the system can still prompt', async () => {
