@@ -46,7 +46,9 @@ async def get_resources(connection: HTTPConnection) -> Resources:
 ResourcesDep = Annotated[Resources, Depends(get_resources)]
 
 
-async def open_session(resources: ResourcesDep) -> AsyncIterator[AsyncSession]:
+async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    # A direct call: FastAPI solves each nested dependency anew on every request.
+    resources = await get_resources(connection)
     async with resources.session_factory() as session:
         yield session
 

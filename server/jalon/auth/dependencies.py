@@ -1,11 +1,11 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from jalon.auth.tokens import AuthenticatedUser, authenticate_token
 from jalon.errors import ApiError
-from jalon.resources import ResourcesDep, SessionDep
+from jalon.resources import SessionDep, get_resources
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -13,10 +13,11 @@ BearerCredentials = Annotated[
 
 
 async def require_user(
-    credentials: BearerCredentials, session: SessionDep, resources: ResourcesDep
+    credentials: BearerCredentials, session: SessionDep, request: Request
 ) -> AuthenticatedUser:
     if credentials is None:
         raise ApiError("unauthorized", "the Authorization header holds no bearer token")
+    resources = await get_resources(request)
     return await authenticate_token(session, resources.settings, credentials.credentials)
 
 

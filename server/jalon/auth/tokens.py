@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import cache
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -51,7 +51,6 @@ _SELECT_USER = (
 )
 
 
-@cache
 def _load_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
 
@@ -61,9 +60,11 @@ def issue_token(settings: Settings, user_id: UUID, auth_session_id: UUID) -> str
     return jwt.encode(claims, _load_key(settings.secret_key), ALGORITHM)
 
 
-def _decode_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
+# A token holds no expiry, so its claims never change. Revocation is checked in the database.
+@lru_cache(maxsize=10_000)
+def _decode_token(secret_key: SecretStr, token: str) -> tuple[UUID, UUID]:
     try:
-        claims = jwt.decode(token, _load_key(settings.secret_key), [ALGORITHM])
+        claims = jwt.decode(token, _load_key(secret_key), [ALGORITHM])
     except jwt.InvalidTokenError:
         raise ApiError("unauthorized", "the token is not valid") from None
     return UUID(claims["sub"]), UUID(claims["sid"])
@@ -72,7 +73,7 @@ def _decode_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
 async def authenticate_token(
     session: AsyncSession, settings: Settings, token: str
 ) -> AuthenticatedUser:
-    user_id, auth_session_id = _decode_token(settings, token)
+    user_id, auth_session_id = _decode_token(settings.secret_key, token)
     result = await session.execute(
         _SELECT_USER, {"auth_session_id": auth_session_id, "user_id": user_id}
     )
