@@ -21,7 +21,9 @@ export function useReminderScheduling(): void {
   );
 
   useEffect(() => {
-    if (permission === 'granted') scheduleReminders(selectUpcomingReminders(reminders, clock.now()));
+    if (permission !== 'granted') return;
+    // Stops on unmount, so that no reminder is scheduled after the account is erased.
+    return scheduleReminders(selectUpcomingReminders(reminders, clock.now()));
   }, [permission, reminders, scheduleReminders, clock]);
 
   // Not `useLinkTo`: the reminder that launched the app arrives before the container accepts actions.

@@ -4,11 +4,12 @@ import type { Notifier } from '@/services/device/services';
 /**
  * Returns a function that makes the scheduled reminders with an owned id equal to the given list. Calls run
  * in order, a call that is superseded stops early, and an unchanged reminder is not scheduled again.
+ * Each call returns a function that stops it early, and leaves what it has already scheduled.
  */
 export function createReminderScheduler(
   notifier: Notifier,
   isOwnedId: (id: string) => boolean,
-): (reminders: Reminder[]) => void {
+): (reminders: Reminder[]) => () => void {
   const scheduledContents = new Map<string, string>();
   let latestReminders: Reminder[] = [];
   let queue = Promise.resolve();
@@ -31,5 +32,8 @@ export function createReminderScheduler(
     latestReminders = reminders;
     // No state depends on a notification, and the next call repairs a failed one.
     queue = queue.then(() => applyReminders(reminders)).catch(() => undefined);
+    return () => {
+      if (latestReminders === reminders) latestReminders = [];
+    };
   };
 }

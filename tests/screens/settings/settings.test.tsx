@@ -167,3 +167,21 @@ test('About opens a source of the active rule set', async () => {
   await app.user.press(screen.getByRole('link', { name: source.title.en }));
   expect(app.services.openedUrls).toEqual([source.url]);
 });
+
+test('a deletion made on another device stops the reminders that are being scheduled', async () => {
+  let finishListing;
+  const app = await renderApp({
+    records: { year: [year] },
+    prepare({ services: { notifier } }) {
+      notifier.currentPermission = 'granted';
+      const scheduledIds = new Promise((resolve) => (finishListing = resolve));
+      notifier.listScheduledIds = () => scheduledIds;
+    },
+  });
+  app.server.state.accounts.clear();
+  app.server.state.deletedUserIds.add(app.userId);
+  await app.setForeground(true);
+  finishListing([]);
+  await advanceTime();
+  expect([...app.services.notifier.scheduled.keys()]).toEqual([]);
+});
