@@ -23,6 +23,7 @@ export interface ServerState {
   now: () => number;
   epoch: string;
   ruleSet: RuleSet;
+  maxRecordCount: number;
   accounts: Map<string, Account>;
   deletedUserIds: Set<string>;
   userIdsByToken: Map<string, string>;
@@ -37,6 +38,7 @@ export function createServerState(now: () => number): ServerState {
     now,
     epoch: randomUUID(),
     ruleSet: FIRST_RULE_SET,
+    maxRecordCount: 200_000,
     accounts: new Map(),
     deletedUserIds: new Set(),
     userIdsByToken: new Map(),

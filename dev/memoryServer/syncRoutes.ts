@@ -59,6 +59,14 @@ function applyChange(account: Account, change: Change, now: number): PushResult 
   return { type, id, outcome, reason, record: null };
 }
 
+function createLimitResponse(account: Account, results: PushResult[]): Response {
+  const code = 'limit_exceeded';
+  const fields = results.flatMap((result, index) =>
+    result.outcome === 'applied' && !findChange(account, result) ? [{ path: `changes.${index}`, code }] : [],
+  );
+  return createJsonResponse<Schemas['ErrorResponse']>({ code, message: code, fields }, 422);
+}
+
 export function createSyncRoutes(state: ServerState): Route[] {
   return [
     {
@@ -92,7 +100,11 @@ export function createSyncRoutes(state: ServerState): Route[] {
       async handle({ account, request }) {
         const { changes }: Schemas['PushRequest'] = await request.json();
         if (changes.length > MAX_BATCH_SIZE) return createErrorResponse(422, 'validation_failed');
-        const results = changes.map((change) => applyChange(account, change, state.now()));
+
+        const draft = { ...account, rows: new Map(account.rows) };
+        const results = changes.map((change) => applyChange(draft, change, state.now()));
+        if (draft.rows.size > state.maxRecordCount) return createLimitResponse(account, results);
+        Object.assign(account, draft);
         if (results.some(({ outcome }) => outcome === 'applied')) {
           state.signals.emit({ type: 'records_changed', userId: account.user.id });
         }

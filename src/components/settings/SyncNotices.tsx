@@ -9,7 +9,9 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useFlaggedRecords } from '@/hooks/settings/useFlaggedRecords';
 import { isAppUpdateRequired } from '@/services/sync/ruleSet';
 
-/** Warns when the verdict may rest on outdated rules or on missing records. Usually renders nothing. */
+import { UnreadableValuesNotice } from './UnreadableValuesNotice';
+
+/** Warns when the verdict may rest on outdated rules or on missing data. Usually renders nothing. */
 export function SyncNotices(): ReactNode {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
@@ -29,6 +31,7 @@ export function SyncNotices(): ReactNode {
           message={t('update.message')}
         />
       )}
+      <UnreadableValuesNotice />
       {flaggedCount > 0 && (
         <ListGroup>
           <ListRow

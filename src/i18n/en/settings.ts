@@ -66,7 +66,7 @@ export const settings: typeof french = {
       recordLimit: {
         title: 'Your account is full',
         message:
-          'It has reached its maximum number of items. Your changes stay on this phone. Let us know from Settings.',
+          'It has reached its maximum number of items. New items stay on this phone; edits and deletions are still sent. Let us know from Settings.',
       },
       device: {
         title: 'Storage unavailable',
@@ -98,6 +98,15 @@ export const settings: typeof french = {
     dismissTitle: 'Remove from the list?',
     dismissMessage: 'The content of this change will be erased from this phone.',
     dismissConfirm: 'Remove',
+  },
+  unreadable: {
+    title: 'Data lost on this phone',
+    unsentReports: 'Your unsent reports could not be read, so they were not sent. Write them again.',
+    runningSession: 'Your running session could not be read, so it stopped without being saved.',
+    ruleDraft: 'Your draft of the rules could not be read. The published rules have not changed.',
+    other:
+      'A setting or a draft could not be read and was reset. Check your reminders and your answers about financial aid.',
+    dismiss: 'Got it',
   },
   recordType: {
     profile: 'Your profile',

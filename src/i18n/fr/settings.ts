@@ -66,7 +66,7 @@ export const settings = {
       recordLimit: {
         title: 'Ton compte est plein',
         message:
-          'Il a atteint son nombre maximal d’éléments. Tes modifications restent sur ce téléphone. Préviens-nous depuis les réglages.',
+          'Il a atteint son nombre maximal d’éléments. Les nouveaux restent sur ce téléphone, mais tes modifications et suppressions partent toujours. Préviens-nous depuis les réglages.',
       },
       device: {
         title: 'Stockage indisponible',
@@ -101,6 +101,16 @@ export const settings = {
     dismissTitle: 'Retirer de la liste ?',
     dismissMessage: 'Le contenu de cette modification sera effacé de ce téléphone.',
     dismissConfirm: 'Retirer',
+  },
+  unreadable: {
+    title: 'Données perdues sur ce téléphone',
+    unsentReports:
+      'Tes signalements en attente étaient illisibles et ne sont pas partis. Écris-les à nouveau.',
+    runningSession: 'Ta session en cours était illisible : elle s’est arrêtée sans être enregistrée.',
+    ruleDraft: 'Ton brouillon des règles était illisible. Les règles publiées n’ont pas changé.',
+    other:
+      'Un réglage ou un brouillon était illisible et a été remis à zéro. Vérifie tes rappels et tes réponses sur les aides.',
+    dismiss: 'Compris',
   },
   recordType: {
     profile: 'Ton profil',

@@ -80,7 +80,7 @@ export function createAccountScope(services: Services, options: AccountScopeOpti
     persistOptions: createPersistOptions(localValues),
     async open() {
       const entries = await storage.open();
-      localValues.load(entries);
+      await localValues.load(entries);
       await store.load(entries);
     },
     close() {

@@ -99,6 +99,17 @@ export class RecordStore {
     return [...this.unsyncedRecords.values()].filter((record) => record.needsRefetch);
   }
 
+  /** The records under `parentIds`, at any depth, that are not deleted. */
+  listDescendants(parentIds: string[]): StoredRecord[] {
+    if (parentIds.length === 0) return [];
+    const parentIdSet = new Set(parentIds);
+    const children = this.listStoredRecords().filter(({ type, entity }) => {
+      const parent = entity && getParentReference(toTypedEntity(type, entity));
+      return parent && parentIdSet.has(parent.id);
+    });
+    return [...children, ...this.listDescendants(children.map(({ id }) => id))];
+  }
+
   saveRecord<Type extends WritableRecordType>(type: Type, entity: Entity<Type>): Promise<void> {
     return this.saveRecords([{ type, entity } as TypedEntity]);
   }
@@ -118,7 +129,7 @@ export class RecordStore {
   /** Leaves a tombstone for the record and for each of its descendants. */
   deleteRecord(type: WritableRecordType, id: string): Promise<void> {
     return this.writeEdits(() =>
-      this.listSubtree({ type, id }).map((reference) => this.createEdit(reference, null)),
+      [{ type, id }, ...this.listDescendants([id])].map((reference) => this.createEdit(reference, null)),
     );
   }
 
@@ -146,28 +157,13 @@ export class RecordStore {
     this.editCount.set(this.editCount.get() + 1);
   }
 
-  private createEdit(reference: RecordReference, entity: Entity | null): StoredRecord {
-    const previous = this.getStoredRecord(reference);
+  private createEdit({ type, id }: RecordReference, entity: Entity | null): StoredRecord {
+    const previous = this.getStoredRecord({ type, id });
     const updatedAt = Math.max(this.getServerTime(), (previous?.updatedAt ?? NO_VERSION) + 1);
-    return { ...reference, updatedAt, syncState: 'pending', entity, rejection: previous?.rejection };
+    return { type, id, updatedAt, syncState: 'pending', entity, rejection: previous?.rejection };
   }
 
-  private listSubtree(root: RecordReference): RecordReference[] {
-    const childrenByParentId = new Map<string, RecordReference[]>();
-    for (const { type, id, entity } of this.listStoredRecords()) {
-      const parent = entity && getParentReference(toTypedEntity(type, entity));
-      if (!parent) continue;
-      const children = childrenByParentId.get(parent.id) ?? [];
-      children.push({ type, id });
-      childrenByParentId.set(parent.id, children);
-    }
-    const visit = (node: RecordReference): RecordReference[] => [
-      node,
-      ...(childrenByParentId.get(node.id) ?? []).flatMap(visit),
-    ];
-    return visit(root);
-  }
-
+  /** Rewrites each record that is corrupt, or on the wrong side of the index after an interrupted write. */
   private async loadEntries(entries: Map<string, string>, isIndexed: boolean): Promise<void> {
     const results = [...entries]
       .filter(([key]) => key.startsWith(RECORD_KEY_PREFIX))
@@ -189,7 +185,7 @@ export class RecordStore {
       if (entity !== previousEntity) this.entityLists.delete(record.type);
       if (record.syncState !== 'synced' || record.needsRefetch) {
         this.unsyncedRecords.set(getRecordKey(record), cachedRecord);
-      } else if (this.unsyncedRecords.size > 0) {
+      } else {
         this.unsyncedRecords.delete(getRecordKey(record));
       }
     }

@@ -115,6 +115,14 @@ export class UserStorage {
     if (keys.length > 0) await this.storage.multiRemove(keys.map((key) => this.prefix + key));
   }
 
+  /** Safe to repeat after an interruption: no key is removed before all are copied. */
+  async moveTo(target: UserStorage): Promise<void> {
+    const values = await this.read(await this.listKeys());
+    if (values.size === 0) return;
+    await this.storage.multiSet([...values].map(([key, value]) => [target.prefix + key, value]));
+    await this.erase();
+  }
+
   private async rebuildIndex(): Promise<Set<string>> {
     const keys = new Set(await this.listKeys());
     keys.delete(FORMAT_KEY);

@@ -1,6 +1,7 @@
 import type { SyncDependencies } from './changes';
+import { flagOrphans } from './orphans';
 import { pullChanges } from './pull';
-import { flagOrphans, pushPendingChanges } from './push';
+import { pushPendingChanges } from './push';
 import { refreshRuleSet } from './ruleSet';
 
 /** Enough for a restamp, for each level of a missing parent, and for the deletions held back meanwhile. */
@@ -9,9 +10,10 @@ const MAX_ROUND_COUNT = 5;
 async function sendPendingChanges(dependencies: SyncDependencies): Promise<void> {
   const { store } = dependencies;
   for (let round = 0; round < MAX_ROUND_COUNT && store.listPendingRecords().length > 0; round++) {
-    const deferrals = await pushPendingChanges(dependencies);
+    const { deferrals, limitError } = await pushPendingChanges(dependencies);
     await pullChanges(dependencies);
     await flagOrphans(store, deferrals);
+    if (limitError) throw limitError;
   }
 }
 

@@ -5,12 +5,18 @@ import { NO_VERSION, type StoredRecord } from '@/services/storage/storedRecord';
 
 import { fromChange, type SyncDependencies } from './changes';
 import { INITIAL_CURSOR, readCheckpoint, updateCheckpoint } from './checkpoint';
+import { flagUnseenDescendants } from './orphans';
 
 /** Differences below this come from network latency, and are not worth a storage write. */
 const OFFSET_TOLERANCE_MS = 1000;
 
-function applyPulledChanges(store: RecordStore, changes: Change[]): Promise<void> {
-  return store.writeRecords(() =>
+async function applyPulledChanges(store: RecordStore, changes: Change[]): Promise<void> {
+  // If the response to a deletion was lost, its tombstone is the first sign that it was applied.
+  await flagUnseenDescendants(
+    store,
+    changes.filter(({ data }) => data === null),
+  );
+  await store.writeRecords(() =>
     changes.flatMap((change) => {
       const record = store.getStoredRecord(change);
       return record?.syncState === 'pending' ? [] : [fromChange(change, record?.rejection)];
@@ -57,6 +63,7 @@ export async function pullChanges(dependencies: SyncDependencies): Promise<PullR
     if (page.epoch !== checkpoint.epoch) {
       await requeueAllRecords(store);
       await updateCheckpoint(localValues, { epoch: page.epoch, cursor: INITIAL_CURSOR });
+      // A page that follows the old epoch's cursor lacks the changes before it.
       if (checkpoint.cursor !== INITIAL_CURSOR) continue;
     }
 

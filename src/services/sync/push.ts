@@ -1,50 +1,21 @@
-import { getParentReference, getRecordDepth, type PushResponse, type PushResult } from '@/domain/records';
-import { hasErrorCode } from '@/services/api/apiError';
+import { getRecordDepth, type PushResponse } from '@/domain/records';
+import { hasErrorCode, type ApiError } from '@/services/api/apiError';
 import { unwrapResponse } from '@/services/api/client';
-import type { RecordStore } from '@/services/storage/recordStore';
-import {
-  createRefetchPlaceholder,
-  getRecordKey,
-  NO_VERSION,
-  toTypedEntity,
-  type RejectionReason,
-  type StoredRecord,
-} from '@/services/storage/storedRecord';
+import { createRefetchPlaceholder, getRecordKey, type StoredRecord } from '@/services/storage/storedRecord';
 
 import { splitIntoBatches } from './batches';
-import { fromChange, toChange, type SyncDependencies } from './changes';
+import { toChange, type SyncDependencies } from './changes';
+import { flagUnseenDescendants } from './orphans';
+import { applyOutcome, findUneditedRecord, type Receipt } from './outcomes';
 
-/** The server's answer for a record, with the version that was sent. */
-interface Receipt {
-  sentRecord: StoredRecord;
-  result: PushResult;
+interface PushSummary {
+  deferrals: Receipt[];
+  /** Set if the account is full. The new records stay pending, and the others have been sent. */
+  limitError: ApiError | null;
 }
 
-/** The stored record, unless it was edited after `sentRecord` was sent. */
-function findUneditedRecord(store: RecordStore, sentRecord: StoredRecord): StoredRecord | undefined {
-  const record = store.getStoredRecord(sentRecord);
-  return record?.syncState === 'pending' && record.updatedAt === sentRecord.updatedAt ? record : undefined;
-}
-
-function rejectRecord(record: StoredRecord, result: PushResult, reason: RejectionReason): StoredRecord {
-  const rejection = { reason, entity: record.entity };
-  if (result.record) return fromChange(result.record, rejection);
-  return { ...record, updatedAt: NO_VERSION, entity: null, syncState: 'rejected', rejection };
-}
-
-function applyOutcome(record: StoredRecord, result: PushResult, serverTime: number): StoredRecord[] {
-  switch (result.outcome) {
-    case 'applied':
-      return [{ ...record, syncState: record.rejection ? 'rejected' : 'synced' }];
-    case 'superseded':
-      return result.record ? [fromChange(result.record, record.rejection)] : [];
-    case 'deferred':
-      if (result.reason !== 'clock_ahead') return [];
-      // The stored version may itself be a few minutes ahead, and this edit must still follow it.
-      return [{ ...record, updatedAt: Math.max(serverTime, (result.record?.updatedAt ?? NO_VERSION) + 1) }];
-    case 'rejected':
-      return [rejectRecord(record, result, result.reason as RejectionReason)];
-  }
+function isAppliedDeletion({ sentRecord, result }: Receipt): boolean {
+  return sentRecord.entity === null && result.outcome === 'applied';
 }
 
 /** Returns the receipts of the deferred records. */
@@ -67,6 +38,10 @@ async function pushBatch({ api, store }: SyncDependencies, batch: StoredRecord[]
     const result = resultsByKey.get(getRecordKey(sentRecord));
     return result ? [{ sentRecord, result }] : [];
   });
+  await flagUnseenDescendants(
+    store,
+    receipts.filter(isAppliedDeletion).map(({ sentRecord }) => sentRecord),
+  );
   await store.writeRecords(() =>
     receipts.flatMap(({ sentRecord, result }) => {
       const record = findUneditedRecord(store, sentRecord);
@@ -76,40 +51,40 @@ async function pushBatch({ api, store }: SyncDependencies, batch: StoredRecord[]
   return receipts.filter(({ result }) => result.outcome === 'deferred');
 }
 
-async function pushRecords(dependencies: SyncDependencies, records: StoredRecord[]): Promise<Receipt[]> {
-  const deferrals: Receipt[] = [];
-  for (const batch of splitIntoBatches(records)) deferrals.push(...(await pushBatch(dependencies, batch)));
-  return deferrals;
+/** A full account refuses a whole batch, and names its new records in `fields`. */
+function omitNewRecords(batch: StoredRecord[], limitError: ApiError): StoredRecord[] {
+  const refusedPaths = new Set(limitError.fields.map(({ path }) => path));
+  return batch.filter((_, index) => !refusedPaths.has(`changes.${index}`));
 }
 
-/** Sends upserts, parents first, then deletions, children first. Returns the deferred records. */
-export async function pushPendingChanges(dependencies: SyncDependencies): Promise<Receipt[]> {
+async function pushRecords(
+  dependencies: SyncDependencies,
+  records: StoredRecord[],
+  summary: PushSummary,
+): Promise<void> {
+  for (const batch of splitIntoBatches(records)) {
+    const deferrals = await pushBatch(dependencies, batch).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'limit_exceeded')) throw error;
+      summary.limitError = error;
+      const knownRecords = omitNewRecords(batch, error);
+      return knownRecords.length > 0 ? pushBatch(dependencies, knownRecords) : [];
+    });
+    summary.deferrals.push(...deferrals);
+  }
+}
+
+/** Sends upserts, parents first, then deletions, children first. */
+export async function pushPendingChanges(dependencies: SyncDependencies): Promise<PushSummary> {
   const records = dependencies.store
     .listPendingRecords()
     .sort((left, right) => getRecordDepth(left.type) - getRecordDepth(right.type));
+  const upserts = records.filter((record) => record.entity !== null);
+  const deletions = records.filter((record) => record.entity === null).reverse();
 
-  const deferrals = await pushRecords(
-    dependencies,
-    records.filter((record) => record.entity !== null),
-  );
-  // A deferred upsert may move a record out of a parent whose deletion would otherwise remove it.
-  if (deferrals.length > 0) return deferrals;
-  return pushRecords(dependencies, records.filter((record) => record.entity === null).reverse());
-}
-
-/** Flags the deferred records whose parent is neither on the server nor about to be sent. */
-export function flagOrphans(store: RecordStore, deferrals: Receipt[]): Promise<void> {
-  return store.writeRecords(() =>
-    deferrals.flatMap(({ sentRecord, result }) => {
-      const record = findUneditedRecord(store, sentRecord);
-      if (result.reason !== 'parent_missing' || !record?.entity) return [];
-      const parentReference = getParentReference(toTypedEntity(record.type, record.entity));
-      const parent = parentReference && store.getStoredRecord(parentReference);
-      const isParentQueued = parent?.syncState === 'pending' && parent.entity !== null;
-      // The pull since the push skipped this record, so the copy in `result` may be outdated.
-      return isParentQueued
-        ? []
-        : [{ ...rejectRecord(record, result, 'parent_deleted'), needsRefetch: true }];
-    }),
-  );
+  const summary: PushSummary = { deferrals: [], limitError: null };
+  await pushRecords(dependencies, upserts, summary);
+  // A deferred edit may move a record out of a parent whose deletion would otherwise remove it.
+  const hasDeferredEdit = summary.deferrals.some(({ result }) => result.record?.data);
+  if (!hasDeferredEdit) await pushRecords(dependencies, deletions, summary);
+  return summary;
 }

@@ -136,7 +136,9 @@ export class SyncClient {
   };
 
   private scheduleUnlessBackingOff(): void {
-    if (this.status.get().failure === null) this.schedule(EDIT_DELAY_MS);
+    const { failure } = this.status.get();
+    // A full account still accepts edits and deletions.
+    if (failure === null || failure === 'recordLimit') this.schedule(EDIT_DELAY_MS);
   }
 
   private schedule(delayMs: number): void {

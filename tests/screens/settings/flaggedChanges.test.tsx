@@ -67,3 +67,27 @@ test("a corrupt record shows the account's copy after a reconnection", async () 
   expect(screen.getByText(/Here is the copy from your account/)).toBeOnTheScreen();
   expect(screen.getByText(/2026-2027 · Droit/)).toBeOnTheScreen();
 });
+
+test('a full account says so, and counts the change that stays on the device', async () => {
+  await renderApp({
+    path: 'settings/sync',
+    async prepare({ server, services }) {
+      const device = await openDevice(services, server.signIn(STUDENT_EMAIL));
+      await device.store.saveRecord('letter', letter);
+      server.state.maxRecordCount = 0;
+    },
+  });
+  expect(screen.getByText('Your account is full')).toBeOnTheScreen();
+  expect(screen.getByText('1 change to send')).toBeOnTheScreen();
+});
+
+test('Home names an unreadable unsent report until the notice is dismissed', async () => {
+  const app = await renderApp({
+    prepare: ({ services, userId }) =>
+      services.storage.setItem(`user/${userId}/value/unsentReports`, '[{"id'),
+  });
+  expect(screen.getByText(/Your unsent reports could not be read/)).toBeOnTheScreen();
+  await app.user.press(screen.getByRole('button', { name: 'Got it' }));
+  await app.restart();
+  expect(screen.queryByText(/could not be read/)).toBeNull();
+});

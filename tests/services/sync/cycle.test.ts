@@ -124,6 +124,98 @@ describe('order', () => {
   });
 });
 
+describe('a deletion that takes records from another device', () => {
+  const newTodo = createTodo({ subjectId: subject.id });
+
+  async function addTodoOnTablet() {
+    await tablet.store.saveRecord('todo', newTodo);
+    await tablet.sync();
+  }
+
+  function listFlaggedEntities(device) {
+    return device.store.listFlaggedRecords().map(({ rejection }) => rejection.entity);
+  }
+
+  test('a subject whose move loses to a later edit is flagged, with its to-do', async () => {
+    const newYear = createAcademicYear();
+    const edit = { ...subject, name: 'Later' };
+    await phone.store.saveRecords(
+      toTypedEntities({ year: [newYear], subject: [{ ...subject, yearId: newYear.id }] }),
+    );
+    await phone.store.deleteRecord('year', year.id);
+    await tablet.store.saveRecord('subject', edit);
+    await tablet.sync();
+    await phone.sync();
+    expect(listFlaggedEntities(phone)).toEqual([edit, todo]);
+  });
+
+  test('a to-do added elsewhere is deleted and flagged', async () => {
+    await phone.store.deleteRecord('year', year.id);
+    await addTodoOnTablet();
+    await phone.sync();
+    expect(phone.store.listFlaggedRecords()).toMatchObject([
+      { entity: null, rejection: { reason: 'parent_deleted', entity: newTodo } },
+    ]);
+  });
+
+  test('it is flagged even if the response to the deletion is lost', async () => {
+    await phone.store.deleteRecord('year', year.id);
+    await addTodoOnTablet();
+    server.setFault('lostResponse', 'POST /sync');
+    await expect(phone.sync()).rejects.toThrow();
+    server.setFault(null);
+    await phone.sync();
+    expect(listFlaggedEntities(phone)).toEqual([newTodo]);
+  });
+
+  test('nothing is flagged when the deletion loses', async () => {
+    await phone.store.deleteRecord('subject', subject.id);
+    await tablet.store.saveRecord('subject', { ...subject, name: 'Later' });
+    await addTodoOnTablet();
+    await phone.sync();
+    expect(listFlaggedEntities(phone)).toEqual([]);
+  });
+
+  test('nothing is flagged when the deleting device knew every descendant', async () => {
+    await phone.store.deleteRecord('year', year.id);
+    await phone.sync();
+    await tablet.sync();
+    expect([phone, tablet].flatMap(listFlaggedEntities)).toEqual([]);
+  });
+});
+
+describe('a full account', () => {
+  const newSubject = createSubject({ yearId: year.id });
+
+  beforeEach(async () => {
+    server.state.maxRecordCount = records.length;
+    await phone.store.saveRecord('subject', newSubject);
+  });
+
+  function syncFullAccount() {
+    return expect(phone.sync()).rejects.toMatchObject({ code: 'limit_exceeded' });
+  }
+
+  test('a new record stays queued', async () => {
+    await syncFullAccount();
+    expect(phone.store.listPendingRecords()).toMatchObject([{ entity: newSubject }]);
+  });
+
+  test('an edit in the same batch is sent', async () => {
+    await phone.store.saveRecord('subject', { ...subject, name: 'Edited' });
+    await syncFullAccount();
+    expect(account.listServerRecords('subject')).toEqual([{ ...subject, name: 'Edited' }]);
+  });
+
+  test('a deletion is sent, even behind the deferred children of a new record', async () => {
+    const newTodos = Array.from({ length: 500 }, () => createTodo({ subjectId: newSubject.id }));
+    await phone.store.saveRecords(toTypedEntities({ todo: newTodos }));
+    await phone.store.deleteRecord('todo', todo.id);
+    await syncFullAccount();
+    expect(account.listServerRecords('todo')).toEqual([]);
+  });
+});
+
 describe('clocks', () => {
   test('a device that is a day behind stamps its edits with the server time', async () => {
     const slowDevice = await account.addDevice({ clock: { now: () => now - DAY_MS } });

@@ -30,6 +30,18 @@ test('a burst of edits is sent in one push', async () => {
   expect(countRequests('POST /sync')).toBe(1);
 });
 
+test('on a full account, a deletion is sent without waiting for the backoff', async () => {
+  await device.store.saveRecord('year', year);
+  await jest.advanceTimersByTimeAsync(1000);
+  server.state.maxRecordCount = 1;
+  await device.store.saveRecord('year', createAcademicYear());
+  await jest.advanceTimersByTimeAsync(3_600_000);
+  await device.syncClient.syncNow();
+  await device.store.deleteRecord('year', year.id);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(account.listServerRecords('year')).toEqual([]);
+});
+
 test('an idle client makes no request', async () => {
   server.requestLog.length = 0;
   await jest.advanceTimersByTimeAsync(3_600_000);
