@@ -7,8 +7,7 @@ const fonts = configureFonts({
 });
 
 function createPaperTheme(name: ThemeName, base: MD3Theme): MD3Theme {
-  const { background, surface, outline, onSurface, onSurfaceVariant, primary, onPrimary, notEligible } =
-    COLORS[name];
+  const { background, surface, outline, onSurface, onSurfaceVariant, link, notEligible } = COLORS[name];
   return {
     ...base,
     fonts,
@@ -19,8 +18,10 @@ function createPaperTheme(name: ThemeName, base: MD3Theme): MD3Theme {
       outline,
       onSurface,
       onSurfaceVariant,
-      primary,
-      onPrimary,
+      // The calendar uses `primary` for text too, where the app's own has too little contrast.
+      primary: link,
+      onPrimary: background,
+      elevation: { ...base.colors.elevation, level3: surface },
       error: notEligible,
       backdrop: OVERLAY_COLORS.scrim,
     },

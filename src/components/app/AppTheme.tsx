@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
+import { colorScheme } from 'nativewind';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
 import { ThemeScope } from '@/components/ui/ThemeScope';
@@ -10,14 +11,16 @@ import { COLORS } from '@/theme/tokens';
 // The splash screen stays until the fonts and the preferred theme are known.
 void SplashScreen.preventAutoHideAsync();
 
-/** Applies the preferred theme to the app and to the system bars around it. */
+/** Applies the preferred theme to the app and to the system's own views. */
 export function AppTheme({ children }: PropsWithChildren): ReactNode {
-  const { themeName } = usePreferences();
+  const { themeName, preferences } = usePreferences();
 
   useEffect(() => SplashScreen.hide(), []);
   useEffect(() => {
     void SystemUI.setBackgroundColorAsync(COLORS[themeName].background);
   }, [themeName]);
+  // The keyboard, switches, text menus and the share sheet follow the native colour scheme.
+  useEffect(() => colorScheme.set(preferences.theme), [preferences.theme]);
 
   return (
     <ThemeScope name={themeName}>

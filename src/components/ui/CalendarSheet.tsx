@@ -20,8 +20,8 @@ interface CalendarSheetProps {
 export function CalendarSheet({ title, date, onSelect, onClose }: CalendarSheetProps): ReactNode {
   const { language } = useFormatters();
   return (
-    <Sheet isOpen title={title} onClose={onClose}>
-      <View className="h-[420px] overflow-hidden rounded-tile bg-surface">
+    <Sheet isOpen isScrollable={false} title={title} onClose={onClose}>
+      <View className="h-[420px] shrink overflow-hidden rounded-tile bg-surface">
         <Calendar
           mode="single"
           locale={language}

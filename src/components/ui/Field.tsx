@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { Text } from './Text';
 
@@ -19,6 +19,11 @@ export function Field({
   error,
   children,
 }: PropsWithChildren<FieldProps>): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (error !== undefined && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View className="gap-2">
       {!isLabelHidden && (

@@ -8,6 +8,9 @@ import { SCREEN_MARGIN } from '@/theme/tokens';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
+/** An iOS modal has no top inset, and its header must clear the rounded corners. */
+const MIN_TOP_INSET = 8;
+
 interface ScreenProps extends ScreenHeaderProps {
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
@@ -26,9 +29,10 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   // A tab bar already covers the bottom inset.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const topInset = Math.max(insets.top, MIN_TOP_INSET);
 
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: bottomInset }}>
+    <View className="flex-1 bg-background" style={{ paddingTop: topInset, paddingBottom: bottomInset }}>
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
         <KeyboardAwareScrollView

@@ -13,5 +13,7 @@ export function Spinner({
   size?: 'small' | 'large';
 }): ReactNode {
   const { t } = useTranslation();
-  return <ActivityIndicator color={useTheme().colors[color]} size={size} aria-label={t('loading')} />;
+  const { colors } = useTheme();
+  // The native indicator ignores `aria-label`.
+  return <ActivityIndicator color={colors[color]} size={size} accessibilityLabel={t('loading')} />;
 }

@@ -23,7 +23,9 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       trailing={
         <View className="min-h-11 justify-center">
           <Switch
-            aria-label={rowProps.title}
+            accessible
+            // The native switch ignores `aria-label`.
+            accessibilityLabel={rowProps.title}
             value={value}
             onValueChange={onChange}
             color={colors.link}

@@ -57,7 +57,12 @@ function StyleOptions({ kind, theme, value, onChange }: StylePickerProps): React
               </View>
               <View className="flex-row items-center gap-1">
                 {isLocked && <Icon name="lock-closed" size={12} color="onSurfaceVariant" />}
-                <Text variant="caption" weight="medium" color={isLocked ? 'onSurfaceVariant' : 'onSurface'}>
+                <Text
+                  variant="caption"
+                  weight="medium"
+                  color={isLocked ? 'onSurfaceVariant' : 'onSurface'}
+                  className="shrink"
+                >
                   {isLocked ? t('setup.lockedAt', { count }) : name}
                 </Text>
               </View>
