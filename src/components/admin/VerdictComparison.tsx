@@ -58,7 +58,8 @@ export function VerdictComparison({ change: { before, after } }: { change: RuleC
   const { t } = useTranslation('verdict');
   return (
     <Card tone={STATUS_STYLES[after.status].tone}>
-      <View className="flex-row flex-wrap gap-x-2 gap-y-4">
+      {/* When large text stacks the columns, the new verdict comes first. */}
+      <View className="flex-row flex-wrap-reverse items-end gap-x-2 gap-y-4">
         <VerdictColumn side="before" verdict={before} />
         <VerdictColumn side="after" verdict={after} />
       </View>

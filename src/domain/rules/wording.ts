@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { toPlainDate, type PlainDate } from '@/domain/calendar/plainDate';
 import type { Formatters } from '@/i18n/formatters';
 
 import { PATH_FACTS, type FieldSpec, type ReferenceTarget } from './fields';
@@ -10,6 +11,13 @@ import { toEntry, toList, toText, type RuleEntry, type RuleValue } from './value
 export interface Option {
   value: string;
   label: string;
+}
+
+const NON_LEAP_YEAR = 2027;
+
+/** A deadline recurs every year, and is displayed without one. */
+export function getSampleDate({ month, day }: RuleEntry): PlainDate {
+  return toPlainDate(new Date(NON_LEAP_YEAR, Number(month) - 1, Number(day)));
 }
 
 /** Puts entries, fields and values into words. Message keys come from the schema, and a test checks that each exists. */
@@ -112,7 +120,10 @@ export class RuleWording {
             : '',
         ];
       case 'deadlines':
-        return [this.getChoiceLabel('audience', entry.audience)];
+        return [
+          formatters.formatDate(getSampleDate(entry), 'dayMonth'),
+          this.getChoiceLabel('audience', entry.audience),
+        ];
       case 'sources':
         return [
           entry.verifiedOn

@@ -17,8 +17,9 @@ export type DraftReview =
   | { state: 'valid'; impact: Schemas['ImpactPreview'] };
 
 /** Has the server validate the draft, then follows the count of its impact until it is finished. */
-export function useDraftReview({ base, content }: RuleDraft, differences: EntryDifference[]): DraftReview {
+export function useDraftReview(draft: RuleDraft, differences: EntryDifference[]): DraftReview {
   const { api, syncClient } = useAccount();
+  const { base, content } = draft;
 
   const validation = useQuery({
     queryKey: ['ruleDraftValidation', base.version, differences],
@@ -60,7 +61,7 @@ export function useDraftReview({ base, content }: RuleDraft, differences: EntryD
       : { state: 'checking' };
 
   const issues = (error instanceof ApiError ? error.fields : []).flatMap(
-    (field) => locateIssue(content, field) ?? [],
+    (field) => locateIssue(draft, field) ?? [],
   );
   return issues.length > 0
     ? { state: 'invalid', issues }

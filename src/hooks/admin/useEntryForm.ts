@@ -46,10 +46,17 @@ export function useEntryForm({
     defaultValues: toFormValues(section.fields, original ?? {}),
     resolver: zodResolver(createEntrySchema(section, takenKeys)),
   });
-  const { setError } = form;
+  const { setError, clearErrors, subscribe } = form;
   useEffect(() => {
-    if (errorPath) setError(errorPath, { message: errorCode });
-  }, [setError, errorPath, errorCode]);
+    if (!errorPath) return;
+    setError(errorPath, { message: errorCode });
+    const [fieldName] = errorPath.split('.');
+    return subscribe({
+      name: fieldName,
+      formState: { values: true },
+      callback: () => clearErrors(fieldName),
+    });
+  }, [setError, clearErrors, subscribe, errorPath, errorCode]);
 
   return {
     form,

@@ -22,7 +22,7 @@ export function RuleEntryScreen({ route }: StaticScreenProps<EntryFormParams>): 
   const confirm = useConfirm();
   const wording = useRuleWording(useRuleDraft().draft.content);
   const { form, fields, original, saveEntry, deleteEntry } = useEntryForm(route.params);
-  const { isDirty, isSubmitted, errors } = form.formState;
+  const { isDirty, errors } = form.formState;
   const allowExit = useDiscardGuard(isDirty);
   const { isClosed, keyName } = getSection(section);
   const title = original ? wording.getEntryTitle(section, original) : wording.getListLabel(section, 'add');
@@ -46,8 +46,8 @@ export function RuleEntryScreen({ route }: StaticScreenProps<EntryFormParams>): 
 
   const footer = (
     <>
-      {isSubmitted && Object.keys(errors).length > 0 && (
-        <Text variant="caption" color="notEligible" role="alert" className="text-center">
+      {Object.keys(errors).length > 0 && (
+        <Text variant="caption" color="notEligible" role="alert" numberOfLines={2} className="text-center">
           {t('form.hasErrors', {
             fields: Object.keys(errors)
               .map((name) => wording.getFieldLabel(name))

@@ -1,3 +1,4 @@
+import { createDraft } from '@/domain/rules/draft';
 import { locateIssue } from '@/domain/rules/issues';
 import { getSection, listEntries, SECTION_NAMES, toContent } from '@/domain/rules/sections';
 import { RuleWording } from '@/domain/rules/wording';
@@ -56,8 +57,17 @@ test.each([
     'Days to answer the appeal: This value is not accepted.',
   ],
 ])('describeIssue names the location of %s', (path, code, title, message) => {
-  const issue = locateIssue(CONTENT, { path: `content.${path}`, code });
+  const issue = locateIssue(createDraft(CONTENT), { path: `content.${path}`, code });
   expect(createWording('en').describeIssue(issue)).toEqual({ title, message });
+});
+
+test('describeIssue names a required entry that the draft deleted', () => {
+  const draft = createDraft(CONTENT, { ...CONTENT, deadlines: [] });
+  const issue = locateIssue(draft, { path: 'content.deadlines.enrolment', code: 'missing_code' });
+  expect(createWording('en').describeIssue(issue)).toEqual({
+    title: 'Deadlines · Apply for enrolment',
+    message: 'The app needs this entry. Undo its deletion below.',
+  });
 });
 
 test('describeError states the bounds of the field', () => {

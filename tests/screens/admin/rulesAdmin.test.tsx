@@ -21,7 +21,7 @@ async function fillFields(valuesByLabel) {
 
 async function renderEditedDraft() {
   const app = await renderAdmin();
-  await pressButtons(app, /^Milestones/, /^60 block 1 credits/);
+  await pressButtons(app, /^Milestones/, /60 block 1 credits/);
   await fillFields({ 'Credits required': '45' });
   await pressButtons(app, 'Save to the draft', 'Back');
   return app;
@@ -49,7 +49,7 @@ test('a draft survives a restart, and is not sent', async () => {
 
 test('an invalid value is named beside its field and not saved', async () => {
   const app = await renderAdmin();
-  await pressButtons(app, /^Milestones/, /^60 block 1 credits/);
+  await pressButtons(app, /^Milestones/, /60 block 1 credits/);
   await fillFields({ 'Credits required': '450' });
   await pressButtons(app, 'Save to the draft');
 
@@ -60,7 +60,7 @@ test('an invalid value is named beside its field and not saved', async () => {
 
 test('a storage error keeps the form and its values', async () => {
   const app = await renderAdmin();
-  await pressButtons(app, /^Milestones/, /^60 block 1 credits/);
+  await pressButtons(app, /^Milestones/, /60 block 1 credits/);
   await fillFields({ 'Credits required': '45' });
   jest.spyOn(app.services.storage, 'multiSet').mockRejectedValue(new Error('disk full'));
   await pressButtons(app, 'Save to the draft');
@@ -174,4 +174,20 @@ test('an earlier version starts a draft against the active one', async () => {
 
   expect(await screen.findByLabelText('Before: 45')).toBeOnTheScreen();
   expect(screen.getByLabelText('Now: 60')).toBeOnTheScreen();
+});
+
+test('an error of the server is shown beside its field until that field changes', async () => {
+  const app = await renderAdmin({
+    path: 'rules/entry/aidEntries?entryKey=student_job&errorPath=sourceIds.0&errorCode=unknown_source',
+  });
+  expect(await screen.findByText('This source no longer exists. Choose another.')).toBeOnTheScreen();
+  await pressButtons(app, 'Cite a source');
+  await app.user.press(screen.getByRole('radio', { name: /Decree of 31 May/ }));
+  expect(screen.queryByText(/no longer exists/)).toBeNull();
+});
+
+test('an error within a list is shown beside its item', async () => {
+  const app = await renderAdmin({ path: 'rules/entry/exemptions?entryKey=derogation' });
+  await pressButtons(app, 'Add a condition', 'Save to the draft');
+  expect(screen.getByText('Make a choice.')).toBeOnTheScreen();
 });

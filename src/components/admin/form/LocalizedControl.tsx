@@ -10,7 +10,8 @@ import { describeControlError, getChildError, type ControlProps } from './contro
 
 const LANGUAGES = ['fr', 'en'] as const;
 const PARAGRAPH_FIELD_NAMES = ['description', 'note', 'warning', 'changeNote'];
-const MAX_SINGLE_LINE_LENGTH = 38;
+const MIN_PARAGRAPH_LINE_COUNT = 3;
+const CHARACTERS_PER_LINE = 34;
 
 export function LocalizedControl({
   field,
@@ -25,9 +26,11 @@ export function LocalizedControl({
   const { t } = useTranslation('admin');
   const texts = toEntry(value);
   // Decided once, since switching to a multiline input would drop the focus.
-  const [isMultiline] = useState(
-    PARAGRAPH_FIELD_NAMES.includes(field.name) ||
-      LANGUAGES.some((language) => toText(texts[language]).length > MAX_SINGLE_LINE_LENGTH),
+  const [lineCount] = useState(
+    Math.max(
+      PARAGRAPH_FIELD_NAMES.includes(field.name) ? MIN_PARAGRAPH_LINE_COUNT : 1,
+      ...LANGUAGES.map((language) => Math.ceil(toText(texts[language]).length / CHARACTERS_PER_LINE)),
+    ),
   );
   const focusedLanguage = LANGUAGES.find((language) => getChildError(error, language)) ?? 'fr';
 
@@ -46,7 +49,8 @@ export function LocalizedControl({
           error={describeControlError({ error: getChildError(error, language), field, wording })}
           value={toText(texts[language])}
           onChangeText={(text) => onChange({ ...texts, [language]: text })}
-          multiline={isMultiline}
+          multiline={lineCount > 1}
+          numberOfLines={lineCount}
           trailing={
             <Text
               variant="caption"

@@ -1,5 +1,4 @@
 import type { Ref } from 'react';
-import { get } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
 import type { FieldOfKind, FieldSpec } from '@/domain/rules/fields';
@@ -20,7 +19,7 @@ export interface ControlProps<Kind extends FieldSpec['kind'] = FieldSpec['kind']
 }
 
 export function getChildError(error: unknown, key: string | number): unknown {
-  return get(error, String(key));
+  return typeof error === 'object' && error !== null ? Reflect.get(error, key) : undefined;
 }
 
 export function describeControlError({

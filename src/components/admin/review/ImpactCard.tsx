@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/domain/records';
 import { countStatusChanges } from '@/domain/rules/impact';
 
-import { StatusTransition } from '../StatusTransition';
+import { StatusTransition } from './StatusTransition';
 
 export function ImpactCard({ impact }: { impact: Schemas['ImpactPreview'] }): ReactNode {
   const { t } = useTranslation('admin');
@@ -37,7 +37,7 @@ export function ImpactCard({ impact }: { impact: Schemas['ImpactPreview'] }): Re
       </View>
       {transitions.map(({ fromStatus, toStatus, studentCount }) => (
         <View key={`${fromStatus}-${toStatus}`} className="flex-row items-center justify-between gap-3">
-          <StatusTransition fromStatus={fromStatus} toStatus={toStatus} size="small" />
+          <StatusTransition fromStatus={fromStatus} toStatus={toStatus} />
           <Text variant="heading">{t('number', { count: studentCount })}</Text>
         </View>
       ))}

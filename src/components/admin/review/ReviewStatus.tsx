@@ -63,7 +63,7 @@ export function ReviewStatus({ review, wording }: { review: DraftReview; wording
                 tone="notEligible"
                 title={title}
                 subtitle={message}
-                onPress={() => openIssue(issue)}
+                onPress={issue.target?.isDeleted ? undefined : () => openIssue(issue)}
               />
             );
           })}

@@ -176,7 +176,7 @@ export const fields: typeof french = {
     url_not_https: 'The link must start with https://.',
     day_not_in_month: 'This day does not occur every year in this month.',
     duplicate_code: 'This code is already in use.',
-    missing_code: 'A required entry is missing. Start from the version in force.',
+    missing_code: 'The app needs this entry. Undo its deletion below.',
     unknown_source: 'This source no longer exists. Choose another.',
     unknown_fact: 'A condition uses an answer that no longer exists.',
     unknown_deadline: 'This deadline no longer exists. Choose another.',

@@ -60,7 +60,7 @@ export const screens: typeof french = {
     delete: 'Delete this entry',
     deleteTitle: 'Delete “{{title}}”?',
     deleteMessage: 'Students will only see the deletion once you publish.',
-    hasErrors: 'Nothing is saved. To correct: {{fields}}.',
+    hasErrors: 'To correct: {{fields}}',
     optional: '{{label}} (optional)',
     inLanguage: {
       fr: '{{label}}, in French',

@@ -129,6 +129,8 @@ export const sections: typeof french = {
     no_counted_enrolment: 'No counted enrolment',
     annual_programme_passed: 'Annual programme wholly passed',
     jury_decision: 'Jury’s exception',
+    short_annual_programme: 'Annual programme under the former minimum',
+    final_balance: 'Balance at the end of a cycle',
     two_cycles: 'Two cycles in one year',
     gap_year: 'Year missing from the path',
   },

@@ -174,7 +174,7 @@ export const fields = {
     url_not_https: 'Le lien doit commencer par https://.',
     day_not_in_month: 'Ce jour n’existe pas chaque année dans ce mois.',
     duplicate_code: 'Ce code est déjà utilisé.',
-    missing_code: 'Un élément obligatoire manque. Repars de la version en vigueur.',
+    missing_code: 'L’application a besoin de cet élément. Annule sa suppression ci-dessous.',
     unknown_source: 'Cette source n’existe plus. Choisis-en une autre.',
     unknown_fact: 'Une condition utilise une réponse qui n’existe plus.',
     unknown_deadline: 'Cette échéance n’existe plus. Choisis-en une autre.',

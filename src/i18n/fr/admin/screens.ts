@@ -58,7 +58,7 @@ export const screens = {
     delete: 'Supprimer cet élément',
     deleteTitle: 'Supprimer « {{title}} » ?',
     deleteMessage: 'Les étudiants ne verront la suppression qu’après la publication.',
-    hasErrors: 'Rien n’est enregistré. À corriger : {{fields}}.',
+    hasErrors: 'À corriger : {{fields}}',
     optional: '{{label}} (facultatif)',
     inLanguage: {
       fr: '{{label}}, en français',

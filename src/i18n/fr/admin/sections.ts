@@ -127,6 +127,8 @@ export const sections = {
     no_counted_enrolment: 'Aucune inscription comptée',
     annual_programme_passed: 'PAE entièrement réussi',
     jury_decision: 'Exception du jury',
+    short_annual_programme: 'PAE sous l’ancien minimum',
+    final_balance: 'Solde de fin de cycle',
     two_cycles: 'Deux cycles la même année',
     gap_year: 'Année absente du parcours',
   },

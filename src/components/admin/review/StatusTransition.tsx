@@ -9,10 +9,9 @@ import type { VerdictStatus } from '@/domain/eligibility';
 interface StatusTransitionProps {
   fromStatus: VerdictStatus;
   toStatus: VerdictStatus;
-  size: 'small' | 'large';
 }
 
-export function StatusTransition({ fromStatus, toStatus, size }: StatusTransitionProps): ReactNode {
+export function StatusTransition({ fromStatus, toStatus }: StatusTransitionProps): ReactNode {
   const { t } = useTranslation(['admin', 'verdict']);
   const label = t('transition', {
     before: t(`verdict:status.${fromStatus}`),
@@ -20,9 +19,9 @@ export function StatusTransition({ fromStatus, toStatus, size }: StatusTransitio
   });
   return (
     <View accessible role="img" aria-label={label} className="shrink flex-row flex-wrap items-center gap-2">
-      <StatusBadge status={fromStatus} size={size} />
-      <Icon name="arrow-forward" size={size === 'large' ? 20 : 14} color="onSurfaceVariant" />
-      <StatusBadge status={toStatus} size={size} />
+      <StatusBadge status={fromStatus} size="small" />
+      <Icon name="arrow-forward" size={14} color="onSurfaceVariant" />
+      <StatusBadge status={toStatus} size="small" />
     </View>
   );
 }
