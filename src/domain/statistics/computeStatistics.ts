@@ -1,16 +1,17 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { PlainDate } from '../calendar/plainDate';
-import type { StudySession } from '../records';
+import { foldText } from '../input/text';
+import type { StudySession, Subject } from '../records';
+import { getSessionSubjectName } from '../sessions/subjectName';
 import { fromEpochDay, getStartEpochDay, toEpochDay, toWallClockMs } from './localTime';
 import type { DateRange, Period } from './period';
 
 const HOURS_IN_DAY = 24;
 
 export interface SubjectTotal {
-  /** Null groups the sessions without a subject. */
+  /** The subject of the latest session under this name. Null groups the sessions without a subject. */
   subjectId: string | null;
-  /** The name stored on the subject's latest session, which outlives the subject. */
   subjectName: string | null;
   minuteCount: number;
 }
@@ -48,18 +49,22 @@ function sumValues(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-/** Rounds down, as a session's `focusedMin` does. */
+/** Rounds to the nearest minute, so that the two parts of a split session add up to its `focusedMin`. */
 function toMinutes(durationMs: number): number {
-  return Math.floor(durationMs / millisecondsInMinute);
+  return Math.round(durationMs / millisecondsInMinute);
 }
 
 /** Splits the focus intervals at each local hour and adds the parts that fall in the period. */
 function addFocusTime(session: StudySession, periodStartMs: number, dayMs: number[], hourMs: number[]): void {
   const periodMs = dayMs.length * millisecondsInDay;
+  // The seconds beyond `focusedMin` are dropped, so that totals agree with the summary and the Library.
+  let remainingMs = session.focusedMin * millisecondsInMinute;
   for (const { startedAt, endedAt, utcOffsetMin } of session.focusIntervals) {
-    const shiftMs = toWallClockMs(-periodStartMs, utcOffsetMin);
-    const endMs = Math.min(periodMs, endedAt + shiftMs);
-    let startMs = Math.max(0, startedAt + shiftMs);
+    const durationMs = Math.min(remainingMs, endedAt - startedAt);
+    remainingMs -= durationMs;
+    const intervalStartMs = toWallClockMs(startedAt, utcOffsetMin) - periodStartMs;
+    const endMs = Math.min(periodMs, intervalStartMs + durationMs);
+    let startMs = Math.max(0, intervalStartMs);
     while (startMs < endMs) {
       const hourIndex = Math.floor(startMs / millisecondsInHour);
       const partEndMs = Math.min(endMs, (hourIndex + 1) * millisecondsInHour);
@@ -68,6 +73,19 @@ function addFocusTime(session: StudySession, periodStartMs: number, dayMs: numbe
       startMs = partEndMs;
     }
   }
+}
+
+/** A course that is retaken, or deleted and added again, has one subject id each time and keeps its name. */
+function mergeTalliesByName(tallies: SubjectTally[], subjects: readonly Subject[]): SubjectTally[] {
+  const tallyByName = new Map<string, SubjectTally>();
+  const oldestFirst = [...tallies].sort((a, b) => a.latestSession.startedAt - b.latestSession.startedAt);
+  for (const { latestSession, dayMs } of oldestFirst) {
+    const name = foldText(getSessionSubjectName(latestSession, subjects) ?? '');
+    const earlierDayMs = tallyByName.get(name)?.dayMs;
+    const mergedDayMs = earlierDayMs?.map((durationMs, index) => durationMs + dayMs[index]!) ?? dayMs;
+    tallyByName.set(name, { latestSession, dayMs: mergedDayMs });
+  }
+  return [...tallyByName.values()];
 }
 
 /** Groups consecutive days; a bucket begins at each date that satisfies `isBucketStart`. */
@@ -86,7 +104,11 @@ function listBuckets(
 }
 
 /** Minutes belong to the local day and hour in which they passed; a session's status, to the day it started. */
-export function computeStatistics(sessions: readonly StudySession[], period: Period): Statistics {
+export function computeStatistics(
+  sessions: readonly StudySession[],
+  period: Period,
+  subjects: readonly Subject[] = [],
+): Statistics {
   const firstDay = toEpochDay(period.firstDate);
   const lastDay = toEpochDay(period.lastDate);
   const dates = Array.from({ length: lastDay - firstDay + 1 }, (_, index) => fromEpochDay(firstDay + index));
@@ -111,7 +133,7 @@ export function computeStatistics(sessions: readonly StudySession[], period: Per
     addFocusTime(session, firstDay * millisecondsInDay, tally.dayMs, hourMs);
   }
 
-  const tallies = [...tallyBySubjectId.values()]
+  const tallies = mergeTalliesByName([...tallyBySubjectId.values()], subjects)
     .map((tally) => ({ ...tally, totalMs: sumValues(tally.dayMs) }))
     .filter(({ totalMs }) => totalMs > 0)
     .sort((a, b) => b.totalMs - a.totalMs || a.latestSession.startedAt - b.latestSession.startedAt);
@@ -124,9 +146,9 @@ export function computeStatistics(sessions: readonly StudySession[], period: Per
     completionShare: sessionCount > 0 ? statusCounts.completed / sessionCount : null,
     focusHour: tallies.length > 0 ? hourMs.indexOf(Math.max(...hourMs)) : null,
     hourMinutes: hourMs.map(toMinutes),
-    subjects: tallies.map(({ latestSession: { subjectId, subjectName }, totalMs }) => ({
-      subjectId,
-      subjectName,
+    subjects: tallies.map(({ latestSession, totalMs }) => ({
+      subjectId: latestSession.subjectId,
+      subjectName: getSessionSubjectName(latestSession, subjects),
       minuteCount: toMinutes(totalMs),
     })),
     days,

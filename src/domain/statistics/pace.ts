@@ -1,7 +1,7 @@
 import { daysInWeek, minutesInHour } from 'date-fns/constants';
 
-import { toEpochDay } from './localTime';
-import type { DateRange } from './period';
+import type { PlainDate } from '../calendar/plainDate';
+import type { Statistics } from './computeStatistics';
 
 export interface Pace {
   /** The days of the period that the history covers. */
@@ -14,14 +14,16 @@ export interface Pace {
 
 /** Days before the first session and days still to come do not lower the averages. */
 export function computePace(
-  minuteCount: number,
-  period: DateRange,
-  history: DateRange,
+  { minuteCount, days }: Pick<Statistics, 'minuteCount' | 'days'>,
+  firstSessionDate: PlainDate,
+  today: PlainDate,
   weeklyTargetHours: number,
 ): Pace {
-  const firstDay = Math.max(toEpochDay(period.firstDate), toEpochDay(history.firstDate));
-  const lastDay = Math.min(toEpochDay(period.lastDate), toEpochDay(history.lastDate));
-  const dayCount = Math.max(1, lastDay - firstDay + 1);
+  // A day after `today` has minutes when the clock or the time zone has since gone back.
+  const coveredDays = days.filter(
+    (day) => day.minuteCount > 0 || (day.date >= firstSessionDate && day.date <= today),
+  );
+  const dayCount = Math.max(1, coveredDays.length);
   return {
     dayCount,
     dailyMinutes: Math.round(minuteCount / dayCount),

@@ -6,8 +6,8 @@ interface SubjectShare extends SubjectTotal {
   colorIndex: number | null;
 }
 
-/** A subject that still exists gives its current name and colour; a deleted one takes a free colour. */
-export function resolveSubjects(
+/** A subject that still exists keeps its colour; a deleted one takes a free colour. */
+export function assignSubjectColors(
   totals: readonly SubjectTotal[],
   subjects: readonly Subject[],
   colorCount: number,
@@ -18,7 +18,7 @@ export function resolveSubjects(
   );
   return totals.map((total, index) => {
     const subject = matches[index];
-    if (subject) return { ...total, subjectName: subject.name, colorIndex: subject.colorIndex };
+    if (subject) return { ...total, colorIndex: subject.colorIndex };
     return { ...total, colorIndex: total.subjectId === null ? null : (freeColorIndexes.pop() ?? null) };
   });
 }

@@ -25,6 +25,7 @@ interface StatisticsState extends PeriodStatistics {
 /** The statistics of the selected period, by default this week. Each tab keeps its own position. */
 export function useStatistics(): StatisticsState {
   const sessions = useRecords('session');
+  const subjects = useRecords('subject');
   const { weeklyTargetHours } = useProfile();
   const today = useToday();
   const [kind, selectKind] = useState<PeriodKind>('week');
@@ -33,13 +34,16 @@ export function useStatistics(): StatisticsState {
 
   const history = useMemo(() => getHistoryRange(sessions, today), [sessions, today]);
   const period = useMemo(() => getPeriod(kind, today, offset), [kind, today, offset]);
-  const statistics = useMemo(() => computeStatistics(sessions, period), [sessions, period]);
+  const statistics = useMemo(
+    () => computeStatistics(sessions, period, subjects),
+    [sessions, period, subjects],
+  );
 
   return {
     period,
     isCurrentPeriod: offset === 0,
     statistics,
-    pace: computePace(statistics.minuteCount, period, history, weeklyTargetHours),
+    pace: computePace(statistics, history.firstDate, today, weeklyTargetHours),
     hasHistory: sessions.length > 0,
     hasPrevious: history.firstDate < period.firstDate,
     hasNext: history.lastDate > period.lastDate,

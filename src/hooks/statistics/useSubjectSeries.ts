@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import type { SubjectTotal } from '@/domain/statistics/computeStatistics';
-import { resolveSubjects } from '@/domain/statistics/subjectSplit';
+import { assignSubjectColors } from '@/domain/statistics/subjectSplit';
 import { useRecords } from '@/hooks/records/useRecords';
 import { getSubjectColor } from '@/theme/color';
 import { SUBJECT_COLORS } from '@/theme/tokens';
@@ -18,7 +18,7 @@ export interface SubjectSeries {
 export function useSubjectSeries(totals: readonly SubjectTotal[]): SubjectSeries[] {
   const { t } = useTranslation('statistics');
   const { colors } = useTheme();
-  return resolveSubjects(totals, useRecords('subject'), SUBJECT_COLORS.length).map((share) => ({
+  return assignSubjectColors(totals, useRecords('subject'), SUBJECT_COLORS.length).map((share) => ({
     key: share.subjectId ?? 'none',
     name: share.subjectName ?? t('noSubject'),
     color: share.colorIndex === null ? colors.onSurfaceVariant : getSubjectColor(share.colorIndex),

@@ -15,7 +15,13 @@ function createSplitSession(...intervals) {
     endedAt: Date.parse(end),
     utcOffsetMin,
   }));
-  return createStudySession({ ...focusIntervals[0], endedAt: focusIntervals.at(-1).endedAt, focusIntervals });
+  const focusedMs = focusIntervals.reduce((sum, { startedAt, endedAt }) => sum + endedAt - startedAt, 0);
+  return createStudySession({
+    ...focusIntervals[0],
+    endedAt: focusIntervals.at(-1).endedAt,
+    focusedMin: Math.floor(focusedMs / 60_000),
+    focusIntervals,
+  });
 }
 
 const computeWeek = (sessions, date = '2027-01-06') => computeStatistics(sessions, getPeriod('week', date));
@@ -76,6 +82,25 @@ test('breaks and pauses are not counted', () => {
     ['2027-01-05T09:50Z', '2027-01-05T10:15Z', 60],
   );
   expect(getActiveHours(computeWeek([session]))).toEqual({ 10: 35, 11: 15 });
+});
+
+test('the total equals the sum of focusedMin, whatever seconds the sessions ran over', () => {
+  const sessions = ['04', '05', '06'].map((day) =>
+    createSplitSession([`2027-01-${day}T09:00:00Z`, `2027-01-${day}T09:12:40Z`, 60]),
+  );
+  const { minuteCount, days } = computeWeek(sessions);
+  expect(minuteCount).toBe(36);
+  expect(listMinutes(days)).toEqual([12, 12, 12, 0, 0, 0, 0]);
+});
+
+test('a session that starts between two minutes loses none across midnight', () => {
+  const statistics = computeWeek([createSession('2027-01-05T23:40:20+01:00', 50)]);
+  expect(listMinutes(statistics.days)).toEqual([0, 20, 30, 0, 0, 0, 0]);
+});
+
+test('a session of less than a minute gives no subject and no focus hour', () => {
+  const session = createSplitSession(['2027-01-05T09:00:00Z', '2027-01-05T09:00:40Z', 60]);
+  expect(computeWeek([session])).toMatchObject({ subjects: [], focusHour: null });
 });
 
 test('an abandoned session keeps its minutes and lowers the completion share', () => {

@@ -1,9 +1,15 @@
+import { computeStatistics } from '@/domain/statistics/computeStatistics';
 import { computePace } from '@/domain/statistics/pace';
 import { getPeriod } from '@/domain/statistics/period';
 
+const createStatistics = (minuteCount, kind, date) => ({
+  ...computeStatistics([], getPeriod(kind, date)),
+  minuteCount,
+});
+
 test('a week in progress is averaged over its elapsed days and is not extrapolated', () => {
-  const history = { firstDate: '2026-09-14', lastDate: '2027-01-06' };
-  expect(computePace(300, getPeriod('week', '2027-01-06'), history, 20)).toEqual({
+  const statistics = createStatistics(300, 'week', '2027-01-06');
+  expect(computePace(statistics, '2026-09-14', '2027-01-06', 20)).toEqual({
     dayCount: 3,
     dailyMinutes: 100,
     weeklyMinutes: 300,
@@ -12,8 +18,8 @@ test('a week in progress is averaged over its elapsed days and is not extrapolat
 });
 
 test('a year is averaged from the first session', () => {
-  const history = { firstDate: '2026-12-04', lastDate: '2027-01-10' };
-  expect(computePace(2800, getPeriod('year', '2026-06-01'), history, 20)).toMatchObject({
+  const statistics = createStatistics(2800, 'year', '2026-06-01');
+  expect(computePace(statistics, '2026-12-04', '2027-01-10', 20)).toMatchObject({
     dayCount: 28,
     dailyMinutes: 100,
     weeklyMinutes: 700,

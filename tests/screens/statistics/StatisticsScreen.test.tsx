@@ -86,6 +86,23 @@ test('the sessions of a deleted subject remain under its stored name', async () 
   expect(screen.getByText('Droit romain').parent).toHaveTextContent(/20 min/);
 });
 
+test('a course retaken the next academic year has one entry', async () => {
+  const year = createAcademicYear();
+  const subject = createSubject({ yearId: year.id, name: 'Économie' });
+  const session = [
+    createSession('2027-01-05T10:00', 45, { subjectId: createSubject().id, subjectName: 'economie' }),
+    createSession('2027-01-06T10:00', 20, { subjectId: subject.id, subjectName: 'Former name' }),
+  ];
+  await openStatistics({ year: [year], subject: [subject], session });
+  expect(screen.getByText('Économie').parent).toHaveTextContent(/1 h 05 · 100%/);
+});
+
+test('a session dated in the future does not lower the daily average', async () => {
+  const session = [createSession('2027-01-04T10:00', 90), createSession('2027-06-01T10:00', 25)];
+  await openStatistics({ session }, { now: Date.parse('2027-01-05T18:00') });
+  expect(screen.getByRole('heading', { name: '45 min a day' })).toBeOnTheScreen();
+});
+
 test('a session abandoned within its first minute gives 0% and no invalid figure', async () => {
   await openStatistics({ session: [createSession('2027-01-05T10:00', 0, { status: 'abandoned' })] });
   expect(screen.getByText('completed').parent).toHaveTextContent('0%completed');
