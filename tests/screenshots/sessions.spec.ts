@@ -129,4 +129,12 @@ test('a Flexible Pomodoro whose save fails', async ({ page, openApp, capture, t 
   await page.clock.fastForward(120 * MINUTE);
   await expect(page.getByText(t('sessions:run.saveFailed'))).toBeVisible();
   await capture('sessions-run-save-failed');
+  await pressButton('run.saveLater');
+  await expect(page.getByRole('button', { name: t('sessions:setup.start') })).toBeVisible();
+});
+
+test('the summary of an unknown session', async ({ page, openApp, capture, t }) => {
+  await openApp({ path: '/session/unknown' });
+  await expect(page.getByText(t('sessions:summary.missing'))).toBeVisible();
+  await capture('sessions-summary-missing');
 });

@@ -36,8 +36,9 @@ function createAlert(kind: AlertKind, session: RunningSession): SessionAlert {
 /** The alerts that are due if the student does nothing more, in chronological order. */
 export function listSessionAlerts(session: RunningSession): SessionAlert[] {
   if (session.end) return [];
-  const hasJustLeftWork = session.leftAt === session.accountedAt && getCurrentPhase(session).kind === 'work';
-  const alerts = hasJustLeftWork ? [createAlert('warning', session)] : [];
+  const hasJustLeft = session.leftAt === session.accountedAt;
+  const isGraceRunning = getNextTransition(session)?.kind === 'grace_end';
+  const alerts = hasJustLeft && isGraceRunning ? [createAlert('warning', session)] : [];
 
   let state = session;
   for (let transition = getNextTransition(state); transition; transition = getNextTransition(state)) {

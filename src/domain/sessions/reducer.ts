@@ -16,6 +16,13 @@ export type SessionEvent =
   | { type: 'add_task'; task: SessionTask }
   | { type: 'set_task_done'; taskId: string; done: boolean };
 
+const SKIP_DEBOUNCE_MS = 500;
+
+/** A skip this early was aimed at the previous phase: a double tap, or a tap as the countdown ended. */
+function isStaleSkip({ pausedAt, phaseElapsedMs }: RunningSession): boolean {
+  return pausedAt === null && phaseElapsedMs < SKIP_DEBOUNCE_MS;
+}
+
 function markAway(session: RunningSession): RunningSession {
   return session.commitment === 'strict' && session.leftAt === null
     ? { ...session, leftAt: session.accountedAt }
@@ -34,7 +41,7 @@ function applyEvent(session: RunningSession, event: SessionEvent): RunningSessio
     case 'resume':
       return { ...session, pausedAt: null };
     case 'skip':
-      return canSkip(session) ? startNextPhase(session) : session;
+      return canSkip(session) && !isStaleSkip(session) ? startNextPhase(session) : session;
     case 'stop':
       return { ...session, end: { reason: 'stopped', at: session.pausedAt ?? accountedAt } };
     case 'cancel':

@@ -3,6 +3,7 @@ import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import type { StudySession } from '@/domain/records';
 
 import { getPhase, getPlannedWorkMin, type Phase, type Rhythm } from './rhythm';
+import { getUtcOffsetMin } from './utcOffset';
 
 export type Commitment = StudySession['commitment'];
 export type SessionTask = StudySession['tasks'][number];
@@ -36,6 +37,8 @@ export interface SessionPlan
 export interface RunningSession extends SessionPlan {
   id: string;
   startedAt: number;
+  /** The device's UTC offset at startedAt. */
+  utcOffsetMin: number;
   clockOffsetMs: number;
   /** The instant up to which phaseElapsedMs and focusIntervals are computed. */
   accountedAt: number;
@@ -54,6 +57,7 @@ export function createRunningSession(id: string, plan: SessionPlan, now: number)
     ...plan,
     id,
     startedAt: now,
+    utcOffsetMin: getUtcOffsetMin(now),
     clockOffsetMs: 0,
     accountedAt: now,
     phaseIndex: 0,

@@ -1,30 +1,15 @@
 import type { StudySession } from '@/domain/records';
 
 import { getCompletionThresholdMin } from './rhythm';
-import { getFocusedMin, type RunningSession, type TimeInterval } from './runningSession';
+import { getFocusedMin, type RunningSession } from './runningSession';
+import { getUtcOffsetMin, splitAtOffsetChange, type FocusInterval } from './utcOffset';
 
-/** Minutes east of UTC in the device's time zone at `instant`. */
-function getUtcOffsetMin(instant: number): number {
-  // Subtracting from 0 avoids -0 in UTC.
-  return 0 - new Date(instant).getTimezoneOffset();
-}
-
-/** An interval lasts less than a day, so it holds at most one change of offset, which bisection finds. */
-function splitAtOffsetChange({ startedAt, endedAt }: TimeInterval): StudySession['focusIntervals'] {
-  const utcOffsetMin = getUtcOffsetMin(startedAt);
-  let low = startedAt;
-  let high = endedAt - 1;
-  if (getUtcOffsetMin(high) === utcOffsetMin) return [{ startedAt, endedAt, utcOffsetMin }];
-
-  while (high - low > 1) {
-    const middle = Math.floor((low + high) / 2);
-    if (getUtcOffsetMin(middle) === utcOffsetMin) low = middle;
-    else high = middle;
-  }
-  return [
-    { startedAt, endedAt: high, utcOffsetMin },
-    { startedAt: high, endedAt, utcOffsetMin: getUtcOffsetMin(high) },
-  ];
+function listFocusIntervals(session: RunningSession): FocusInterval[] {
+  // Not 0 when the device has changed time zone since the start, as on a launch after a flight.
+  const zoneShiftMin = session.utcOffsetMin - getUtcOffsetMin(session.startedAt);
+  return session.focusIntervals
+    .flatMap(({ startedAt, endedAt }) => splitAtOffsetChange(startedAt, endedAt))
+    .map((interval) => ({ ...interval, utcOffsetMin: interval.utcOffsetMin + zoneShiftMin }));
 }
 
 export function hasReachedCompletion(session: RunningSession): boolean {
@@ -53,8 +38,8 @@ export function createSessionRecord(session: RunningSession): StudySession | nul
     endedAt: end.at,
     focusedMin: getFocusedMin(session),
     status: end.reason !== 'left' && hasReachedCompletion(session) ? 'completed' : 'abandoned',
-    utcOffsetMin: getUtcOffsetMin(session.startedAt),
-    focusIntervals: session.focusIntervals.flatMap(splitAtOffsetChange),
+    utcOffsetMin: session.utcOffsetMin,
+    focusIntervals: listFocusIntervals(session),
     tasks: session.tasks,
   };
 }

@@ -48,10 +48,7 @@ function includesItem(items: readonly CatalogueItem[], { kind, itemCode }: Catal
   return items.some((item) => item.kind === kind && item.itemCode === itemCode);
 }
 
-/**
- * The usable codes of `kind`, in catalogue order: those that `completedCount` earns and those stored in
- * `unlocks`. Stored unlocks let a caller pass 0 for `completedCount` instead of loading the session history.
- */
+/** The usable codes of `kind`, in catalogue order: those that `completedCount` earns or `unlocks` holds. */
 export function listUnlockedCodes(
   kind: UnlockKind,
   completedCount: number,

@@ -7,7 +7,7 @@ import { useReportFailure } from '@/hooks/app/useAction';
 import { usePlannedTasks } from './usePlannedTasks';
 import { useRunnerValue } from './useSessionValue';
 
-/** Leaves the run screen once the session is finalised: for its summary, or backwards if it was cancelled. */
+/** Leaves the run screen: for the summary of a recorded session, or backwards on a cancellation or a deferred save. */
 export function useSessionExit(): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -15,6 +15,11 @@ export function useSessionExit(): void {
   const [, setPlannedTasks] = usePlannedTasks();
   const reportFailure = useReportFailure();
   const isOver = useRunnerValue(({ session, isFinalized }) => isFinalized || session === null);
+  const isSaveDeferred = useRunnerValue((state) => state.isSaveDeferred);
+
+  useEffect(() => {
+    if (isSaveDeferred && isFocused) navigation.goBack();
+  }, [isSaveDeferred, isFocused, navigation]);
 
   useEffect(() => {
     if (!isOver || !isFocused) return;

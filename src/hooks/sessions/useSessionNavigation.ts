@@ -3,13 +3,13 @@ import { useEffect } from 'react';
 
 import { useRunnerValue } from './useSessionValue';
 
-/** Covers the tabs with the run screen whenever a session exists, whether just started or restored at launch. */
+/** Covers the tabs with the run screen when a session starts, is restored at launch, or is saved after a deferral. */
 export function useSessionNavigation(): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const hasSession = useRunnerValue(({ session }) => session !== null);
+  const needsRunScreen = useRunnerValue(({ session, isSaveDeferred }) => session !== null && !isSaveDeferred);
 
   useEffect(() => {
-    if (isFocused && hasSession) navigation.navigate('SessionRun', undefined, { pop: true });
-  }, [navigation, isFocused, hasSession]);
+    if (isFocused && needsRunScreen) navigation.navigate('SessionRun', undefined, { pop: true });
+  }, [navigation, isFocused, needsRunScreen]);
 }

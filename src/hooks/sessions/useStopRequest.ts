@@ -16,7 +16,7 @@ export function useStopRequest(): () => void {
   const { formatDuration } = useFormatters();
   const confirm = useConfirm();
   const runner = useSessionRunner();
-  const isFinalized = useRunnerValue((state) => state.isFinalized);
+  const canLeave = useRunnerValue(({ isFinalized, isSaveDeferred }) => isFinalized || isSaveDeferred);
 
   async function requestStop(): Promise<void> {
     const { session } = runner.state.get();
@@ -41,8 +41,10 @@ export function useStopRequest(): () => void {
     void requestStop();
   }
 
-  usePreventRemove(!isFinalized, ({ data }) => {
-    if (data.action.type === 'GO_BACK') cancelOrRequestStop();
+  usePreventRemove(!canLeave, ({ data }) => {
+    if (data.action.type !== 'GO_BACK') return;
+    if (runner.state.get().session?.end) runner.deferSave();
+    else cancelOrRequestStop();
   });
 
   return cancelOrRequestStop;

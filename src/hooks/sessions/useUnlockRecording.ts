@@ -6,7 +6,7 @@ import { useReportFailure } from '@/hooks/app/useAction';
 import { useRecordActions } from '@/hooks/records/useRecordActions';
 import { useRecords } from '@/hooks/records/useRecords';
 
-/** Stores every unlock that `completedCount` earns, so that deleting a session never locks a style again. */
+/** Stores every unlock that `completedCount` earns, also when the count was reached across two devices. */
 export function useUnlockRecording(completedCount: number): void {
   const { clock } = useServices();
   const { saveRecords } = useRecordActions();

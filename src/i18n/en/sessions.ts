@@ -119,6 +119,7 @@ export const sessions: typeof french = {
     finishTitle: 'Finish now?',
     finishBody: 'You have done at least 90% of the planned time, so the session joins your library.',
     saveFailed: 'Your session could not be saved. Free up some space on your phone, then try again.',
+    saveLater: 'Later',
     notificationsOff: 'Notifications are off: keep this screen open to see when each phase ends.',
   },
   alerts: {

@@ -119,6 +119,7 @@ export const sessions = {
     finishBody: 'Tu as fait au moins 90 % du temps prévu : la session rejoint ta collection.',
     saveFailed:
       'Ta session n’a pas pu être enregistrée. Libère de la place sur ton téléphone, puis réessaie.',
+    saveLater: 'Plus tard',
     notificationsOff: 'Notifications désactivées : garde cet écran ouvert pour voir la fin de chaque phase.',
   },
   alerts: {

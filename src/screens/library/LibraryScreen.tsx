@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { countCompletedSessions } from '@/domain/sessions/unlocks';
 import { useRecords } from '@/hooks/records/useRecords';
+import { useUnlockRecording } from '@/hooks/sessions/useUnlockRecording';
 
 const TABS = ['sessions', 'styles'] as const;
 
@@ -21,6 +22,7 @@ export function LibraryScreen({ route }: LibraryScreenProps): ReactNode {
   const sessions = useRecords('session');
   const completedCount = countCompletedSessions(sessions);
   const tab = route.params?.tab === 'styles' ? 'styles' : 'sessions';
+  useUnlockRecording(completedCount);
 
   const header = (
     <View className="gap-3 pb-1">

@@ -18,6 +18,8 @@ export interface RunnerState {
   /** True once an ended session is recorded, or discarded if it was cancelled. */
   isFinalized: boolean;
   hasSaveFailed: boolean;
+  /** True while an ended session that could not be saved waits in memory, behind the other screens. */
+  isSaveDeferred: boolean;
 }
 
 interface RunnerDependencies extends Pick<Services, 'clock' | 'appState' | 'createId'> {
@@ -27,7 +29,12 @@ interface RunnerDependencies extends Pick<Services, 'clock' | 'appState' | 'crea
   scheduleAlerts: (session: RunningSession) => void;
 }
 
-const IDLE_STATE: RunnerState = { session: null, isFinalized: false, hasSaveFailed: false };
+const IDLE_STATE: RunnerState = {
+  session: null,
+  isFinalized: false,
+  hasSaveFailed: false,
+  isSaveDeferred: false,
+};
 
 /**
  * Runs the session reducer against the clock, storage and notifications. The state lives outside React, so
@@ -45,11 +52,9 @@ export class SessionRunner {
 
   /** Resumes or finalises the stored session, and follows the app state until the returned function is called. */
   connect(): Unsubscribe {
-    if (this.state.get().session?.end) void this.save();
-    else this.dispatch({ type: 'launch' });
-
+    this.dispatchOrFinalize({ type: 'launch' });
     const unsubscribe = this.dependencies.appState.subscribe((isForeground) =>
-      this.dispatch({ type: isForeground ? 'foreground' : 'background' }),
+      this.dispatchOrFinalize({ type: isForeground ? 'foreground' : 'background' }),
     );
     return () => {
       unsubscribe();
@@ -57,9 +62,9 @@ export class SessionRunner {
     };
   }
 
-  /** Ignored while another session exists, so that a double tap starts one session. */
+  /** Never replaces a session: a double tap starts one, and a deferred save is shown again. */
   start(plan: SessionPlan): void {
-    if (this.state.get().session) return;
+    if (this.state.get().session) return this.setState({ isSaveDeferred: false });
     const { createId, clock, scheduleAlerts } = this.dependencies;
     const session = createRunningSession(createId(), plan, clock.now());
     this.setSession(session);
@@ -81,7 +86,8 @@ export class SessionRunner {
       session.end !== null ||
       session.phaseIndex !== previous.phaseIndex ||
       session.pausedAt !== previous.pausedAt;
-    const isCheckpointDue = session.accountedAt - this.checkpointAt >= CHECKPOINT_INTERVAL_MS;
+    const isCheckpointDue =
+      session.commitment === 'strict' && session.accountedAt - this.checkpointAt >= CHECKPOINT_INTERVAL_MS;
     if (hasScheduleChanged || hasTransitioned || isCheckpointDue) void this.save();
   }
 
@@ -101,7 +107,7 @@ export class SessionRunner {
         await persistSession(null);
         this.setState({ isFinalized: true });
       }
-      this.setState({ hasSaveFailed: false });
+      this.setState({ hasSaveFailed: false, isSaveDeferred: false });
     } catch {
       this.setState({ hasSaveFailed: true });
     } finally {
@@ -109,9 +115,20 @@ export class SessionRunner {
     }
   }
 
+  /** Releases the run screen after a failed finalisation. Each change of app state then retries the save. */
+  deferSave(): void {
+    const { session, hasSaveFailed } = this.state.get();
+    if (session?.end && hasSaveFailed) this.setState({ isSaveDeferred: true });
+  }
+
   /** Forgets a finalised session, once the interface has left the run screen. */
   dismiss(): void {
     if (this.state.get().isFinalized) this.setState(IDLE_STATE);
+  }
+
+  private dispatchOrFinalize(event: SessionEvent): void {
+    if (this.state.get().session?.end) void this.save();
+    else this.dispatch(event);
   }
 
   private setSession(session: RunningSession): void {

@@ -50,6 +50,12 @@ test('leaving Strict work warns at once and announces no phase after the abandon
   ]);
 });
 
+test('leaving in the last minute of a Strict session announces its end and no abandonment', () => {
+  expect(listAlertMinutes({ commitment: 'strict', cycles: 1 }, [[24.5 * MINUTE, 'background']])).toEqual([
+    ['session_end', 25],
+  ]);
+});
+
 test('leaving a Strict break warns when the break ends', () => {
   expect(listAlertMinutes({ commitment: 'strict' }, [[26 * MINUTE, 'background']])).toEqual([
     ['strict_break_end', 30],

@@ -68,6 +68,26 @@ describe('flexible', () => {
     expect(session).toMatchObject({ phaseIndex: 2, pausedAt: null });
   });
 
+  test('a double tap on skip ends the break and keeps the next work phase', () => {
+    const session = replaySession({ cycles: 4 }, [
+      [26 * MINUTE, 'skip'],
+      [26 * MINUTE + 200, 'skip'],
+    ]);
+    expect(session.phaseIndex).toBe(2);
+  });
+
+  test('a skip that arrives as the break ends keeps the next work phase', () => {
+    expect(replaySession({ cycles: 4 }, [[30 * MINUTE + 50, 'skip']]).phaseIndex).toBe(2);
+  });
+
+  test('a phase paused at its very start can be skipped', () => {
+    const session = replaySession({}, [
+      [300, 'pause'],
+      [MINUTE, 'skip'],
+    ]);
+    expect(session.phaseIndex).toBe(1);
+  });
+
   test('a skip in the last phase is ignored', () => {
     expect(replaySession(SINGLE_BLOCK, [[MINUTE, 'skip']]).end).toBeNull();
   });

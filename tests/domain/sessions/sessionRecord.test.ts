@@ -80,3 +80,11 @@ test('an interval that ends exactly at a daylight-saving change is not split', (
     createSessionRecord(replaySession(SINGLE_BLOCK, [[30 * MINUTE, 'tick']], startedAt)).focusIntervals,
   ).toHaveLength(1);
 });
+
+test('a session recorded after a change of time zone keeps the UTC offset of its start', () => {
+  const session = replaySession(SINGLE_BLOCK, [[600 * MINUTE, 'launch']]);
+  const getTimezoneOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(300);
+  const record = createSessionRecord(session);
+  getTimezoneOffset.mockRestore();
+  expect(record).toMatchObject({ utcOffsetMin: 60, focusIntervals: [{ utcOffsetMin: 60 }] });
+});

@@ -179,6 +179,70 @@ test('a storage failure at the end is shown, and a retry saves the session', asy
   expect(await app.listServerRecords('session')).toMatchObject([{ status: 'completed' }]);
 });
 
+describe('while storage stays full', () => {
+  async function failFinalSave() {
+    const app = await startSession();
+    const multiSet = jest
+      .spyOn(app.services.storage, 'multiSet')
+      .mockRejectedValue(new Error('storage is full'));
+    await skipTime(120 * MINUTE);
+    return { app, multiSet };
+  }
+
+  test('Later returns to the tabs, and the session is recorded once space is freed', async () => {
+    const { app, multiSet } = await failFinalSave();
+    await app.press('button', 'Later');
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+
+    await app.setForeground(false);
+    multiSet.mockRestore();
+    await app.setForeground(true);
+    expect(await screen.findByRole('heading', { name: 'Session completed' })).toBeOnTheScreen();
+    expect(await app.listServerRecords('session')).toMatchObject([{ focusedMin: 100 }]);
+  });
+
+  test('the back button leaves the run screen', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await failFinalSave();
+    await act(async () => addListener.mock.calls.some(([, handleBack]) => handleBack()));
+    expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  });
+
+  test('Start shows the unsaved session instead of replacing it', async () => {
+    const { app } = await failFinalSave();
+    await app.press('button', 'Later');
+    await app.press('button', 'Start');
+    expect(screen.getByRole('timer')).toHaveTextContent('00:00');
+    expect(screen.getByRole('button', { name: 'Later' })).toBeOnTheScreen();
+  });
+});
+
+test('opening the app from the final notification shows the summary', async () => {
+  const app = await startSession();
+  await app.setForeground(false);
+  jest.setSystemTime(listSessionReminders(app).at(-1).fireAt);
+  await app.setForeground(true);
+  expect(await screen.findByRole('heading', { name: 'Session completed' })).toBeOnTheScreen();
+});
+
+test('a study reminder opened during a session leaves the session running', async () => {
+  const app = await startSession();
+  await skipTime(MINUTE);
+  await act(async () => app.services.notifier.openReminder('/study'));
+  await advanceTime();
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
+  await skipTime(120 * MINUTE);
+  expect(await screen.findByRole('heading', { name: 'Session completed' })).toBeOnTheScreen();
+});
+
+test('the Study tab does not load the history', async () => {
+  const app = await renderSetup({ records: { ...createCourseRecords(), session: [createStudySession()] } });
+  const loadHistory = jest.spyOn(RecordStore.prototype, 'loadHistory');
+  await app.restart({ path: 'study' });
+  await app.press('button', 'Suggest');
+  expect(loadHistory).not.toHaveBeenCalled();
+});
+
 test('a refused notification permission is explained and the session runs', async () => {
   await startSession({ prepare: ({ services }) => void (services.notifier.promptAnswer = 'denied') });
   expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen();

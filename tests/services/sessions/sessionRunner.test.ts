@@ -125,6 +125,25 @@ test('a failed save keeps the ended session until a retry records it', async () 
   expect(device.recordWriteCount).toBe(1);
 });
 
+test('a return to the foreground retries a failed save', async () => {
+  const { device, runner, setForeground } = startSession({});
+  await jest.advanceTimersByTimeAsync(5 * MINUTE);
+  device.remainingWriteCount = 0;
+  runner.dispatch({ type: 'stop' });
+  await jest.advanceTimersByTimeAsync(0);
+
+  device.remainingWriteCount = Infinity;
+  setForeground(true);
+  await jest.advanceTimersByTimeAsync(0);
+  expect([...device.records.values()]).toMatchObject([{ status: 'abandoned', focusedMin: 5 }]);
+});
+
+test('outside Strict, ticks within a phase write nothing', async () => {
+  const { device } = startSession({});
+  await jest.advanceTimersByTimeAsync(20 * MINUTE);
+  expect(device.storedSession.accountedAt).toBe(START);
+});
+
 test('a cancelled session leaves nothing in storage', async () => {
   const { device, runner } = startSession({});
   await jest.advanceTimersByTimeAsync(4 * SECOND);

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { useSessionRunner } from '@/contexts/RunningSessionContext';
 import { canCancel, canPause, type RunningSession } from '@/domain/sessions/runningSession';
 import { hasReachedCompletion } from '@/domain/sessions/sessionRecord';
@@ -31,7 +32,7 @@ function getPauseAction(session: RunningSession): keyof typeof PAUSE_ICONS {
 }
 
 export function RunControls(): ReactNode {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'common']);
   const runner = useSessionRunner();
   const requestStop = useStopRequest();
   const stopAction = useSessionValue(getStopAction);
@@ -40,7 +41,14 @@ export function RunControls(): ReactNode {
     ({ session, hasSaveFailed }) => hasSaveFailed && Boolean(session?.end),
   );
 
-  if (isAwaitingRetry) return null;
+  if (isAwaitingRetry) {
+    return (
+      <View className="gap-1 px-4 py-2">
+        <Button label={t('common:actions.retry')} onPress={() => void runner.save()} />
+        <Button variant="ghost" label={t('run.saveLater')} onPress={() => runner.deferSave()} />
+      </View>
+    );
+  }
   return (
     <View className="flex-row items-start px-4 py-3">
       <GlassButton

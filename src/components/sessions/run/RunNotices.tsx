@@ -6,15 +6,19 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useSessionRunner } from '@/contexts/RunningSessionContext';
 import { useNotificationPermission } from '@/hooks/deadlines/useNotificationPermission';
-import { useRunnerValue } from '@/hooks/sessions/useSessionValue';
+import { useRunnerValue, useSessionValue } from '@/hooks/sessions/useSessionValue';
 
 export function SaveFailureNotice(): ReactNode {
   const { t } = useTranslation(['sessions', 'common']);
   const runner = useSessionRunner();
+  const hasEnded = useSessionValue((session) => session.end !== null);
   if (!useRunnerValue((state) => state.hasSaveFailed)) return null;
   return (
     <Notice icon="warning" tone="notEligible" message={t('run.saveFailed')}>
-      <Button label={t('common:actions.retry')} onPress={() => void runner.save()} className="mt-2" />
+      {/* After the end, the retry button takes the position of the controls. */}
+      {!hasEnded && (
+        <Button label={t('common:actions.retry')} onPress={() => void runner.save()} className="mt-2" />
+      )}
     </Notice>
   );
 }

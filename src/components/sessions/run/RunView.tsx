@@ -42,11 +42,11 @@ export function RunView(): ReactNode {
   return (
     <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <Glow color={colorIndex === null ? colors.primary : getSubjectColor(colorIndex)} />
-      <View className="gap-2 px-4 pt-2">
+      <View className="px-4 pt-2">
         <RunHeader />
-        <SaveFailureNotice />
       </View>
       <ScrollView contentContainerClassName="grow justify-center gap-3 px-4 py-2">
+        <SaveFailureNotice />
         <View className="items-center pb-1">
           <RunArtwork size={Math.min(width * 0.8, height * getArtworkHeightShare(hasTasks, isBreak))} />
           <TimerDigits />
