@@ -32,7 +32,11 @@ export function createAccountRoutes(state: ServerState): Route[] {
         if (state.codesByEmail.get(email) !== body.code) return createErrorResponse(401, 'invalid_code');
         state.codesByEmail.delete(email);
         const { account, token } = openSession(state, email);
-        return createJsonResponse<Schemas['VerifyResponse']>({ token, user: account.user });
+        return createJsonResponse<Schemas['VerifyResponse']>({
+          token,
+          user: account.user,
+          isPreviousAccountDeleted: state.deletedUserIds.has(body.previousUserId ?? ''),
+        });
       },
     },
     {

@@ -10,9 +10,13 @@ from jalon.enums import Role
 from jalon.errors import ApiError
 
 
+async def is_account_deleted(session: AsyncSession, user_id: UUID) -> bool:
+    return await session.get(DeletedAccount, user_id) is not None
+
+
 async def build_authentication_error(session: AsyncSession, user_id: UUID) -> ApiError:
     """A user who is merely unknown, as after a restore, must not make a device erase its data."""
-    if await session.get(DeletedAccount, user_id):
+    if await is_account_deleted(session, user_id):
         return ApiError("account_deleted", "the account was deleted")
     return ApiError("unauthorized", "the sign-in has expired or was revoked")
 

@@ -1,6 +1,7 @@
 from typing import Annotated
+from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
 from jalon.accounts.schemas import Account
 from jalon.schemas import Language, Schema
@@ -29,8 +30,14 @@ class CodeResponse(Schema):
 class VerifyRequest(Schema):
     email: EmailAddress
     code: Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{6}$")]
+    previous_user_id: UUID | None = Field(
+        default=None, description="The user whose records the device still holds"
+    )
 
 
 class VerifyResponse(Schema):
     token: str
     user: Account
+    is_previous_account_deleted: bool = Field(
+        description="False if `previousUserId` is absent or merely unknown, as after a restore"
+    )

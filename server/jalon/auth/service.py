@@ -1,11 +1,14 @@
 """Sign-in by mailed code. No connection is held while a code is hashed or a mail is sent."""
 
+from uuid import UUID
+
 from sqlalchemy import delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jalon.accounts.models import User
 from jalon.accounts.schemas import Account
+from jalon.accounts.service import is_account_deleted
 from jalon.auth import codes, rate_limits
 from jalon.auth.models import AuthSession, SignInCode, SignInEvent
 from jalon.auth.schemas import CodeRequest, VerifyRequest, VerifyResponse
@@ -77,7 +80,7 @@ async def verify_sign_in_code(
         raise invalid_code_error
     await rate_limits.refund_event(session, event_id)
     await rate_limits.refund_sent_codes(session, email)
-    return await start_auth_session(session, settings, email, language)
+    return await start_auth_session(session, settings, email, language, request.previous_user_id)
 
 
 async def _count_attempt(session: AsyncSession, email: str) -> str | None:
@@ -95,7 +98,11 @@ async def _count_attempt(session: AsyncSession, email: str) -> str | None:
 
 
 async def start_auth_session(
-    session: AsyncSession, settings: Settings, email: str, language: Language
+    session: AsyncSession,
+    settings: Settings,
+    email: str,
+    language: Language,
+    previous_user_id: UUID | None = None,
 ) -> VerifyResponse:
     """Creates the user if absent."""
     users = await session.scalars(
@@ -105,12 +112,16 @@ async def start_auth_session(
         .returning(User)
     )
     user = users.one()
+    is_previous_account_deleted = previous_user_id is not None and await is_account_deleted(
+        session, previous_user_id
+    )
     auth_session = AuthSession(user_id=user.id)
     session.add(auth_session)
     await session.commit()
     return VerifyResponse(
         token=issue_token(settings, user.id, auth_session.id),
         user=Account(id=user.id, email=user.email, role=user.role),
+        is_previous_account_deleted=is_previous_account_deleted,
     )
 
 

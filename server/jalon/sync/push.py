@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from jalon.accounts.models import User
 from jalon.accounts.service import lock_user
 from jalon.clock import get_current_ms
-from jalon.errors import ApiError
+from jalon.errors import ApiError, FieldError
 from jalon.sync import storage
 from jalon.sync.models import Tombstone
 from jalon.sync.plan import PushPlan, get_parent_key, plan_push
@@ -39,7 +39,7 @@ async def apply_changes(
     plan = plan_push(changes, stored_states, server_time)
 
     written_keys = plan.upserts.keys() | plan.deletion_stamps.keys()
-    _count_new_records(user, len(written_keys - stored_states.keys()))
+    _count_new_records(user, keys, written_keys - stored_states.keys())
     await _write_upserts(session, user, plan, stored_states)
     await _write_deletions(session, user, plan.deletion_stamps)
     affects_verdict = any(RECORD_TYPES[key.type].affects_verdict for key in written_keys)
@@ -64,10 +64,21 @@ async def apply_changes(
     return CompletedPush(response, bool(written_keys), affects_verdict)
 
 
-def _count_new_records(user: User, new_record_count: int) -> None:
-    if user.record_count + new_record_count > MAX_RECORD_COUNT:
-        raise ApiError("limit_exceeded", f"an account holds at most {MAX_RECORD_COUNT} records")
-    user.record_count += new_record_count
+def _count_new_records(
+    user: User, keys: Sequence[RecordKey], new_keys: Collection[RecordKey]
+) -> None:
+    """The refusal names each new record by its index in `keys`, so that a device sends the rest."""
+    if user.record_count + len(new_keys) > MAX_RECORD_COUNT:
+        raise ApiError(
+            "limit_exceeded",
+            f"an account holds at most {MAX_RECORD_COUNT} records",
+            fields=[
+                FieldError(path=f"changes.{index}", code="limit_exceeded")
+                for index, key in enumerate(keys)
+                if key in new_keys
+            ],
+        )
+    user.record_count += len(new_keys)
 
 
 def _allocate_versions(user: User, version_count: int) -> range:

@@ -26,6 +26,21 @@ def test_mailed_code_gives_a_token_for_a_new_student(client, code):
     assert (account["email"], account["role"]) == (EMAIL, "student")
 
 
+@pytest.mark.parametrize("is_deleted", [True, False], ids=["deleted", "merely unknown"])
+def test_sign_in_says_whether_the_previous_account_was_deleted(
+    client, code, student, run_sql, is_deleted
+):
+    if is_deleted:
+        student.delete("/account")
+    else:
+        run_sql("DELETE FROM users")
+    body = {"email": EMAIL, "code": code, "previousUserId": str(student.user.id)}
+
+    response = client.post("/auth/verify", json=body)
+
+    assert response.json()["isPreviousAccountDeleted"] is is_deleted
+
+
 def test_user_is_not_created_before_verification(code, run_sql):
     assert run_sql("SELECT * FROM users") == []
 

@@ -117,6 +117,14 @@ def test_record_over_the_account_limit_is_422_naming_it(student, last_allowed_re
     assert str(MAX_RECORD_COUNT) in response.json()["message"]
 
 
+def test_account_limit_names_only_the_new_records(student, last_allowed_record):
+    changes = [edit_change(last_allowed_record), create_change("year")]
+
+    response = student.post_json("/sync", {"changes": changes})
+
+    assert response.json()["fields"] == [{"path": "changes.1", "code": "limit_exceeded"}]
+
+
 @pytest.mark.parametrize("write", [edit_change, delete_change])
 def test_full_account_can_still_edit_and_delete(student, last_allowed_record, write):
     assert list_decisions(student.push(write(last_allowed_record))) == [("applied", None)]

@@ -5,12 +5,7 @@ import type { Services } from '@/services/device/services';
 import { createObservable } from '@/services/observable';
 
 import { createAccountScope, type AccountScope } from './accountScope';
-import {
-  clearSharedDeviceState,
-  eraseLocalAccount,
-  readLocalAccount,
-  writeLocalAccount,
-} from './localAccount';
+import { eraseLocalAccount, handOverDevice, readLocalAccount, writeLocalAccount } from './localAccount';
 import { toSignInFailure, type SignInFailure } from './signInFailure';
 
 interface SignedInState {
@@ -46,7 +41,7 @@ export class AuthService {
   async restore(): Promise<void> {
     try {
       const [account, token] = await Promise.all([this.readUsableAccount(), this.services.tokenStore.read()]);
-      if (account && token) return this.enterAccount({ user: account, token, isNewSignIn: false });
+      if (account && token) return this.enterAccount(account, token, { isNewSignIn: false });
       // The iOS keychain outlives an uninstall.
       if (token) await this.services.tokenStore.clear();
       this.state.set({ status: 'signedOut', reason: account && 'expired', email: account?.email ?? null });
@@ -98,16 +93,17 @@ export class AuthService {
 
   private async signIn(email: string, code: string): Promise<void> {
     const { storage, tokenStore } = this.services;
-    const { token, user } = await unwrapResponse(
-      this.publicApi.POST('/auth/verify', { body: { email, code } }),
-    );
     const previousUser = await this.readUsableAccount();
-    if (previousUser && previousUser.id !== user.id) await clearSharedDeviceState(this.services);
+    const { token, user, isPreviousAccountDeleted } = await unwrapResponse(
+      this.publicApi.POST('/auth/verify', { body: { email, code, previousUserId: previousUser?.id } }),
+    );
+    if (previousUser && isPreviousAccountDeleted) await eraseLocalAccount(this.services, previousUser);
+    else if (previousUser) await handOverDevice(this.services, previousUser, user);
     // In this order, an interruption never pairs one user's token with another's records.
     await tokenStore.clear();
     await writeLocalAccount(storage, { user });
     await tokenStore.write(token);
-    this.enterAccount({ user, token, isNewSignIn: true });
+    this.enterAccount(user, token, { isNewSignIn: true });
   }
 
   private async readUsableAccount(): Promise<User | null> {
@@ -117,15 +113,7 @@ export class AuthService {
     return null;
   }
 
-  private enterAccount({
-    user,
-    token,
-    isNewSignIn,
-  }: {
-    user: User;
-    token: string;
-    isNewSignIn: boolean;
-  }): void {
+  private enterAccount(user: User, token: string, { isNewSignIn }: { isNewSignIn: boolean }): void {
     const scope: AccountScope = createAccountScope(this.services, {
       userId: user.id,
       token,

@@ -21,8 +21,17 @@ export function writeLocalAccount(storage: KeyValueStorage, account: LocalAccoun
 }
 
 /** Removes the reminders and exports, which are not stored under a user id. */
-export async function clearSharedDeviceState({ notifier, documents }: Services): Promise<void> {
+async function clearSharedDeviceState({ notifier, documents }: Services): Promise<void> {
   await Promise.all([notifier.cancelAll(), documents.deleteExportedFiles()]);
+}
+
+/** Prepares a device on which the sign-in of `previousUser` has expired for the sign-in of `user`. */
+export async function handOverDevice(services: Services, previousUser: User, user: User): Promise<void> {
+  if (previousUser.id === user.id) return;
+  if (previousUser.email !== user.email) return clearSharedDeviceState(services);
+  // A database restore has lost the account. The new account's epoch makes the next cycle send every record.
+  const { storage } = services;
+  await new UserStorage(storage, previousUser.id).moveTo(new UserStorage(storage, user.id));
 }
 
 export async function eraseLocalAccount(services: Services, user: User): Promise<void> {

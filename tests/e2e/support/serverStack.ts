@@ -82,6 +82,18 @@ export async function startServerStack() {
       return listCodes(email).at(-1);
     },
     grantMaintainer: (email) => execFileSync(JALON_CLI, ['grant-maintainer', email], options),
+    /** Returns a function that restores this backup and rotates the epochs, with the API stopped. */
+    backUpDatabase() {
+      const { DATABASE_URL } = options.env;
+      const dump = execFileSync('pg_dump', ['--format', 'custom', DATABASE_URL]);
+      return async () => {
+        await stopProcess(api);
+        const restoreArguments = ['--clean', '--single-transaction', '--no-owner', '--dbname', DATABASE_URL];
+        execFileSync('pg_restore', restoreArguments, { input: dump });
+        execFileSync(JALON_CLI, ['rotate-epoch'], options);
+        await startApi();
+      };
+    },
     async stop() {
       await Promise.all([api, worker, smtpSink].map(stopProcess));
       execFileSync(PYTHON, SERVER_COMMANDS.dropDatabase, options);

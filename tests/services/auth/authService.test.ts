@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { AuthService } from '@/services/auth/authService';
+import { runSyncCycle } from '@/services/sync/cycle';
 
 import { MemoryServer } from '../../../dev/memoryServer/memoryServer';
 import { createDeviceServices } from '../../support/device';
@@ -140,6 +143,49 @@ describe('401', () => {
     services.fetch = async () => new Response('Authorization required', { status: 401 });
     await sendRequest(scope);
     expect(auth.state.get().status).toBe('signedIn');
+  });
+});
+
+describe('an address that signs in under a new id', () => {
+  let lostUserId;
+
+  beforeEach(async () => {
+    const scope = await signInWithData();
+    await runSyncCycle({ ...scope, clock: services.clock });
+    lostUserId = auth.state.get().user.id;
+    server.state.accounts.clear();
+    server.state.epoch = randomUUID();
+    await sendRequest(scope);
+  });
+
+  test('after a restore, the records reach the new account', async () => {
+    await runSyncCycle({ ...(await signIn()), clock: services.clock });
+    expect(server.listRecords(auth.state.get().user.id, 'year')).toEqual([year]);
+  });
+
+  test('after a restore, nothing remains under the lost id', async () => {
+    await signIn();
+    expect(await listDeviceContent()).not.toContainEqual(expect.stringContaining(lostUserId));
+  });
+
+  test.each(['multiSet', 'multiRemove', 'setItem'])(
+    'the next sign-in finishes a move whose %s failed',
+    async (method) => {
+      jest.spyOn(services.storage, method).mockRejectedValueOnce(new Error('Disk full'));
+      await auth.requestCode(EMAIL, 'fr');
+      expect(await auth.verifyCode(EMAIL, server.state.codesByEmail.get(EMAIL))).toEqual({ kind: 'storage' });
+      expect((await signIn()).store.list('year')).toEqual([year]);
+    },
+  );
+
+  test('another address gets none of the records', async () => {
+    expect((await signIn('other@example.org')).store.list('year')).toEqual([]);
+  });
+
+  test('after an account deletion, the records are erased and not recovered', async () => {
+    server.state.deletedUserIds.add(lostUserId);
+    await signIn();
+    expect(await listDeviceContent()).not.toContainEqual(expect.stringContaining(year.id));
   });
 });
 
