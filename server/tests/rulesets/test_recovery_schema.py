@@ -38,3 +38,23 @@ def test_exemption_with_unknown_deadline_code_is_refused(content):
 def test_deadline_on_29_february_is_refused(content):
     content["deadlines"][0] |= {"month": 2, "day": 29}
     assert list_errors(content) == [("day_not_in_month", ("deadlines", 0, "day"))]
+
+
+@pytest.mark.parametrize(
+    ("section", "code"),
+    [("deadlines", "enrolment"), ("exemptions", "derogation"), ("remedies", "appeal_rejected")],
+)
+def test_deleting_an_entry_that_the_app_names_is_refused(content, section, code):
+    content[section] = [entry for entry in content[section] if entry["code"] != code]
+    assert list_errors(content) == [("missing_code", (section, code))]
+
+
+def test_renaming_an_entry_that_the_app_names_is_refused(content):
+    content["exemptions"][0]["code"] = "jury_favour"
+    assert list_errors(content) == [("missing_code", ("exemptions", "jury_exception"))]
+
+
+def test_deleting_another_exemption_is_accepted(content):
+    deleted_code = content["exemptions"].pop()["code"]
+    exemptions = RuleSetContent.model_validate(content).exemptions
+    assert deleted_code not in {exemption.code for exemption in exemptions}

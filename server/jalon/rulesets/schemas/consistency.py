@@ -18,6 +18,16 @@ REQUIRED_CODES = {
     "parameters": get_args(ParameterCode),
     "citations": get_args(CitationCode),
     "situationAdjustments": get_args(Situation),
+    # The app's next step, letters and refusal tracker look these entries up by code.
+    "deadlines": ("enrolment", "late_enrolment", "programme_change", "reorientation"),
+    "exemptions": (
+        "derogation",
+        "jury_exception",
+        "mid_year_reorientation",
+        "reduced_load",
+        "second_term_reduction",
+    ),
+    "remedies": ("appeal_rejected", "enrolment_refused"),
 }
 PROGRAMME_SIZES = {"bachelor": (60, 180, 240), "master": (60, 120, 180), "agregation": (30,)}
 # (minimum, maximum) of the parameters that form a date, or that the app divides or multiplies by.
