@@ -1,4 +1,4 @@
-import { createAtRiskYears, createYears } from '../fixtures/paths';
+import { createAtRiskYears, createTwoCycleYears, createYears } from '../fixtures/paths';
 import { createProfile, toTypedEntities } from '../support/factories';
 import { expect, test } from './fixtures';
 
@@ -47,6 +47,13 @@ const SCENARIOS = {
     ),
   },
   complex: { years: createYears(COMPLEX_YEARS), hasExplanation: true },
+  'two-cycles': { years: createTwoCycleYears(), hasExplanation: true },
+  agregation: {
+    years: createYears([{ creditsEarned: 20, creditsEnrolled: 30 }], {
+      cycle: 'agregation',
+      programmeCredits: 30,
+    }),
+  },
   nationality: { years: createYears([60]), profile: { nationalityStatus: 'non_eu' } },
   'current-year-missing': { years: createYears([25, null, null]) },
   'unconfirmed-results': { years: createYears([38, { creditsEnrolled: 44, hasExamsRemaining: true }, null]) },

@@ -66,9 +66,11 @@ export function ProgrammeFields({ form }: { form: YearForm }): ReactNode {
         value={values.programmeCredits}
         onChange={(programmeCredits) => setValues({ programmeCredits })}
       />
-      {values.cycle === 'master' && (
+      {form.programmeSituations.length > 0 && (
         <ListGroup>
-          <SituationSwitch form={form} situation="passerelle" />
+          {form.programmeSituations.map((situation) => (
+            <SituationSwitch key={situation} form={form} situation={situation} />
+          ))}
         </ListGroup>
       )}
     </>

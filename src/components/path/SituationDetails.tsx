@@ -28,7 +28,7 @@ export function RecognitionDetails({ form }: { form: YearForm }): ReactNode {
   const sources = usePathSummary().filter(
     (summary) =>
       summary.startYear < startYear &&
-      (summary.programme.isExternal || summary.programme.nameKey !== nameKey),
+      (summary.programme.externalSituation !== null || summary.programme.nameKey !== nameKey),
   );
   const names = listProgrammeNames(sources.map(({ year }) => year));
   return (

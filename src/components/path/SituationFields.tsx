@@ -18,9 +18,9 @@ export function SituationFields({ form }: { form: YearForm }): ReactNode {
   const ruleSet = useRuleSet();
   const [isExpanded, setIsExpanded] = useState(false);
   const { values, setValues } = form;
-  // The bridging programme is asked with the programme's size.
   const situations = listApplicableSituations(values, ruleSet).filter(
-    (situation) => situation !== 'passerelle' && (isExpanded || values.situations.includes(situation)),
+    (situation) =>
+      !form.programmeSituations.includes(situation) && (isExpanded || values.situations.includes(situation)),
   );
 
   return (

@@ -11,7 +11,7 @@ import { ReportErrorRow } from './ReportErrorRow';
 export function HomeLinks(): ReactNode {
   const { t } = useTranslation(['verdict', 'path']);
   const navigation = useNavigation();
-  const yearCount = useRecords('year').length;
+  const yearCount = new Set(useRecords('year').map(({ label }) => label)).size;
   return (
     <ListGroup>
       {yearCount > 0 && (

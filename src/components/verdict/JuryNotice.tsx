@@ -20,6 +20,7 @@ export function JuryNotice({ verdict }: { verdict: Verdict }): ReactNode {
   const message = t('why.juryHint', {
     blockOneCredits: getParameter(ruleSet, 'juryMinBlockOneCredits'),
     totalCredits: getParameter(ruleSet, 'juryMinTotalCredits'),
+    firstYearCredits: getParameter(ruleSet, 'blockOnePriorityCredits'),
   });
   return (
     <Notice icon="people-outline" message={message}>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { MilestoneResult, VerdictStatus } from '@/domain/eligibility';
+import type { MilestoneResult, Verdict, VerdictStatus } from '@/domain/eligibility';
 import { describeMilestone } from '@/domain/eligibility/wording';
 import type { Tone } from '@/theme/tokens';
 
@@ -17,14 +17,11 @@ function selectTone({ isDue, missing }: MilestoneResult, status: VerdictStatus):
   return status === 'not_eligible' ? 'notEligible' : 'atRisk';
 }
 
-export function MilestonesCard({
-  milestones,
-  status,
-}: {
-  milestones: MilestoneResult[];
-  status: VerdictStatus;
-}): ReactNode {
+export function MilestonesCard({ verdict }: { verdict: Verdict }): ReactNode {
   const { t } = useTranslation('verdict');
+  const { status, extraEnrolmentCount } = verdict;
+  const milestones = [...verdict.trace.milestones, ...verdict.upcomingMilestones];
+  if (milestones.length === 0) return null;
   return (
     <Card title={t('why.milestones')}>
       {milestones.map((milestone) => (
@@ -37,7 +34,9 @@ export function MilestonesCard({
           />
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <Text variant="caption" color="onSurfaceVariant" className="shrink">
-              {t('why.due', { year: milestone.dueYear })}
+              {t(milestone.isFixed && extraEnrolmentCount > 0 ? 'why.dueFixed' : 'why.due', {
+                year: milestone.dueYear,
+              })}
             </Text>
             <SourceLink sourceId={milestone.sourceId} articleRef={milestone.articleRef} isCompact />
           </View>

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Verdict } from '@/domain/eligibility';
 import { describeNeed, describeReason } from '@/domain/eligibility/wording';
+import { useProgrammeLabel } from '@/hooks/verdict/useProgrammeLabel';
 
 import { CompletionActions } from './CompletionActions';
 import { Disclaimer } from './Disclaimer';
@@ -15,7 +16,8 @@ import { STATUS_STYLES } from './statusStyles';
 
 export function ReasonCard({ verdict }: { verdict: Verdict }): ReactNode {
   const { t } = useTranslation('verdict');
-  const { status, sourceId, articleRef } = verdict;
+  const formatProgramme = useProgrammeLabel();
+  const { status, programme, sourceId, articleRef } = verdict;
   return (
     <Card tone={STATUS_STYLES[status].tone}>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
@@ -27,6 +29,9 @@ export function ReasonCard({ verdict }: { verdict: Verdict }): ReactNode {
         )}
       </View>
       <View className="gap-1">
+        {verdict.otherCycleVerdict && programme && (
+          <Text variant="heading">{formatProgramme(programme)}</Text>
+        )}
         <Text weight="semibold">{describeReason(verdict, t)}</Text>
         <Text color="onSurfaceVariant">{describeNeed(verdict, t)}</Text>
         {sourceId !== null && <SourceLink sourceId={sourceId} articleRef={articleRef} className="-mb-1" />}

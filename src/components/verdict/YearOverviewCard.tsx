@@ -7,12 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { findNextMilestone, getProgrammeSizes, type Verdict } from '@/domain/eligibility';
 import { usePathSummary } from '@/hooks/path/usePathSummary';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
+import { useProgrammeLabel } from '@/hooks/verdict/useProgrammeLabel';
 
 import { CreditBar } from './CreditBar';
 
 /** The latest year of the verdict's cycle, and the progress through its programme. */
 export function YearOverviewCard({ verdict }: { verdict: Verdict }): ReactNode {
-  const { t } = useTranslation(['verdict', 'path']);
+  const { t } = useTranslation('verdict');
+  const formatProgramme = useProgrammeLabel();
   const ruleSet = useRuleSet();
   const cycleYears = usePathSummary().filter(({ year }) => year.cycle === verdict.programme?.cycle);
   const summary = cycleYears.at(-1);
@@ -21,7 +23,8 @@ export function YearOverviewCard({ verdict }: { verdict: Verdict }): ReactNode {
   const { year, programme, held } = summary;
   const sizes = getProgrammeSizes(programme, ruleSet);
   const unmetMilestones = verdict.upcomingMilestones.filter((milestone) => milestone.missing > 0);
-  const missing = verdict.missing || (findNextMilestone(unmetMilestones)?.missing ?? 0);
+  const unmetMilestone = verdict.missing > 0 ? verdict.milestone : findNextMilestone(unmetMilestones);
+  const missing = unmetMilestone?.missing ?? 0;
   const hasChangedProgramme = cycleYears.some(
     (other) => other.programme !== programme && !other.programme.hasDegree,
   );
@@ -32,23 +35,33 @@ export function YearOverviewCard({ verdict }: { verdict: Verdict }): ReactNode {
       ? [{ value: String(missing), label: t('overview.missing', { count: missing }) }]
       : []),
   ];
+  const hasOpenBridging = sizes.bridging > 0 && !programme.hasDegree;
+  const programmeSize = sizes.total - sizes.bridging;
+  const notes = [
+    verdict.status === 'eligible' &&
+      verdict.milestone &&
+      unmetMilestone &&
+      t('overview.missingFor', { year: unmetMilestone.dueYear }),
+    hasOpenBridging && t('overview.bridgingIncluded'),
+    hasChangedProgramme && !programme.hasDegree && t('overview.changed'),
+  ].filter(Boolean);
   return (
     <Card title={t('overview.title', { year: year.label })}>
       <KpiRow items={figures} />
       <CreditBar
-        label={t('overview.programme', { cycle: t(`path:cycle.${year.cycle}`), name: year.programme })}
-        credits={held.total - held.bridging}
-        required={sizes.total - sizes.bridging}
+        label={formatProgramme(programme)}
+        credits={programme.hasDegree ? programmeSize : held.total - held.bridging}
+        required={programmeSize}
       />
-      {sizes.bridging > 0 && !programme.hasDegree && (
+      {hasOpenBridging && (
         <CreditBar label={t('overview.bridging')} credits={held.bridging} required={sizes.bridging} />
       )}
       {sizes.block_1 > 0 && !programme.hasDegree && (
         <CreditBar label={t('overview.blockOne')} credits={held.block_1} required={sizes.block_1} />
       )}
-      {hasChangedProgramme && (
+      {notes.length > 0 && (
         <Text variant="caption" color="onSurfaceVariant">
-          {t('overview.changed')}
+          {notes.join(' ')}
         </Text>
       )}
     </Card>

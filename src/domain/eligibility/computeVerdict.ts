@@ -48,6 +48,7 @@ function createVerdict(
     notices: [],
     upcomingMilestones: [],
     trace: { years: [], gaps: [], extraEnrolments: [], milestones: [] },
+    otherCycleVerdict: null,
   };
 }
 
@@ -126,9 +127,15 @@ function evaluateCycle(context: EvaluationContext): Verdict {
 function selectWorseVerdict(first: Verdict, second: Verdict): Verdict {
   const severityDifference =
     REASONS_BY_SEVERITY.indexOf(second.reason) - REASONS_BY_SEVERITY.indexOf(first.reason);
-  const worse = (severityDifference || second.missing - first.missing) > 0 ? second : first;
-  if (worse.status !== 'incomplete') return worse;
-  return { ...worse, missingFields: [...first.missingFields, ...second.missingFields] };
+  const isSecondWorse = (severityDifference || second.missing - first.missing) > 0;
+  const [worse, other] = isSecondWorse ? [second, first] : [first, second];
+  if (worse.status === 'incomplete') {
+    return { ...worse, missingFields: [...first.missingFields, ...second.missingFields] };
+  }
+  const otherNotices = other.notices.filter(({ code }) =>
+    worse.notices.every((notice) => notice.code !== code),
+  );
+  return { ...worse, notices: [...worse.notices, ...otherNotices], otherCycleVerdict: other };
 }
 
 /** Decides whether the student can be funded in the target year. See docs/eligibility.md. */

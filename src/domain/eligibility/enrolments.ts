@@ -95,7 +95,7 @@ function listExtraEnrolments(
     }
   });
   const latestYear = countedYears.at(-1);
-  if (latestYear && latestYear.programme !== target.programme) {
+  if (latestYear && latestYear.programme !== target.programme && !target.programme.hasDegree) {
     grantExtra('reorientation', formatAcademicYear(targetStartYear));
   }
   return extras;

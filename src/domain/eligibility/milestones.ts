@@ -70,6 +70,7 @@ function evaluateMilestone(
       countedYears[dueEnrolment - 1]?.year.label ??
       formatAcademicYear(context.targetStartYear + dueEnrolment - countedYears.length - 1),
     isDue: dueEnrolment <= countedYears.length,
+    isFixed: rule.isFixed,
     isFinal:
       scope === 'total' && creditsRequired >= programme.programmeCredits + programme.bridgingCreditsRequired,
     creditsCounted: held[scope],

@@ -1,7 +1,8 @@
 import type { EvaluationContext } from './context';
+import { hasReachedEntranceExamLimit, isEntranceExamProgramme } from './earlyResults';
 import { isReorientation } from './enrolments';
 import { evaluateMilestones, isLateReorientation, listUnmetMilestones } from './milestones';
-import { getCitation, getParameter, getSituationCitation } from './rules';
+import { getCitation, getParameter, getSituationCitation, listMilestoneRules } from './rules';
 import { decideReason, getBestCaseCredits, requiresAnnualProgramme, STATUS_BY_REASON } from './status';
 import type {
   Citation,
@@ -36,6 +37,7 @@ function isShortAnnualProgramme({ target, rules }: EvaluationContext): boolean {
 
 function isExtraEnrolmentDecisive(context: EvaluationContext, reason: VerdictReason): boolean {
   const reasonWithoutExtras = decideReason(context, evaluateMilestones(context, 0));
+  if (reason === 'jury_decision') return reasonWithoutExtras !== reason;
   return STATUS_BY_REASON[reasonWithoutExtras] !== STATUS_BY_REASON[reason];
 }
 
@@ -62,8 +64,15 @@ function createNotice(code: NoticeCode, { articleRef, sourceId }: Citation): Not
 
 /** The open points that follow from the path and the profile, whatever the result. */
 export function listPathNotices(context: EvaluationContext, gaps: PathGap[]): Notice[] {
-  const { rules, profile } = context;
+  const { rules, profile, target } = context;
   const notices: Notice[] = [];
+  const [milestoneRule] = listMilestoneRules(rules, target.programme);
+  if (milestoneRule?.cycle === 'agregation' && !target.programme.hasDegree) {
+    notices.push(createNotice('agregation_ending', milestoneRule));
+  }
+  if (hasReachedEntranceExamLimit(context) && !isEntranceExamProgramme(context)) {
+    notices.push(createNotice('entrance_exam_other_programme', getCitation(rules, 'entrance_exam_limit')));
+  }
   if (hasSituation(context, 'cc80_2026') || hasTransitionalReorientation(context)) {
     notices.push(createNotice('ruling_80_2026', getSituationCitation(rules, 'cc80_2026')));
   }

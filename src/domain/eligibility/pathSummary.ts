@@ -1,7 +1,7 @@
 import type { AcademicYear } from '@/domain/records';
 
 import { getCurrentStartYear, getStartYear } from './academicYear';
-import { getProgrammeSizes, isExternalYear, isSameProgramme, toProgrammeKey } from './programmes';
+import { findExternalSituation, getProgrammeSizes, isSameProgramme, toProgrammeKey } from './programmes';
 import { getParameter } from './rules';
 import { createEmptyCredits, sumSubjectCredits, type SubjectCredits } from './subjectCredits';
 import type { Credits, EligibilityRules, PathInput, Programme, YearSummary } from './types';
@@ -37,7 +37,7 @@ function listYearEntries({ years, subjects }: PathInput): YearEntry[] {
       cycle: year.cycle,
       programmeCredits: year.programmeCredits,
       bridgingCreditsRequired: 0,
-      isExternal: isExternalYear(year),
+      externalSituation: findExternalSituation(year),
       hasDegree: false,
     };
     let state = states.find(({ programme }) => isSameProgramme(programme, candidate));

@@ -9,6 +9,7 @@ import type {
   MilestoneRule,
   Programme,
   ProgrammeStanding,
+  Situation,
 } from './types';
 
 export const MILESTONE_SCOPES: Record<MilestoneRule['kind'], CreditScope> = {
@@ -26,8 +27,14 @@ export function toProgrammeKey(name: string): string {
   return foldText(name).replace(/ /g, '').replace(/’/g, "'");
 }
 
-export function isExternalYear({ situations }: Pick<AcademicYear, 'situations'>): boolean {
-  return situations.includes('abroad') || situations.includes('promo_sociale');
+const EXTERNAL_SITUATIONS: readonly Situation[] = ['abroad', 'promo_sociale'];
+
+export function findExternalSituation({ situations }: Pick<AcademicYear, 'situations'>): Situation | null {
+  return EXTERNAL_SITUATIONS.find((situation) => situations.includes(situation)) ?? null;
+}
+
+export function isExternalYear(year: Pick<AcademicYear, 'situations'>): boolean {
+  return findExternalSituation(year) !== null;
 }
 
 /** A master 120 after a completed master 60 of the same name is another programme. */
@@ -35,14 +42,14 @@ export function isSameProgramme(existing: Programme, candidate: Programme): bool
   return (
     existing.nameKey === candidate.nameKey &&
     existing.cycle === candidate.cycle &&
-    existing.isExternal === candidate.isExternal &&
+    existing.externalSituation === candidate.externalSituation &&
     (!existing.hasDegree || existing.programmeCredits === candidate.programmeCredits)
   );
 }
 
 /** The credits that each scope of `programme` comprises: 0 for a block that no milestone tests. */
 export function getProgrammeSizes(programme: Programme, rules: EligibilityRules): Credits {
-  const milestones = programme.isExternal ? [] : listMilestoneRules(rules, programme);
+  const milestones = programme.externalSituation ? [] : listMilestoneRules(rules, programme);
   const isTested = (scope: CreditScope): boolean =>
     milestones.some(({ kind }) => MILESTONE_SCOPES[kind] === scope);
   return {

@@ -29,7 +29,7 @@ function createProgramme(name: string | null, cycle: Cycle, programmeCredits: Pr
     cycle,
     programmeCredits,
     bridgingCreditsRequired: 0,
-    isExternal: false,
+    externalSituation: null,
     hasDegree: false,
   };
 }
@@ -50,7 +50,9 @@ function createTarget(programme: Programme, path: YearSummary[]): Target {
 /** A year abroad or in adult education is followed by a new programme, with nothing recognised. */
 function createDefaultTarget({ programme }: YearSummary, path: YearSummary[]): Target {
   return createTarget(
-    programme.isExternal ? createProgramme(null, programme.cycle, programme.programmeCredits) : programme,
+    programme.externalSituation
+      ? createProgramme(null, programme.cycle, programme.programmeCredits)
+      : programme,
     path,
   );
 }

@@ -49,8 +49,8 @@ export interface Programme {
   cycle: Cycle;
   programmeCredits: ProgrammeCredits;
   bridgingCreditsRequired: number;
-  /** Followed abroad or in adult education. */
-  isExternal: boolean;
+  /** Null for a programme of the Fédération's full-time higher education. */
+  externalSituation: Situation | null;
   hasDegree: boolean;
 }
 
@@ -130,6 +130,8 @@ export interface MilestoneResult extends Citation {
   /** The academic year of `dueEnrolment`, assuming no interruption from the target year on. */
   dueYear: string;
   isDue: boolean;
+  /** Extra enrolments do not delay it. */
+  isFixed: boolean;
   /** It requires every credit of the programme. */
   isFinal: boolean;
   creditsCounted: number;
@@ -163,6 +165,8 @@ export type NoticeCode =
   | 'gap_year'
   | 'nationality_assumed'
   | 'nationality_non_eu'
+  | 'entrance_exam_other_programme'
+  | 'agregation_ending'
   | 'veterinary_extension';
 
 export interface Notice extends Citation {
@@ -203,4 +207,6 @@ export interface Verdict {
   notices: Notice[];
   upcomingMilestones: MilestoneResult[];
   trace: VerdictTrace;
+  /** With two cycles in the latest year, the result of the more favourable one. */
+  otherCycleVerdict: Verdict | null;
 }

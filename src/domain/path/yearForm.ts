@@ -10,13 +10,19 @@ import {
   type Credits,
   type EligibilityRules,
   type PathInput,
+  type Situation,
   type YearSummary,
 } from '@/domain/eligibility';
 import { parseDecimal } from '@/domain/input/number';
 import { normalizeText } from '@/domain/input/text';
 import type { AcademicYear } from '@/domain/records';
 
-import { listApplicableSituations, type CreditFieldName, type YearFormValues } from './yearFormValues';
+import {
+  listApplicableSituations,
+  listProgrammeSituations,
+  type CreditFieldName,
+  type YearFormValues,
+} from './yearFormValues';
 
 export const MAX_PROGRAMME_LENGTH = 120;
 // Bounds on typing, not legal values. The second is the server's limit.
@@ -56,6 +62,8 @@ export interface YearFormResult {
   /** The credits of the year's passed subjects, which the typed totals include. */
   subjectCredits: Credits;
   requiresReducedLoadBasis: boolean;
+  /** The situations that are asked with the programme, and not among the rare ones. */
+  programmeSituations: Situation[];
   errors: YearFormErrors;
 }
 
@@ -211,5 +219,6 @@ export function evaluateYearForm(values: YearFormValues, context: YearFormContex
       : null,
   };
   const year = toStoredFigures({ ...totalYear, ...shares }, path.subjects);
-  return { year, summary, subjectCredits: passed, requiresReducedLoadBasis, errors };
+  const programmeSituations = listProgrammeSituations(values, otherYears);
+  return { year, summary, subjectCredits: passed, requiresReducedLoadBasis, programmeSituations, errors };
 }

@@ -1,7 +1,9 @@
 import {
+  findExternalSituation,
   getCurrentStartYear,
   getParameter,
   getStartYear,
+  sortYears,
   summarizePath,
   toTotalFigures,
   type EligibilityRules,
@@ -117,4 +119,18 @@ export function listApplicableSituations(
     'cc80_2026',
   ];
   return situations.filter((situation) => situation !== false);
+}
+
+/** A new year inherits `abroad` or `promo_sociale` from the nearest one, so that answer must be in view. */
+export function listProgrammeSituations(
+  { cycle, startYear }: YearFormValues,
+  otherYears: readonly AcademicYear[],
+): Situation[] {
+  const years = sortYears(otherYears);
+  const nearestYear = years.filter(({ label }) => getStartYear(label) < startYear).at(-1) ?? years[0];
+  const situations: (Situation | null)[] = [
+    nearestYear ? findExternalSituation(nearestYear) : null,
+    cycle === 'master' ? 'passerelle' : null,
+  ];
+  return situations.filter((situation) => situation !== null);
 }

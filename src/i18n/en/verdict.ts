@@ -60,6 +60,8 @@ export const verdict: typeof french = {
     programme_completed:
       'You have completed this programme: its years will not count if you go on studying in {{targetYear}}.',
     nothing: 'You need nothing more to enrol in {{targetYear}}.',
+    completedWithOtherEnrolments:
+      'You have completed this programme: its years will not count in {{targetYear}}. Your other enrolments would count in a new programme of the same cycle.',
     next: 'To stay eligible after that, you still need {{credits}} by the end of {{year}}.',
     annualAgain:
       'You passed your whole annual programme. In {{targetYear}}, pass another {{credits}}, or your whole programme again.',
@@ -70,6 +72,8 @@ export const verdict: typeof french = {
     juryAfterExams:
       'If you pass your remaining exams, your jury must examine your case and may let you continue in {{targetYear}}, although block 1 will be unfinished.',
     missed: 'You can ask for an exemption for {{targetYear}}: you are {{credits}} short.',
+    missedAgregation:
+      'Ask your institution soon how to finish: you are {{credits}} short, and the agrégation, which is ending, is funded only once.',
     missedAfterExams:
       'Prepare to ask for an exemption for {{targetYear}}: you are {{credits}} short, and your remaining exams will not be enough.',
     missedAfterChange:
@@ -113,7 +117,7 @@ export const verdict: typeof french = {
     },
     abroad: {
       title: 'Year outside the Fédération',
-      text: 'Jalon counts it as an enrolment in another programme, but that is our reading of the decree. Ask: “How is this year counted?”',
+      text: 'Jalon treats it as an enrolment in another programme, but that is our reading of the decree. Ask: “How is this year counted?”',
     },
     two_cycles: {
       title: 'Two cycles in one year',
@@ -146,6 +150,14 @@ export const verdict: typeof french = {
     nationality_non_eu: {
       title: 'Assimilated status',
       text: 'Long-term residence, asylum, work, CPAS support, an EU parent or partner, admission to an arts school by its test: there are several routes. Ask: “Does one of them apply to me?”',
+    },
+    agregation_ending: {
+      title: 'The agrégation is ending',
+      text: 'The master en enseignement section 5 replaces it: do not count on another year, even with an exemption. Ask: “Until when can I finish it, and what becomes of my credits if I do not?”',
+    },
+    entrance_exam_other_programme: {
+      title: 'Your failed entrance exams close one programme',
+      text: 'This verdict is for another programme than that of the exam. In that one you are not eligible, even under another name. Ask: “Do my failures concern the programme that I want?”',
     },
     veterinary_extension: {
       title: 'Veterinary science',
@@ -181,10 +193,14 @@ export const verdict: typeof french = {
     nextMilestone: 'Next milestone, {{year}} · {{milestone}}',
     juryLead: 'Your jury may make an exception',
     resolveDuplicate: 'Choose the year to keep',
-    currentYearTitle: 'Studying in {{year}}?',
-    currentYearMessage: 'Add this year to see whether you will be eligible next year.',
+    currentYearTitle: 'No enrolment entered for {{year}}',
+    currentYearMessage:
+      'If you are studying, add this year to see whether you will be eligible next year. If not, it will not count, provided that you can prove that you were not enrolled.',
     unconfirmedResults: 'Your final {{year}} results are missing: this verdict may change.',
     currentYearScope: 'Verdict for the current year, {{year}}',
+    otherCycle: 'Your other cycle',
+    futureYear:
+      'This verdict assumes that your {{year}} enrolment is accepted. To see whether you are eligible for it, remove that year from your path.',
     externalYear:
       'Your latest year was outside the Fédération or in adult education: this verdict assumes a new programme, with no credits recognised.',
     notices_one: '{{count}} point to check',
@@ -209,6 +225,8 @@ export const verdict: typeof french = {
     blockOne: 'Block 1',
     bridging: 'Bridging programme',
     changed: 'Credits from another programme count here only once they are recognised.',
+    bridgingIncluded: 'For the milestones, your bridging credits are added to those of the master’s.',
+    missingFor: 'The missing credits are those of the milestone at the end of {{year}}.',
   },
   why: {
     title: 'Why this verdict?',
@@ -224,8 +242,9 @@ export const verdict: typeof french = {
     milestonesHelp:
       'A milestone is a number of credits to hold after a number of enrolments. Coming dates assume that you continue without a break.',
     due: 'End of {{year}}',
+    dueFixed: 'End of {{year}}, fixed deadline',
     juryHint:
-      'With {{blockOneCredits}} block 1 credits and, usually, {{totalCredits}} in total, your jury may grant another year. It is not a right.',
+      'With {{blockOneCredits}} block 1 credits and {{totalCredits}} in total, your jury may grant another year, in which you must finish block 1. The total is not required if your first year in this programme ended under {{firstYearCredits}} credits. It is not a right.',
     notices: 'To check with your institution',
     editNationality: 'State my nationality',
     sources: 'Sources',

@@ -58,6 +58,8 @@ export const verdict = {
     programme_completed:
       'Tu as terminé ce cursus : ses années ne compteront pas si tu poursuis en {{targetYear}}.',
     nothing: 'Il ne te manque rien pour t’inscrire en {{targetYear}}.',
+    completedWithOtherEnrolments:
+      'Tu as terminé ce cursus : ses années ne compteront pas en {{targetYear}}. Tes autres inscriptions, elles, compteraient pour un nouveau cursus du même cycle.',
     next: 'Pour rester finançable ensuite, il te faut encore {{credits}} d’ici la fin de {{year}}.',
     annualAgain:
       'Tu as réussi tout ton programme annuel. En {{targetYear}}, réussis encore {{credits}}, ou à nouveau tout ton programme.',
@@ -68,6 +70,8 @@ export const verdict = {
     juryAfterExams:
       'Si tu réussis tes examens restants, ton jury devra examiner ton cas et pourra t’autoriser à continuer en {{targetYear}}, malgré un bloc 1 incomplet.',
     missed: 'Tu peux demander une dérogation pour {{targetYear}} : il te manque {{credits}}.',
+    missedAgregation:
+      'Demande vite à ton établissement comment terminer : il te manque {{credits}}, et l’agrégation, qui disparaît, n’est financée qu’une fois.',
     missedAfterExams:
       'Prépare une demande de dérogation pour {{targetYear}} : il te manque {{credits}}, et tes examens restants ne suffiront pas.',
     missedAfterChange:
@@ -111,7 +115,7 @@ export const verdict = {
     },
     abroad: {
       title: 'Année hors Fédération',
-      text: 'Jalon la compte comme une inscription dans un autre cursus, mais c’est notre lecture du décret. À demander : « Comment cette année est-elle comptée ? »',
+      text: 'Jalon la traite comme une inscription dans un autre cursus, mais c’est notre lecture du décret. À demander : « Comment cette année est-elle comptée ? »',
     },
     two_cycles: {
       title: 'Deux cycles la même année',
@@ -144,6 +148,14 @@ export const verdict = {
     nationality_non_eu: {
       title: 'Le statut assimilé',
       text: 'Séjour de longue durée, asile, travail, CPAS, parent ou partenaire européen, admission sur épreuve en école des arts : plusieurs voies existent. À demander : « L’une d’elles s’applique-t-elle à moi ? »',
+    },
+    agregation_ending: {
+      title: 'L’agrégation disparaît',
+      text: 'Le master en enseignement section 5 la remplace : ne compte pas sur une année de plus, même avec une dérogation. À demander : « Jusqu’à quand puis-je la terminer, et sinon, que deviennent mes crédits ? »',
+    },
+    entrance_exam_other_programme: {
+      title: 'Tes échecs au concours ferment un cursus',
+      text: 'Ce verdict vaut pour un autre cursus que celui du concours. Dans celui-là, tu n’es pas finançable, même sous un autre nom. À demander : « Mes échecs concernent-ils le cursus que je vise ? »',
     },
     veterinary_extension: {
       title: 'Sciences vétérinaires',
@@ -179,10 +191,14 @@ export const verdict = {
     nextMilestone: 'Prochaine balise, {{year}} · {{milestone}}',
     juryLead: 'Ton jury peut faire une exception',
     resolveDuplicate: 'Choisir l’année à garder',
-    currentYearTitle: 'Tu étudies en {{year}} ?',
-    currentYearMessage: 'Ajoute cette année pour savoir si tu seras finançable l’an prochain.',
+    currentYearTitle: 'Aucune inscription indiquée en {{year}}',
+    currentYearMessage:
+      'Si tu étudies, ajoute cette année pour savoir si tu seras finançable l’an prochain. Sinon, elle ne comptera pas, à condition de prouver que tu n’avais aucune inscription.',
     unconfirmedResults: 'Tes résultats définitifs de {{year}} manquent : ce verdict peut changer.',
     currentYearScope: 'Verdict pour l’année en cours, {{year}}',
+    otherCycle: 'Ton autre cycle',
+    futureYear:
+      'Ce verdict suppose ton inscription {{year}} acceptée. Pour savoir si tu es finançable cette année-là, retire-la de ton parcours.',
     externalYear:
       'Ta dernière année était hors Fédération ou en promotion sociale : ce verdict suppose un nouveau cursus, sans crédits valorisés.',
     notices_one: '{{count}} point à vérifier',
@@ -207,6 +223,8 @@ export const verdict = {
     blockOne: 'Bloc 1',
     bridging: 'Passerelle',
     changed: 'Les crédits d’un autre cursus ne comptent ici que s’ils ont été valorisés.',
+    bridgingIncluded: 'Pour les balises, ta passerelle s’ajoute aux crédits du master.',
+    missingFor: 'Les crédits manquants sont ceux de la balise de fin {{year}}.',
   },
   why: {
     title: 'Pourquoi ce verdict ?',
@@ -222,8 +240,9 @@ export const verdict = {
     milestonesHelp:
       'Une balise est un nombre de crédits à atteindre après un nombre d’inscriptions. Les dates à venir supposent que tu continues sans interruption.',
     due: 'Fin {{year}}',
+    dueFixed: 'Fin {{year}}, échéance fixe',
     juryHint:
-      'Avec {{blockOneCredits}} crédits du bloc 1 et, en général, {{totalCredits}} au total, ton jury peut t’accorder un an de plus. Ce n’est pas un droit.',
+      'Avec {{blockOneCredits}} crédits du bloc 1 et {{totalCredits}} au total, ton jury peut t’accorder un an de plus, pendant lequel tu dois terminer le bloc 1. Le total n’est pas exigé si ta première année dans ce cursus s’est terminée sous {{firstYearCredits}} crédits. Ce n’est pas un droit.',
     notices: 'À vérifier auprès de ton établissement',
     editNationality: 'Préciser ma nationalité',
     sources: 'Les sources',

@@ -9,6 +9,7 @@ import { ExtraEnrolmentsCard } from '@/components/verdict/ExtraEnrolmentsCard';
 import { JuryNotice } from '@/components/verdict/JuryNotice';
 import { MilestonesCard } from '@/components/verdict/MilestonesCard';
 import { NoticeList } from '@/components/verdict/NoticeList';
+import { OtherCycleCard } from '@/components/verdict/OtherCycleCard';
 import { ReasonCard } from '@/components/verdict/ReasonCard';
 import { ReportErrorRow } from '@/components/verdict/ReportErrorRow';
 import { SourcesCard } from '@/components/verdict/SourcesCard';
@@ -17,15 +18,20 @@ import { useVerdict } from '@/hooks/verdict/useVerdict';
 export function ExplanationScreen(): ReactNode {
   const { t } = useTranslation('verdict');
   const verdict = useVerdict();
-  const { trace, notices } = verdict;
-  const milestones = [...trace.milestones, ...verdict.upcomingMilestones];
+  const { trace, notices, otherCycleVerdict } = verdict;
   return (
     <Screen title={t('why.title')}>
       <ReasonCard verdict={verdict} />
       {trace.years.length > 0 && <EnrolmentsCard verdict={verdict} />}
       {trace.extraEnrolments.length > 0 && <ExtraEnrolmentsCard verdict={verdict} />}
-      {milestones.length > 0 && <MilestonesCard milestones={milestones} status={verdict.status} />}
+      <MilestonesCard verdict={verdict} />
       <JuryNotice verdict={verdict} />
+      {otherCycleVerdict && (
+        <>
+          <OtherCycleCard verdict={otherCycleVerdict} />
+          <MilestonesCard verdict={otherCycleVerdict} />
+        </>
+      )}
       {notices.length > 0 && <NoticeList notices={notices} />}
       <VerdictHistory />
       <SourcesCard />

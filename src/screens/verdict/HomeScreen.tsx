@@ -12,6 +12,7 @@ import { SyncNotices } from '@/components/settings/SyncNotices';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { HomeLinks } from '@/components/verdict/HomeLinks';
+import { OtherCycleCard } from '@/components/verdict/OtherCycleCard';
 import { VerdictAssumptions } from '@/components/verdict/VerdictAssumptions';
 import { VerdictCard } from '@/components/verdict/VerdictCard';
 import { YearOverviewCard } from '@/components/verdict/YearOverviewCard';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactNode {
       <SyncNotices />
       <YearRolloverCard />
       <VerdictCard verdict={verdict} />
+      {verdict.otherCycleVerdict && <OtherCycleCard verdict={verdict.otherCycleVerdict} />}
       <ListingWarnings />
       <ReportAnswerNotice />
       <ReminderBanners />

@@ -128,3 +128,13 @@ describe('nextProgramme', () => {
     expect(computeFor(years, moveTo('Chimie')).reason).toBe('milestone_missed');
   });
 });
+
+test('an adult education degree does not exclude a year abroad of the same programme name', () => {
+  const years = createYears([flag('abroad'), flag('promo_sociale', 'prior_degree'), 10]);
+  expect(listExclusions(computeFor(years))).toEqual([null, 'promo_sociale', null]);
+});
+
+test('a completed programme earns no reorientation from the programme before it', () => {
+  const verdict = computeFor(createYears([{ programme: 'Chimie', creditsEarned: 5 }, 60, 60, 60]));
+  expect(verdict.trace.extraEnrolments).toEqual([]);
+});

@@ -4,6 +4,7 @@ import { computeFor, MASTER } from './support';
 const listCodes = (years, options) => computeFor(years, options).notices.map(({ code }) => code);
 const flag = (...situations) => ({ creditsEarned: 10, situations });
 const inChemistry = (creditsEarned, fields) => ({ programme: 'Chimie', creditsEarned, ...fields });
+const inAgregation = (creditsEarned) => ({ cycle: 'agregation', programmeCredits: 30, creditsEarned });
 const passAll = (credits) => ({ creditsEarned: credits, creditsEnrolled: credits });
 
 test('an ordinary path has no notice', () => {
@@ -23,6 +24,8 @@ describe.each([
   ['veterinary_extension', [flag('veterinary_extension')], [10]],
   ['short_annual_programme', [10, passAll(44)], [10, passAll(45)]],
   ['decisive_extra_enrolment', [flag('allegement'), 49], [flag('allegement'), 50]],
+  ['decisive_extra_enrolment', [flag('allegement'), 10, 30], [flag('allegement'), 10, 29]],
+  ['agregation_ending', [inAgregation(29)], [inAgregation(30)]],
   ['combined_late_reorientation', [10, 10, 10, inChemistry(60)], [10, 10, inChemistry(60)]],
   [
     'combined_late_reorientation',
@@ -46,4 +49,21 @@ test.each([
   ['assimilated', []],
 ])('nationalityStatus %s raises %j', (nationalityStatus, expected) => {
   expect(listCodes(createYears([10]), { profile: { nationalityStatus } })).toEqual(expected);
+});
+
+test.each([
+  ['a year abroad in that programme', 2, flag('abroad'), true],
+  ['a programme of another name', 2, inChemistry(10), true],
+  ['a programme of another name', 1, inChemistry(10), false],
+  ['that programme', 2, 10, false],
+])('with %s and %i failed entrance exams', (_, failedEntranceExamCount, entry, isRaised) => {
+  const profile = { failedEntranceExamCount, entranceExamProgramme: 'Droit' };
+  expect(listCodes(createYears([entry]), { profile }).includes('entrance_exam_other_programme')).toBe(
+    isRaised,
+  );
+});
+
+test('with two cycles, the notices of the more favourable one are kept', () => {
+  const years = [...createYears([10, 10]), ...createYears([flag('allegement'), 10], MASTER)];
+  expect(listCodes(years)).toEqual(['two_cycles', 'decisive_extra_enrolment']);
 });

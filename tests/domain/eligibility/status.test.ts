@@ -79,6 +79,11 @@ describe('early results', () => {
       [createDegree('A'), null, null, createDegree('B'), createDegree('C'), 10],
       'no_milestone_due',
     ],
+    [
+      'three degrees in six years, the first followed by another year in its programme',
+      [createDegree('A'), { programme: 'A' }, null, createDegree('B'), createDegree('C'), 10],
+      'no_milestone_due',
+    ],
     ['two degrees', [createDegree('B'), createDegree('C'), 10], 'no_milestone_due'],
     [
       'three degrees, one from abroad',

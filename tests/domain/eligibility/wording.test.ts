@@ -39,6 +39,16 @@ test.each([
     'You passed your whole annual programme. In 2027-2028, pass another 70 credits (including 10 block 1 credits), or your whole programme again.',
   ],
   [
+    'a missed agrégation without offering another year',
+    createYears([20], { cycle: 'agregation', programmeCredits: 30 }),
+    'Ask your institution soon how to finish: you are 10 credits short, and the agrégation, which is ending, is funded only once.',
+  ],
+  [
+    'a completed programme after an abandoned one',
+    createYears([{ programme: 'Chimie' }, 60, 60, 60]),
+    'You have completed this programme: its years will not count in 2027-2028. Your other enrolments would count in a new programme of the same cycle.',
+  ],
+  [
     'a jury decision',
     createYears([20, 32]),
     'Your jury must examine your case and may let you continue in 2027-2028. You are 8 block 1 credits short.',

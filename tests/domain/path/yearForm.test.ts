@@ -154,3 +154,11 @@ describe('passed subjects', () => {
     });
   });
 });
+
+test.each([
+  [['abroad'], ['abroad']],
+  [['promo_sociale'], ['promo_sociale']],
+  [['allegement'], []],
+])('after a year flagged %j, the situations asked with the programme are %j', (situations, expected) => {
+  expect(evaluate({}, createEarlierYears([{ situations }])).programmeSituations).toEqual(expected);
+});

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAtRiskYears, createYears } from '../../fixtures/paths';
+import { createAtRiskYears, createTwoCycleYears, createYears } from '../../fixtures/paths';
 import { createProfile } from '../../support/factories';
 import { fillFields, pressButton } from '../../support/pathActions';
 import { renderApp } from '../../support/renderApp';
@@ -47,6 +47,25 @@ describe('Home', () => {
     expect(screen.getByText(/Your final 2026-2027 results are missing/)).toBeOnTheScreen();
   });
 
+  test('shows what each of two cycles still needs', async () => {
+    await renderPath(createTwoCycleYears());
+
+    expect(screen.getByText(/you still need 15 credits by the end of 2027-2028/)).toBeOnTheScreen();
+    expect(screen.getByText(/you still need 60 credits by the end of 2027-2028/)).toBeOnTheScreen();
+  });
+
+  test('says that an enrolment in a future year is assumed, not checked', async () => {
+    await renderPath(createYears([0, { hasExamsRemaining: true }], { lastStartYear: 2027 }));
+
+    expect(screen.getByText(/assumes that your 2027-2028 enrolment is accepted/)).toBeOnTheScreen();
+  });
+
+  test('dates the missing credits of an eligible student', async () => {
+    await renderPath(createYears([60]));
+
+    expect(screen.getByText(/those of the milestone at the end of 2029-2030/)).toBeOnTheScreen();
+  });
+
   test('shows master and bridging progress apart', async () => {
     await renderPath(
       createYears([
@@ -72,4 +91,11 @@ test('the explanation shows extra enrolments, coming milestones, notices and unr
   expect(screen.getByText('End of 2027-2028')).toBeOnTheScreen();
   expect(screen.getByText('Your extra enrolment decides the result')).toBeOnTheScreen();
   expect(screen.getAllByText('Text not read')).toHaveLength(3);
+});
+
+test('the explanation marks the milestones that an extra enrolment does not delay', async () => {
+  await renderPath(createYears([10, 10, { programme: 'Chimie', creditsEarned: 50 }]), { path: 'why' });
+
+  expect(screen.getByText('End of 2027-2028, fixed deadline')).toBeOnTheScreen();
+  expect(screen.getByText('End of 2028-2029')).toBeOnTheScreen();
 });

@@ -40,8 +40,12 @@ export function describeNeed(verdict: Verdict, t: Translate): string {
     case 'nationality':
     case 'entrance_exam_limit':
     case 'degree_limit':
-    case 'programme_completed':
       return t(`need.${reason}`, values);
+    case 'programme_completed':
+      return t(
+        verdict.enrolmentCount > 0 ? 'need.completedWithOtherEnrolments' : 'need.programme_completed',
+        values,
+      );
     case 'no_counted_enrolment':
     case 'no_milestone_due':
     case 'milestone_met':
@@ -61,6 +65,7 @@ export function describeNeed(verdict: Verdict, t: Translate): string {
     case 'jury_decision':
       return t(openCredits > 0 ? 'need.juryAfterExams' : 'need.jury', values);
     case 'milestone_missed':
+      if (verdict.programme?.cycle === 'agregation') return t('need.missedAgregation', values);
       if (verdict.programme?.isChange) return t('need.missedAfterChange', values);
       return t(openCredits > 0 ? 'need.missedAfterExams' : 'need.missed', values);
   }
