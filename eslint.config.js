@@ -44,6 +44,11 @@ const paperRestriction = {
   message: 'Only src/components/ui imports Paper.',
 };
 
+const zodRestriction = {
+  name: 'zod',
+  message: 'Import zod/v3: the root entry adds all of its locales to the bundle.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'server/.venv', 'test-results', 'src/services/api/schema.ts']),
   expoConfig,
@@ -68,7 +73,7 @@ module.exports = defineConfig([
       ],
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__'],
-      'no-restricted-imports': ['error', { patterns: [paperRestriction] }],
+      'no-restricted-imports': ['error', { paths: [zodRestriction], patterns: [paperRestriction] }],
       'no-restricted-syntax': ['error', ...nativeWindRestrictions, colorRestriction],
     },
   },

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { normalizeText } from '@/domain/input/text';
 import type { Profile } from '@/domain/records';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isPlainDate } from '@/domain/calendar/plainDate';
 import { parseDecimal } from '@/domain/input/number';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isPlainDate, type PlainDate } from '@/domain/calendar/plainDate';
 import { parseDecimal } from '@/domain/input/number';
@@ -40,23 +40,30 @@ const timeLimitDays = z
 export function createRefusalSchema(
   rules: Schemas['InternalAppealRules'],
   today: PlainDate,
-): z.ZodType<RefusalFormResult, RefusalFormValues> {
-  return z
-    .object({
-      kind: z.string().nullable().pipe(z.string('kind_required')),
-      decisionDate: optionalDate.pipe(z.string('date_required')),
-      timeLimitDays,
-      isWorkingDays: z.boolean(),
-      appealSentDate: optionalDate,
-      formalNoticeSentDate: optionalDate,
-      outcome: z.enum(['accepted', 'rejected']).nullable(),
-    })
-    .superRefine((values, context) => {
-      if (context.issues.length > 0) return;
-      for (const [field, message] of Object.entries(findRefusalDateErrors(values, rules, today))) {
-        context.addIssue({ code: 'custom', path: [field], message });
-      }
-    });
+): z.ZodType<RefusalFormResult, z.ZodTypeDef, RefusalFormValues> {
+  return (
+    z
+      .object({
+        kind: z
+          .string()
+          .nullable()
+          .pipe(z.string({ message: 'kind_required' })),
+        decisionDate: optionalDate.pipe(z.string({ message: 'date_required' })),
+        timeLimitDays,
+        isWorkingDays: z.boolean(),
+        appealSentDate: optionalDate,
+        formalNoticeSentDate: optionalDate,
+        outcome: z.enum(['accepted', 'rejected']).nullable(),
+      })
+      // The dates are compared only once each field is valid.
+      .pipe(
+        z.custom<RefusalFormResult>().superRefine((values, context) => {
+          for (const [field, message] of Object.entries(findRefusalDateErrors(values, rules, today))) {
+            context.addIssue({ code: 'custom', path: [field], message });
+          }
+        }),
+      )
+  );
 }
 
 export function toRefusalFormValues(refusal: Partial<Refusal>): RefusalFormValues {

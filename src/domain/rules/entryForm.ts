@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isPlainDate } from '@/domain/calendar/plainDate';
 import { parseDecimal } from '@/domain/input/number';
@@ -38,9 +38,8 @@ export function toFormValues(fields: FieldSpec[], entry: RuleEntry): RuleEntry {
 }
 
 function createTextSchema({ format, pattern, maxLength }: FieldOfKind<'text'>): z.ZodType {
-  return z
+  const cleanTextSchema = z
     .string()
-    .overwrite((text) => cleanText(format, text))
     .min(1, 'required')
     .max(maxLength, 'too_long')
     .regex(pattern, `invalid_${format}`)
@@ -48,22 +47,24 @@ function createTextSchema({ format, pattern, maxLength }: FieldOfKind<'text'>): 
       const message = findFormatError(format, text);
       if (message) context.addIssue({ code: 'custom', message });
     });
+  return z
+    .string()
+    .transform((text) => cleanText(format, text))
+    .pipe(cleanTextSchema);
 }
 
 function createNumberSchema({ isInteger, min, max }: FieldOfKind<'number'>): z.ZodType {
   const number = z
-    .number('not_a_number')
+    .number({ message: 'not_a_number' })
     .refine((value) => !isInteger || Number.isInteger(value), 'int_from_float')
-    .min(min, 'outside_range')
-    .max(max, 'outside_range');
+    .refine((value) => value >= min && value <= max, 'outside_range');
   return z.string().trim().min(1, 'required').transform(parseDecimal).pipe(number);
 }
 
 const sentenceSchema = z
   .string()
-  .overwrite(cleanSentence)
-  .min(1, 'required')
-  .max(MAX_SENTENCE_LENGTH, 'too_long');
+  .transform(cleanSentence)
+  .pipe(z.string().min(1, 'required').max(MAX_SENTENCE_LENGTH, 'too_long'));
 export const localizedTextSchema = z.object({ fr: sentenceSchema, en: sentenceSchema });
 
 function createRequiredSchema(field: FieldSpec): z.ZodType {
@@ -75,13 +76,13 @@ function createRequiredSchema(field: FieldSpec): z.ZodType {
     case 'localized':
       return localizedTextSchema;
     case 'date':
-      return z.string('required').refine(isPlainDate, 'invalid_date');
+      return z.string({ message: 'required' }).refine(isPlainDate, 'invalid_date');
     case 'boolean':
       return z.boolean();
     case 'choice':
-      return z.literal(field.options, 'choice_required');
+      return z.custom((value) => field.options.some((option) => option === value), 'choice_required');
     case 'reference':
-      return z.string('choice_required');
+      return z.string({ message: 'choice_required' });
     case 'references':
       return z.array(z.string()).min(field.minCount, 'choice_required').max(field.maxCount, 'too_many');
     case 'list':
@@ -108,7 +109,7 @@ function createShape(fields: FieldSpec[]): Record<string, z.ZodType> {
 }
 
 /** Parses an entry's form values. `takenKeys` are the keys of the section's other entries. */
-export function createEntrySchema({ fields, keyName }: Section, takenKeys: string[]): z.ZodObject {
+export function createEntrySchema({ fields, keyName }: Section, takenKeys: string[]): z.AnyZodObject {
   const shape = createShape(fields);
   const keySchema = keyName === null ? undefined : shape[keyName];
   if (keyName !== null && keySchema) {
