@@ -113,7 +113,7 @@ test('the longest letter without a length warning fits two pages', async ({ cont
 test('a refusal entered on the phone is stored on the server', async ({ page, openApp }) => {
   const account = await openApp({ path: '/plan/refusals' });
   await page.getByRole('button', { name: 'Add a refusal' }).click();
-  await page.getByRole('radio', { name: 'Enrolment or reorientation refused' }).click();
+  await page.getByRole('radio', { name: 'Enrolment, dérogation or reorientation refused' }).click();
   await page.getByRole('textbox', { name: 'Date of the decision' }).fill('8 janv');
   await page.getByRole('textbox', { name: 'Stated time limit, in days' }).fill('5');
   await page.getByRole('button', { name: 'Save' }).click();

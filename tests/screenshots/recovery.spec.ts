@@ -122,7 +122,6 @@ test('refusal stages', async ({ page, openApp, capture, t }) => {
   await pressButton(page, t('actions.close'));
   await pressButton(page, t('recovery:refusals.actions.writeAppeal'));
   await pressButton(page, t('actions.continue'));
-  await page.getByRole('switch').click();
   await capture('recovery-letter-step-challenge');
   for (let stepIndex = 1; stepIndex < 4; stepIndex += 1) await pressButton(page, t('actions.continue'));
   await pressButton(page, t('recovery:letters.showLetter'));
@@ -144,8 +143,12 @@ test('empty states', async ({ page, openApp, capture, t }) => {
     await goBack(page, t);
   }
   await pressButton(page, t('recovery:plan.refusalTitle'));
-  await capture('recovery-refusals-empty');
-  await pressButton(page, t('recovery:refusals.add'));
   await pressButton(page, t('actions.save'));
   await capture('recovery-refusal-form-errors');
+});
+
+test('no refusal', async ({ page, openApp, capture, t }) => {
+  await openApp({ path: '/plan/refusals' });
+  await page.getByText(t('recovery:refusals.empty.title')).waitFor();
+  await capture('recovery-refusals-empty');
 });

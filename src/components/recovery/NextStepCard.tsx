@@ -6,7 +6,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { selectNextStep, type NextStepCode } from '@/domain/recovery/nextStep';
+import {
+  findUrgentRefusal,
+  selectNextStep,
+  type NextStep,
+  type NextStepCode,
+} from '@/domain/recovery/nextStep';
 import type { TrackedRefusal } from '@/domain/recovery/refusal';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useToday } from '@/hooks/calendar/useToday';
@@ -57,18 +62,19 @@ function RefusalStep({ refusal, remedy, stage }: TrackedRefusal): ReactNode {
   );
 }
 
-function VerdictStep(): ReactNode {
+function VerdictStep({ code, dueDate }: NextStep): ReactNode {
   const { t } = useTranslation('recovery');
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
-  const { code, dueDate } = selectNextStep(useVerdict(), useFacts(), useRuleSet(), useToday());
   const actions: Record<NextStepCode, () => void> = {
     complete_path: () => navigation.navigate('Path'),
+    enrol: () => navigation.navigate('Deadlines'),
     check_aid: () => navigation.navigate('Aid'),
     compare_options: () => navigation.navigate('Scenarios'),
     pass_exams: () => navigation.navigate('WhatIf'),
     ask_jury: () => navigation.navigate('Exemption', { code: 'jury_exception' }),
     check_nationality: () => navigation.navigate('EligibilityQuestions'),
+    ask_about_agregation: () => navigation.navigate('Contacts'),
     reorient: () => navigation.navigate('Scenarios'),
     ask_derogation: () => navigation.navigate('Exemption', { code: 'derogation' }),
     ask_late_derogation: () => navigation.navigate('Exemption', { code: 'derogation' }),
@@ -78,17 +84,15 @@ function VerdictStep(): ReactNode {
     <StepCard
       overline={t('plan.nextStep')}
       title={t(`plan.steps.${code}.title`)}
-      message={t(`plan.steps.${code}.message`, {
-        date: dueDate ? formatDate(dueDate, code === 'ask_derogation' ? 'long' : 'dayMonth') : '',
-      })}
+      message={t(`plan.steps.${code}.message`, { date: dueDate ? formatDate(dueDate) : '' })}
       actionLabel={t(`plan.steps.${code}.action`)}
       onPress={actions[code]}
     />
   );
 }
 
-/** An open refusal takes precedence over the verdict, since its time limit is counted in days. */
 export function NextStepCard(): ReactNode {
-  const openRefusal = useTrackedRefusals().find(({ isOpen }) => isOpen);
-  return openRefusal ? <RefusalStep {...openRefusal} /> : <VerdictStep />;
+  const step = selectNextStep(useVerdict(), useFacts(), useRuleSet(), useToday());
+  const urgentRefusal = findUrgentRefusal(useTrackedRefusals(), step);
+  return urgentRefusal ? <RefusalStep {...urgentRefusal} /> : <VerdictStep {...step} />;
 }

@@ -1,4 +1,10 @@
-import { addPlainDays, countDaysBetween, parsePlainDate, type PlainDate } from '@/domain/calendar/plainDate';
+import {
+  addPlainDays,
+  countDaysBetween,
+  isPlainDate,
+  parsePlainDate,
+  type PlainDate,
+} from '@/domain/calendar/plainDate';
 import type { Refusal, RuleSet, Schemas } from '@/domain/records';
 
 type RefusalRules = Pick<RuleSet, 'remedies' | 'internalAppeal'>;
@@ -51,8 +57,10 @@ const STAGES_BY_URGENCY: readonly RefusalStageCode[] = [
  * and never moving the last day to the next working day, gives the earliest reading.
  */
 function addTimeLimit(startDate: PlainDate, dayCount: number, isWorkingDays: boolean): PlainDate {
+  if (!isWorkingDays) return addPlainDays(startDate, dayCount);
+  // getDay() is the number of working days already elapsed in the week of startDate.
   const sundayCount = Math.floor((parsePlainDate(startDate).getDay() + dayCount - 1) / WORKING_DAYS_PER_WEEK);
-  return addPlainDays(startDate, dayCount + (isWorkingDays ? sundayCount : 0));
+  return addPlainDays(startDate, dayCount + sundayCount);
 }
 
 /** Returns the earlier of the printed and the legal time limit, or null if neither is known. */
@@ -117,13 +125,30 @@ export function hasCountdown({ code }: RefusalStage): boolean {
   return code === 'appeal_due' || code === 'awaiting_decision' || code === 'awaiting_notice_reply';
 }
 
+export function isAwaitingReply({ code }: RefusalStage): boolean {
+  return code === 'appeal_sent' || code === 'awaiting_decision' || code === 'awaiting_notice_reply';
+}
+
+/** False while either date is missing or unreadable. */
+export function isFormalNoticePremature(
+  appealSentDate: string,
+  formalNoticeDate: string,
+  { responseDays }: Schemas['InternalAppealRules'],
+): boolean {
+  return (
+    isPlainDate(appealSentDate) &&
+    isPlainDate(formalNoticeDate) &&
+    countDaysBetween(appealSentDate, formalNoticeDate) < responseDays
+  );
+}
+
 export type RefusalDateField = 'decisionDate' | 'appealSentDate' | 'formalNoticeSentDate';
 export type RefusalDateError = 'future' | 'before_decision' | 'notice_too_early' | 'appeal_missing';
 
 /** A premature formal notice starts no time limit, so recording one would announce a false acceptance. */
 export function findRefusalDateErrors(
   { decisionDate, appealSentDate, formalNoticeSentDate }: Pick<Refusal, RefusalDateField>,
-  { responseDays }: Schemas['InternalAppealRules'],
+  rules: Schemas['InternalAppealRules'],
   today: PlainDate,
 ): Partial<Record<RefusalDateField, RefusalDateError>> {
   const errors: Partial<Record<RefusalDateField, RefusalDateError>> = {};
@@ -134,7 +159,7 @@ export function findRefusalDateErrors(
 
   if (!appealSentDate) errors.formalNoticeSentDate = 'appeal_missing';
   else if (formalNoticeSentDate > today) errors.formalNoticeSentDate = 'future';
-  else if (formalNoticeSentDate < addPlainDays(appealSentDate, responseDays)) {
+  else if (isFormalNoticePremature(appealSentDate, formalNoticeSentDate, rules)) {
     errors.formalNoticeSentDate = 'notice_too_early';
   }
   return errors;

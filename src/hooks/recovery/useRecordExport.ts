@@ -26,7 +26,7 @@ export function useRecordExport(record: StudentRecord): RecordExport {
   const { documents } = useServices();
   const date = useToday();
   const reportFailure = useReportFailure();
-  const { senderName = '', studentNumber = '' } = copyKnownFields(useRecords('letter'), undefined);
+  const { senderName = '', studentNumber = '' } = copyKnownFields(useRecords('letter'));
   const [storedOptions, storeOptions] = useLocalValue<ExportOptions>('recovery.recordOptions', {
     name: senderName,
     studentNumber,

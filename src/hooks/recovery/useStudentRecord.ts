@@ -13,7 +13,7 @@ export function useStudentRecord(): StudentRecord {
   const verdict = useVerdict();
   const ruleSet = useRuleSet();
   return useMemo(
-    () => ({ path: summarizePath(input, ruleSet), subjects, verdict, ruleSet }),
+    () => ({ input, path: summarizePath(input, ruleSet), subjects, verdict, ruleSet }),
     [input, subjects, verdict, ruleSet],
   );
 }

@@ -1,13 +1,13 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntrySources } from '@/components/recovery/EntrySources';
 import { EntrySummary } from '@/components/recovery/EntrySummary';
 import { EvidenceChecklist } from '@/components/recovery/EvidenceChecklist';
+import { ExemptionActions } from '@/components/recovery/ExemptionActions';
 import { MatchReasons } from '@/components/recovery/MatchReasons';
 import { MissingEntryScreen } from '@/components/recovery/MissingEntryScreen';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -17,21 +17,15 @@ import { useExemptionMatches } from '@/hooks/recovery/useMatches';
 export function ExemptionScreen({ route }: StaticScreenProps<{ code: string }>): ReactNode {
   const { t } = useTranslation('recovery');
   const { formatDate, localize } = useFormatters();
-  const navigation = useNavigation();
   const match = useExemptionMatches().find(({ entry }) => entry.code === route.params.code);
   if (!match) return <MissingEntryScreen />;
 
   const { entry, answer, conditions, dueDate, isClosed } = match;
-  const { letterKind: kind, code: exemptionCode } = entry;
-  const letterButton = kind && (
-    <Button
-      icon="create-outline"
-      label={t('exemptions.writeLetter')}
-      onPress={() => navigation.navigate('LetterForm', { kind, exemptionCode })}
-    />
+  const footer = entry.letterKind && !isClosed && (
+    <ExemptionActions kind={entry.letterKind} exemptionCode={entry.code} />
   );
   return (
-    <Screen title={t('exemptions.detailTitle')} footer={letterButton}>
+    <Screen title={t('exemptions.detailTitle')} footer={footer}>
       <EntrySummary entry={entry} answer={answer} answerLabel={t(`exemptions.groups.${answer}`)} />
       <Notice
         icon="person-circle-outline"

@@ -23,6 +23,7 @@ export function LetterFormScreen({ route }: StaticScreenProps<LetterFormParams>)
   const [stepIndex, setStepIndex] = useState(0);
   const steps = listLetterSteps(letter.kind);
   const step = steps[stepIndex] ?? 'sender';
+  const isLastStep = stepIndex === steps.length - 1;
   const progress = t('letters.progress', { stepNumber: stepIndex + 1, stepCount: steps.length });
 
   const showLetter = useAction(async () => {
@@ -41,14 +42,14 @@ export function LetterFormScreen({ route }: StaticScreenProps<LetterFormParams>)
           onPress={() => setStepIndex(stepIndex - 1)}
         />
       )}
-      {stepIndex < steps.length - 1 ? (
+      {isLastStep ? (
+        <Button className="flex-1" label={t('letters.showLetter')} onPress={showLetter.run} />
+      ) : (
         <Button
           className="flex-1"
           label={t('common:actions.continue')}
           onPress={() => setStepIndex(stepIndex + 1)}
         />
-      ) : (
-        <Button className="flex-1" label={t('letters.showLetter')} onPress={showLetter.run} />
       )}
     </View>
   );
@@ -59,6 +60,12 @@ export function LetterFormScreen({ route }: StaticScreenProps<LetterFormParams>)
       overline={t(`letters.kinds.${letter.kind}.title`)}
       title={t(`letters.steps.${step}`)}
       exit="close"
+      actions={
+        route.params.letterId !== undefined &&
+        !isLastStep && (
+          <IconButton icon="checkmark" label={t('letters.showLetter')} onPress={showLetter.run} />
+        )
+      }
       footer={footer}
     >
       <ProgressBar progress={(stepIndex + 1) / steps.length} label={progress} height={6} />

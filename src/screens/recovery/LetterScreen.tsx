@@ -48,7 +48,7 @@ function LetterView({ letter }: { letter: Letter }): ReactNode {
         />
         {isRewritable && <Chip icon="refresh" label={t('actions.rewrite')} onPress={rewrite.run} />}
       </View>
-      <LetterWarnings body={body} />
+      <LetterWarnings letter={letter} />
       <LetterPreview body={body} />
       <Button variant="danger" icon="trash-outline" label={t('remove.action')} onPress={deleteLetter} />
     </Screen>

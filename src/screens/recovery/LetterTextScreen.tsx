@@ -18,10 +18,11 @@ function LetterTextEditor({ letter }: { letter: Letter }): ReactNode {
   const { t } = useTranslation(['recovery', 'common']);
   const navigation = useNavigation();
   const { autosave } = useAutosave();
-  const [text, setText] = useState(letter.body);
+  // Until the first keystroke, the editor follows the store, which another device may update.
+  const [typedText, setTypedText] = useState<string | null>(null);
 
   function changeText(nextText: string): void {
-    setText(nextText);
+    setTypedText(nextText);
     autosave({ ...letter, body: sanitizeText(nextText), isEdited: true });
   }
 
@@ -38,7 +39,7 @@ function LetterTextEditor({ letter }: { letter: Letter }): ReactNode {
         multiline
         numberOfLines={EDITOR_LINE_COUNT}
         maxLength={MAX_BODY_LENGTH}
-        value={text}
+        value={typedText ?? letter.body}
         onChangeText={changeText}
       />
     </Screen>

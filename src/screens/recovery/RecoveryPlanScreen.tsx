@@ -18,7 +18,8 @@ export function RecoveryPlanScreen(): ReactNode {
   const optionCount = useExemptionMatches().filter(isPossibleMatch).length;
   const aidCount = useAidMatches().filter(isPossibleMatch).length;
   const draftCount = useRecords('letter').length;
-  const refusalCount = useTrackedRefusals().filter(({ isOpen }) => isOpen).length;
+  const trackedRefusals = useTrackedRefusals();
+  const refusalCount = trackedRefusals.filter(({ isOpen }) => isOpen).length;
   return (
     <Screen title={t('plan.title')}>
       <NextStepCard />
@@ -59,7 +60,11 @@ export function RecoveryPlanScreen(): ReactNode {
           subtitle={
             refusalCount > 0 ? t('plan.refusalCount', { count: refusalCount }) : t('plan.refusalHint')
           }
-          onPress={() => navigation.navigate('Refusals')}
+          onPress={() =>
+            trackedRefusals.length > 0
+              ? navigation.navigate('Refusals')
+              : navigation.navigate('RefusalEditor')
+          }
         />
         <ListRow
           icon="chatbubbles"

@@ -33,7 +33,7 @@ export function RefusalEditorScreen({ route }: Props): ReactNode {
     >
       <View className="gap-5">
         {!(refusal && field) && <DecisionFields control={form.control} />}
-        {refusal && <ProgressFields control={form.control} />}
+        {refusal && <ProgressFields control={form.control} step={field} />}
       </View>
     </Screen>
   );

@@ -35,6 +35,21 @@ test('a letter prints as typed', () => {
   expect(renderLetterHtml('Lettre', MARKUP)).toContain(ESCAPED_MARKUP);
 });
 
+test.each([
+  [true, 'À présenter'],
+  [false, 'Non renseigné'],
+])('with hasExamsRemaining %s, a subject without a result reads "%s"', (hasExamsRemaining, expected) => {
+  const years = createYears([{ creditsEarned: 20, hasExamsRemaining }]);
+  const subjects = [createSubject({ yearId: years[0].id })];
+  expect(renderRecord(createStudentRecord(years, { subjects }))).toContain(expected);
+});
+
+test('two cycles in the latest year print one verdict each', () => {
+  const master = createYears([20], { programme: 'Criminologie', cycle: 'master', programmeCredits: 120 });
+  const html = renderRecord(createStudentRecord([...createYears([60, 60, 40, 5, 5]), ...master]));
+  expect(html).toMatch(/status not_eligible.*<dd>Droit.*status eligible.*<dd>Criminologie/s);
+});
+
 test('a year without a row is listed between its neighbours', () => {
   const html = renderRecord(createStudentRecord(createYears([60, null, 30])));
   expect(html).toMatch(/2024-2025.*2025-2026.*Aucune inscription déclarée.*2026-2027/s);

@@ -5,10 +5,10 @@ import { getPathFacts, PATH_FACTS } from '@/domain/recovery/pathFacts';
 
 import { createAtRiskYears, createYears } from '../../fixtures/paths';
 import { createStudentRecord } from '../../fixtures/recovery';
-import { createProfile } from '../../support/factories';
+import { createProfile, createSubject } from '../../support/factories';
 
-function evaluatePlan(years, currentDate = '2027-01-10', profile = undefined) {
-  const { input, verdict, ruleSet } = createStudentRecord(years, { currentDate, profile });
+function evaluatePlan(years, currentDate = '2027-01-10', options = {}) {
+  const { input, verdict, ruleSet } = createStudentRecord(years, { currentDate, ...options });
   const facts = getPathFacts(input, verdict, ruleSet);
   return {
     facts,
@@ -39,8 +39,13 @@ describe('selectNextStep', () => {
       '2027-01-10',
       { code: 'pass_exams' },
     ],
-    ['block 1 just missed', juryYears, '2027-09-05', { code: 'ask_jury' }],
-    ['a first year without credits', createYears([0]), '2027-09-05', { code: 'reorient' }],
+    ['block 1 just missed', juryYears, '2027-09-05', { code: 'ask_jury', dueDate: '2027-09-30' }],
+    [
+      'a first year without credits',
+      createYears([0]),
+      '2027-09-05',
+      { code: 'reorient', dueDate: '2027-09-30' },
+    ],
     ['three failed years', exhaustedYears, '2027-09-30', { code: 'ask_derogation', dueDate: '2027-09-30' }],
     [
       'three failed years',
@@ -48,14 +53,36 @@ describe('selectNextStep', () => {
       '2027-10-01',
       { code: 'ask_late_derogation', dueDate: '2028-02-15' },
     ],
-    ['three failed years', exhaustedYears, '2028-02-16', { code: 'prepare_next_year' }],
+    [
+      'three failed years',
+      exhaustedYears,
+      '2028-02-16',
+      { code: 'prepare_next_year', dueDate: '2028-09-30' },
+    ],
+    [
+      'a missed agrégation',
+      createYears([{ cycle: 'agregation', programmeCredits: 30, creditsEnrolled: 30, creditsEarned: 10 }]),
+      '2027-09-05',
+      { code: 'ask_about_agregation' },
+    ],
+    ['a year out', exhaustedYears, '2028-09-05', { code: 'prepare_next_year', dueDate: '2028-09-30' }],
+    ['eligible and not enrolled', createYears([60]), '2027-09-25', { code: 'enrol', dueDate: '2027-09-30' }],
+    ['eligible and not enrolled', createYears([60]), '2027-10-01', { code: 'check_aid' }],
   ])('%s (case %#) gives the expected step', (_name, years, currentDate, expected) => {
     expect(evaluatePlan(years, currentDate).step).toEqual(expected);
   });
 
+  test('a block 1 unit failed for good in mid-year leads to the options that close first', () => {
+    const years = createAtRiskYears();
+    const subjects = [createSubject({ yearId: years[1].id, credits: 15, status: 'failed', hasResit: false })];
+    const { facts, step } = evaluatePlan(years, '2027-02-01', { subjects });
+    expect(facts.status_not_eligible).toBe(true);
+    expect(step).toEqual({ code: 'compare_options', dueDate: '2027-02-15' });
+  });
+
   test('a non-EU student is sent to check the assimilated status', () => {
     const profile = createProfile({ nationalityStatus: 'non_eu' });
-    expect(evaluatePlan(createYears([60]), '2027-01-10', profile).step.code).toBe('check_nationality');
+    expect(evaluatePlan(createYears([60]), '2027-01-10', { profile }).step.code).toBe('check_nationality');
   });
 });
 
@@ -72,6 +99,10 @@ describe('matchExemptions', () => {
   test('reorientation is offered only where the engine finds that it helps', () => {
     expect(evaluatePlan(createYears([0])).codes).toContain('reorientation');
     expect(evaluatePlan(exhaustedYears).codes).not.toContain('reorientation');
+  });
+
+  test('an enrolled student who is not eligible may still ask for a reduced load', () => {
+    expect(evaluatePlan(exhaustedYears).codes).toContain('reduced_load');
   });
 
   test('an exemption closes on the day after its deadline', () => {

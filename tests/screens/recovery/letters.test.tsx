@@ -22,7 +22,6 @@ async function renderEditedLetter() {
 async function changeSenderName(app) {
   await pressButton(app, 'My answers');
   await fireEvent.changeText(screen.getByLabelText('First and last name'), 'Noé Lambert');
-  for (let stepIndex = 0; stepIndex < 4; stepIndex += 1) await pressButton(app, 'Continue');
   await pressButton(app, 'See my letter');
 }
 
@@ -106,4 +105,28 @@ test('a confirmed deletion removes the letter from the server', async () => {
   await pressButton(app, 'Delete the letter');
   await pressButton(app, 'Delete');
   expect(await app.listServerRecords('letter')).toEqual([]);
+});
+
+test('an exemption reopens the draft that was started from it', async () => {
+  const app = await renderApp({ path: 'plan/options/derogation' });
+  await pressButton(app, 'Write the letter');
+  await fireEvent.changeText(screen.getByLabelText('First and last name'), 'Inès');
+  await pressButton(app, 'Close');
+  await pressButton(app, 'Continue my letter');
+  expect(screen.getAllByText('Inès')).toHaveLength(2);
+});
+
+test('a premature formal notice is flagged beside its export button', async () => {
+  const fields = { appealSentDate: '2027-01-05', letterDate: '2027-01-10' };
+  const letter = createLetter({ kind: 'formal_notice', fields });
+  await renderApp({ records: { letter: [letter] }, path: `plan/letters/${letter.id}` });
+  expect(screen.getByText(/Too early/)).toBeOnTheScreen();
+});
+
+test('the open editor shows an edit from another device instead of overwriting it', async () => {
+  const letter = createLetter({ body: EDITED_BODY, isEdited: true });
+  const app = await renderApp({ records: { letter: [letter] }, path: `plan/letters/${letter.id}/text` });
+  await advanceTime(1000);
+  await app.receiveRecords({ letter: [{ ...letter, body: 'Texte de la tablette.' }] });
+  expect(await screen.findByDisplayValue('Texte de la tablette.')).toBeOnTheScreen();
 });

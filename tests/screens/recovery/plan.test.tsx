@@ -57,3 +57,17 @@ test('the crisis line dials its number', async () => {
   await app.user.press(screen.getByRole('button', { name: 'Call 0800 32 123' }));
   expect(app.services.openedUrls).toEqual(['tel:080032123']);
 });
+
+test('an exemption past its deadline offers no letter', async () => {
+  await renderApp({
+    now: new Date('2027-02-16T10:00').getTime(),
+    path: 'plan/options/second_term_reduction',
+  });
+  expect(screen.queryByRole('button', { name: 'Write the letter' })).toBeNull();
+});
+
+test('the challenge of a refusal leads to its countdown', async () => {
+  const app = await renderApp({ path: 'plan/options/status_challenge' });
+  await app.user.press(screen.getByRole('button', { name: 'Track my time limit' }));
+  expect(screen.getByLabelText('Date of the decision')).toBeOnTheScreen();
+});

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { toPlainDate } from '@/domain/calendar/plainDate';
 
 import { createYears } from '../../fixtures/paths';
-import { createRefusal } from '../../support/factories';
+import { createLetter, createRefusal } from '../../support/factories';
 import { advanceTime, renderApp } from '../../support/renderApp';
 
 const DAY_MS = 86_400_000;
@@ -29,7 +29,7 @@ function renderRefusal(fields) {
 
 test('a new refusal shows its remedy and countdown, and schedules reminders', async () => {
   const app = await renderApp({ path: 'plan/refusal-form' });
-  await app.user.press(screen.getByText('Enrolment or reorientation refused'));
+  await app.user.press(screen.getByText('Enrolment, dérogation or reorientation refused'));
   await fireEvent.changeText(screen.getByLabelText('Date of the decision'), '8/1');
   await fireEvent.changeText(screen.getByLabelText('Stated time limit, in days'), '5');
   await pressButton(app, 'Save');
@@ -89,4 +89,43 @@ test('deleting a refusal cancels its reminders', async () => {
   await pressButton(app, 'Delete');
   await advanceTime();
   expect(listReminderDates(app)).toEqual([]);
+});
+
+test.each([
+  ['2027-09-20', 'Ask for a dérogation'],
+  ['2027-10-01', 'Answer expected by Friday 15 October'],
+])('on %s, while an appeal is pending, the next step is "%s"', async (date, expected) => {
+  await renderApp({
+    records: {
+      year: createYears([10, 10, 10]),
+      refusal: [createRefusal({ decisionDate: '2027-09-12', appealSentDate: '2027-09-15' })],
+    },
+    now: new Date(`${date}T10:00`).getTime(),
+    path: 'plan',
+  });
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('the plan opens the form of a first refusal directly', async () => {
+  const app = await renderApp({ path: 'plan' });
+  await app.user.press(screen.getByText('I have been refused'));
+  expect(screen.getByLabelText('Date of the decision')).toBeOnTheScreen();
+});
+
+test('recording the appeal asks for its date only', async () => {
+  const app = await renderRefusal();
+  await pressButton(app, 'I have sent my appeal');
+  expect(screen.queryByLabelText('Formal notice sent on')).toBeNull();
+});
+
+test('the tracker opens an appeal that was drafted before the refusal was entered', async () => {
+  const refusal = createRefusal();
+  const fields = { decisionDate: refusal.decisionDate };
+  const letter = createLetter({ kind: 'internal_appeal', fields, body: 'Mon recours.' });
+  const app = await renderApp({
+    records: { refusal: [refusal], letter: [letter] },
+    path: `plan/refusals/${refusal.id}`,
+  });
+  await pressButton(app, 'Write my appeal');
+  expect(screen.getByText('Mon recours.')).toBeOnTheScreen();
 });

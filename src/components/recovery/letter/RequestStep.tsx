@@ -7,11 +7,11 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { formatAcademicYear, getCurrentStartYear } from '@/domain/eligibility';
-import { isFormalNoticePremature } from '@/domain/recovery/letter/fields';
-import { doesVerdictSupportChallenge } from '@/domain/recovery/letter/pathSections';
+import { findSupportingVerdict } from '@/domain/recovery/letter/ownCount';
 import { useToday } from '@/hooks/calendar/useToday';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
-import { useVerdict } from '@/hooks/verdict/useVerdict';
+import { usePrematureNoticeError } from '@/hooks/recovery/usePrematureNoticeError';
+import { useStudentRecord } from '@/hooks/recovery/useStudentRecord';
 
 import { LetterDateField, LetterTextField, type LetterStepProps } from './LetterFieldInputs';
 
@@ -37,7 +37,7 @@ function ChangeFields(props: LetterStepProps): ReactNode {
 
 function ChallengeFields(props: LetterStepProps): ReactNode {
   const { t } = useTranslation('recovery', { keyPrefix: 'letters.contest' });
-  const isSupported = doesVerdictSupportChallenge(useVerdict(), props.fields);
+  const isSupported = findSupportingVerdict({ ...useStudentRecord(), fields: props.fields }) !== null;
   const isContested = props.fields.contestsStatus === 'yes';
   return (
     <>
@@ -57,20 +57,33 @@ function ChallengeFields(props: LetterStepProps): ReactNode {
   );
 }
 
+function FormalNoticeFields(props: LetterStepProps): ReactNode {
+  const { t } = useTranslation('recovery', { keyPrefix: 'letters.unanswered' });
+  const error = usePrematureNoticeError(props);
+  return (
+    <>
+      <LetterDateField {...props} name="appealSentDate" error={error} />
+      <ListGroup>
+        <SwitchRow
+          title={t('title')}
+          subtitle={t('hint')}
+          value={props.fields.isUnanswered === 'yes'}
+          onChange={(value) => props.onChange({ isUnanswered: value ? 'yes' : 'no' })}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
 export function RequestStep(props: LetterStepProps): ReactNode {
   const { t } = useTranslation('recovery');
   const { kind, fields, onChange } = props;
-  const ruleSet = useRuleSet();
-  const startYear = getCurrentStartYear(useToday(), ruleSet);
-  const { responseDays } = ruleSet.internalAppeal;
+  const startYear = getCurrentStartYear(useToday(), useRuleSet());
   const yearLabels = new Set([
     formatAcademicYear(startYear),
     formatAcademicYear(startYear + 1),
     fields.academicYear ?? '',
   ]);
-  const noticeError = isFormalNoticePremature(fields, responseDays)
-    ? t('letters.prematureNotice', { responseDays })
-    : undefined;
   return (
     <>
       {kind === 'programme_change' && <ChangeFields {...props} />}
@@ -87,7 +100,7 @@ export function RequestStep(props: LetterStepProps): ReactNode {
       {(kind === 'internal_appeal' || kind === 'formal_notice') && (
         <LetterDateField {...props} name="decisionDate" />
       )}
-      {kind === 'formal_notice' && <LetterDateField {...props} name="appealSentDate" error={noticeError} />}
+      {kind === 'formal_notice' && <FormalNoticeFields {...props} />}
       {kind === 'internal_appeal' && <ChallengeFields {...props} />}
       <LetterTextField {...props} name="institution" />
       <LetterTextField {...props} name="addressee" />

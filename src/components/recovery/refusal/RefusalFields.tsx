@@ -9,7 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import type { Schemas } from '@/domain/records';
-import type { RefusalDateField } from '@/domain/recovery/refusal';
+import type { RefusalDateField, RefusalProgressField } from '@/domain/recovery/refusal';
 import type { RefusalFormError } from '@/domain/recovery/refusalForm';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
@@ -108,36 +108,40 @@ export function DecisionFields({ control }: FieldsProps): ReactNode {
   );
 }
 
-export function ProgressFields({ control }: FieldsProps): ReactNode {
+/** With `step`, the empty fields of the other steps are hidden. */
+export function ProgressFields({ control, step }: FieldsProps & { step?: RefusalProgressField }): ReactNode {
   const { t } = useTranslation('recovery', { keyPrefix: 'refusals.form' });
   const remedy = useSelectedRemedy({ control });
   const [appealSentDate, formalNoticeSentDate] = useWatch({
     control,
     name: ['appealSentDate', 'formalNoticeSentDate'],
   });
+  const canSendFormalNotice = remedy?.isInternalAppeal && appealSentDate !== null;
   const hasFormalNotice =
-    formalNoticeSentDate !== null || (remedy?.isInternalAppeal && appealSentDate !== null);
+    formalNoticeSentDate !== null || (step ? step === 'formalNoticeSentDate' : canSendFormalNotice);
   return (
     <>
       <RefusalDate control={control} name="appealSentDate" />
       {hasFormalNotice && (
         <RefusalDate control={control} name="formalNoticeSentDate" hint={t('formalNoticeHint')} />
       )}
-      <Controller
-        control={control}
-        name="outcome"
-        render={({ field }) => (
-          <ChoiceChips
-            label={t('outcome')}
-            options={(['none', 'accepted', 'rejected'] as const).map((value) => ({
-              value,
-              label: t(`outcomes.${value}`),
-            }))}
-            value={field.value ?? 'none'}
-            onChange={(value) => field.onChange(value === 'none' ? null : value)}
-          />
-        )}
-      />
+      {(!step || step === 'outcome') && (
+        <Controller
+          control={control}
+          name="outcome"
+          render={({ field }) => (
+            <ChoiceChips
+              label={t('outcome')}
+              options={(['none', 'accepted', 'rejected'] as const).map((value) => ({
+                value,
+                label: t(`outcomes.${value}`),
+              }))}
+              value={field.value ?? 'none'}
+              onChange={(value) => field.onChange(value === 'none' ? null : value)}
+            />
+          )}
+        />
+      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import type { LetterKind } from '@/domain/recovery/letter/fields';
+import { findRefusalLetter, type LetterKind } from '@/domain/recovery/letter/fields';
 import {
   listRefusalActions,
   type RefusalAction,
@@ -20,7 +20,7 @@ export function StageActions(tracked: TrackedRefusal): ReactNode {
   const refusalId = tracked.refusal.id;
 
   function openLetter(kind: LetterKind): void {
-    const draft = letters.find((letter) => letter.kind === kind && letter.fields.refusalId === refusalId);
+    const draft = findRefusalLetter(letters, kind, tracked.refusal);
     if (draft) navigation.navigate('Letter', { letterId: draft.id });
     else navigation.navigate('LetterForm', { kind, refusalId });
   }

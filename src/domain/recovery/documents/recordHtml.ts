@@ -25,9 +25,10 @@ export interface RecordOptions {
 }
 
 function listCitedSources({ verdict, ruleSet }: StudentRecord): Schemas['Source'][] {
-  const { trace, upcomingMilestones, notices } = verdict;
+  const { trace, upcomingMilestones, notices, otherCycleVerdict } = verdict;
   const citations = [
     verdict,
+    ...(otherCycleVerdict ? [otherCycleVerdict] : []),
     ...trace.years,
     ...trace.extraEnrolments,
     ...trace.milestones,
@@ -141,10 +142,12 @@ export function createRecordDocument(
     writeReference: ({ articleRef, sourceId }) =>
       `${articleRef}\u00A0[${sources.findIndex(({ id }) => id === sourceId) + 1}]`,
   };
-  const isComplete = record.verdict.status !== 'incomplete';
+  const { status, otherCycleVerdict } = record.verdict;
+  const isComplete = status !== 'incomplete';
   const body = html`${[
     renderHeader(context, options),
     renderVerdict(context),
+    otherCycleVerdict && renderVerdict({ ...context, verdict: otherCycleVerdict }),
     renderPathTable(context),
     isComplete && [
       renderCountTable(context),

@@ -122,14 +122,18 @@ export function renderSubjectTables({ t, path, subjects }: RecordContext): (Html
     [t('document.columns.result'), 'result'],
   ];
   const statusLabels = t('document.subjectStatus', { returnObjects: true });
-  return path.map(({ year }) =>
+  return path.map(({ year, hasExamsRemaining }) =>
     renderTable(
       `${t('document.subjects', { year: year.label })} · ${year.programme}`,
       columns,
       subjects
         .filter(({ yearId }) => yearId === year.id)
         .sort((left, right) => left.name.localeCompare(right.name))
-        .map(({ name, credits, status }) => [name, credits, statusLabels[status]]),
+        .map(({ name, credits, status }) => [
+          name,
+          credits,
+          status === 'planned' && !hasExamsRemaining ? t('document.unknownResult') : statusLabels[status],
+        ]),
     ),
   );
 }

@@ -2,6 +2,7 @@ import { capitalizeText, normalizeText } from '@/domain/input/text';
 
 import { PLACEHOLDERS, splitLines, writeDateField, writeField, type LetterContext } from './context';
 import {
+  findPeriodError,
   listSelectedGrounds,
   parseWeeklyHours,
   type Ground,
@@ -9,7 +10,8 @@ import {
   type LetterKind,
 } from './fields';
 import { joinSentences, parsePeriodBound, toSentence, writeCount, writePeriod } from './french';
-import { writeOwnCount, writePath, writeRemainingWork } from './pathSections';
+import { writeOwnCount } from './ownCount';
+import { writePath, writeRemainingWork } from './pathSections';
 import { REQUEST_WRITERS } from './requests';
 
 export const SUBJECT_PREFIX = 'Objet\u00A0:';
@@ -44,11 +46,18 @@ function getAnnexName(fields: LetterFields, ground: Ground): string {
   return normalizeText(fields[`${ground}.annex`] ?? '');
 }
 
-function writeCircumstance(fields: LetterFields, ground: Ground, annexedGrounds: Ground[]): string {
-  const period = writePeriod(
+function writeGroundPeriod(fields: LetterFields, ground: Ground): string {
+  if (findPeriodError(fields, ground, 'start') || findPeriodError(fields, ground, 'end')) {
+    return PLACEHOLDERS.period;
+  }
+  return writePeriod(
     parsePeriodBound(fields[`${ground}.start`] ?? ''),
     parsePeriodBound(fields[`${ground}.end`] ?? ''),
   );
+}
+
+function writeCircumstance(fields: LetterFields, ground: Ground, annexedGrounds: Ground[]): string {
+  const period = writeGroundPeriod(fields, ground);
   const annexNumber = annexedGrounds.indexOf(ground) + 1;
   const statement = [period, GROUND_STATEMENTS[ground]].filter(Boolean).join(', ');
   return joinSentences(

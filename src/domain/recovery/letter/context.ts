@@ -1,9 +1,12 @@
 import { isPlainDate } from '@/domain/calendar/plainDate';
+import { findDeadlineDate } from '@/domain/deadlines/deadlines';
 import {
+  getStartYear,
   toProgrammeKey,
   type Citation,
   type Cycle,
   type Verdict,
+  type VerdictInput,
   type YearSummary,
 } from '@/domain/eligibility';
 import { normalizeText } from '@/domain/input/text';
@@ -15,6 +18,7 @@ import { writeProgramme } from './french';
 
 /** What a letter may state besides its fields. All of it derives from what the student entered. */
 export interface StudentRecord {
+  input: VerdictInput;
   path: readonly YearSummary[];
   subjects: readonly Subject[];
   verdict: Verdict;
@@ -41,6 +45,7 @@ export const PLACEHOLDERS = {
   letterDate: '[date de la lettre]',
   decisionDate: '[date du refus]',
   appealSentDate: '[date du recours]',
+  period: '[période]',
 } as const;
 
 export function writeField(
@@ -96,4 +101,19 @@ export function writeCitation(
 export function writeExemptionCitation(ruleSet: RuleSet, code: string): string {
   const exemption = ruleSet.exemptions.find((entry) => entry.code === code);
   return writeCitation(ruleSet, { articleRef: exemption?.articleRef, sourceId: exemption?.sourceIds[0] });
+}
+
+export function writeDeadlineCitation(ruleSet: RuleSet, code: string): string {
+  return writeCitation(ruleSet, ruleSet.deadlines.find((entry) => entry.code === code) ?? {});
+}
+
+/** Compares the letter's date with a deadline of the letter's academic year. Null if either is unknown. */
+export function getDeadlineTiming(
+  { fields, ruleSet }: LetterContext,
+  code: string,
+): 'in_time' | 'late' | null {
+  const { academicYear, letterDate = '' } = fields;
+  const dueDate = academicYear && findDeadlineDate(ruleSet, code, getStartYear(academicYear));
+  if (!dueDate || !isPlainDate(letterDate)) return null;
+  return letterDate <= dueDate ? 'in_time' : 'late';
 }

@@ -1,7 +1,6 @@
-import { countDaysBetween, isPlainDate } from '@/domain/calendar/plainDate';
 import { parseDecimal } from '@/domain/input/number';
 import { MAX_WEEKLY_TARGET_HOURS, MIN_WEEKLY_TARGET_HOURS } from '@/domain/planning/limits';
-import type { Letter } from '@/domain/records';
+import type { Letter, Refusal } from '@/domain/records';
 
 import { parsePeriodBound } from './french';
 
@@ -54,6 +53,8 @@ type FieldName =
   | 'changeKind'
   /** `yes` when the student formally contests being non-eligible. */
   | 'contestsStatus'
+  /** `yes` when the student confirms that the internal appeal got no decision. */
+  | 'isUnanswered'
   /** The selected grounds, comma-separated. A deselected ground keeps its text. */
   | 'grounds'
   | 'refusalId';
@@ -104,14 +105,12 @@ const IDENTITY_FIELDS = [
   'agreement',
 ] as const;
 
-/** Copies the sender of an earlier letter, and the addressee too if it answers the same refusal. */
-export function copyKnownFields(letters: readonly Letter[], refusalId: string | undefined): LetterFields {
+/** Copies the sender of an earlier letter, and the addressee too from the appeal against `refusal`. */
+export function copyKnownFields(letters: readonly Letter[], refusal?: Refusal): LetterFields {
   const namedLetters = letters
     .filter(({ fields }) => fields.senderName)
     .sort((a, b) => b.createdAt - a.createdAt);
-  const relatedLetter = refusalId
-    ? namedLetters.find(({ fields }) => fields.refusalId === refusalId)
-    : undefined;
+  const relatedLetter = refusal && findRefusalLetter(namedLetters, 'internal_appeal', refusal);
   const fields = (relatedLetter ?? namedLetters[0])?.fields ?? {};
   const names = relatedLetter
     ? [...IDENTITY_FIELDS, 'institution', 'addressee', 'programme', 'academicYear']
@@ -126,13 +125,15 @@ export function parseWeeklyHours({ weeklyHours = '' }: LetterFields): number | n
     : null;
 }
 
-export function isFormalNoticePremature(
-  { appealSentDate = '', letterDate = '' }: LetterFields,
-  responseDays: number,
-): boolean {
-  return (
-    isPlainDate(appealSentDate) &&
-    isPlainDate(letterDate) &&
-    countDaysBetween(appealSentDate, letterDate) < responseDays
+/** Finds the letter of a refusal, including one drafted before the refusal was entered. */
+export function findRefusalLetter(
+  letters: readonly Letter[],
+  kind: LetterKind,
+  { id, decisionDate }: Refusal,
+): Letter | undefined {
+  return letters.find(
+    ({ kind: letterKind, fields }) =>
+      letterKind === kind &&
+      (fields.refusalId ? fields.refusalId === id : fields.decisionDate === decisionDate),
   );
 }

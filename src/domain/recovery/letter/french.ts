@@ -47,6 +47,10 @@ export function writeCount(count: number, singular: string, plural: string): str
   return `${formatNumber(count)}\u00A0${count < 2 ? singular : plural}`;
 }
 
+export function writeCredits(count: number): string {
+  return writeCount(count, 'crédit', 'crédits');
+}
+
 export function writeList(items: readonly string[]): string {
   return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' et ');
 }

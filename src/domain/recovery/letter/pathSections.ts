@@ -1,14 +1,8 @@
-import {
-  getSubjectOutcome,
-  toProgrammeKey,
-  type Situation,
-  type Verdict,
-  type YearSummary,
-} from '@/domain/eligibility';
+import { getSubjectOutcome, type Situation, type YearSummary } from '@/domain/eligibility';
+import type { Subject } from '@/domain/records';
 
-import { CYCLE_NAMES, findLatestProgrammeYear, writeCitation, type LetterContext } from './context';
-import type { LetterFields } from './fields';
-import { joinSentences, quoteText, writeCount, writeList, writeProgramme } from './french';
+import { CYCLE_NAMES, findLatestProgrammeYear, type LetterContext } from './context';
+import { joinSentences, quoteText, writeCount, writeCredits, writeList, writeProgramme } from './french';
 
 const MAX_LISTED_SUBJECT_COUNT = 6;
 
@@ -20,16 +14,6 @@ const SITUATION_NOTES: Partial<Record<Situation, string>> = {
   promo_sociale: 'enseignement pour adultes',
   prior_degree: 'diplôme obtenu',
 };
-
-const SCOPE_NAMES = {
-  total: '',
-  block_1: ' du premier bloc annuel',
-  bridging: ' du programme complémentaire',
-};
-
-function writeCredits(count: number): string {
-  return writeCount(count, 'crédit', 'crédits');
-}
 
 function writeYear({ year, creditsEarned, hasExamsRemaining }: YearSummary): string {
   const notes = [
@@ -48,63 +32,21 @@ export function writePath({ path }: LetterContext): string {
     : '';
 }
 
-/** The verdict is about one year and one programme, and says nothing about another. */
-export function doesVerdictSupportChallenge(
-  verdict: Verdict,
-  { academicYear, programme = '' }: LetterFields,
-): boolean {
-  return (
-    verdict.status === 'eligible' &&
-    verdict.reason !== 'programme_completed' &&
-    verdict.targetYear === academicYear &&
-    verdict.programme?.nameKey === toProgrammeKey(programme)
+/**
+ * In a finished year, a subject without a result may have been passed. So may any subject, if the
+ * year's total leaves too few credits for them all.
+ */
+function listUnearnedSubjects(
+  { year, creditsEarned, hasExamsRemaining }: YearSummary,
+  subjects: readonly Subject[],
+): Subject[] {
+  const unearnedSubjects = subjects.filter(
+    (subject) =>
+      subject.yearId === year.id &&
+      (hasExamsRemaining ? getSubjectOutcome(subject) !== 'passed' : subject.status === 'failed'),
   );
-}
-
-function writeEligibilityBasis({ reason, milestone }: Verdict): string {
-  if (reason === 'annual_programme_passed')
-    return 'J’ai acquis la totalité des crédits de mon dernier programme annuel';
-  if (reason !== 'milestone_met' || !milestone)
-    return 'Aucun seuil de crédits ne m’est applicable à ce stade';
-  const requirement =
-    milestone.kind === 'first_unit'
-      ? 'd’une unité d’enseignement'
-      : `de ${writeCredits(milestone.creditsRequired)}`;
-  return `J’ai acquis ou valorisé ${writeCredits(milestone.creditsCounted)}${SCOPE_NAMES[milestone.scope]}, alors que le seuil applicable est ${requirement}`;
-}
-
-function writeEnrolmentCount(count: number): string {
-  if (count === 0) return 'aucune inscription n’entre';
-  return count === 1 ? 'une seule inscription entre' : `${count}\u00A0inscriptions entrent`;
-}
-
-function writeExcludedYears({ verdict, ruleSet }: LetterContext): string {
-  const years = verdict.trace.years.filter(({ exclusion }) => exclusion && exclusion !== 'other_cycle');
-  if (years.length === 0) return '';
-  const labels = writeList(years.map(({ label }) => label));
-  const citations = [...new Set(years.map((year) => writeCitation(ruleSet, year)))].join('');
-  return years.length === 1
-    ? `L’année ${labels} n’est pas comptée${citations}.`
-    : `Les années ${labels} ne sont pas comptées${citations}.`;
-}
-
-export function writeOwnCount(context: LetterContext): string {
-  const { verdict, fields, ruleSet } = context;
-  if (!doesVerdictSupportChallenge(verdict, fields)) return '';
-  const { enrolmentCount, extraEnrolmentCount, trace } = verdict;
-  const [extraEnrolment] = trace.extraEnrolments;
-  const extras =
-    extraEnrolmentCount === 1
-      ? 'une inscription supplémentaire'
-      : `${extraEnrolmentCount}\u00A0inscriptions supplémentaires`;
-  return joinSentences(
-    `Selon mon décompte, ${writeEnrolmentCount(enrolmentCount)} en ligne de compte dans ce cycle.`,
-    writeExcludedYears(context),
-    extraEnrolment !== undefined &&
-      `Mon parcours me donne droit à ${extras}${writeCitation(ruleSet, extraEnrolment)}.`,
-    `${writeEligibilityBasis(verdict)}${writeCitation(ruleSet, verdict)}.`,
-    'J’estime donc être finançable.',
-  );
+  const unearnedCredits = unearnedSubjects.reduce((sum, { credits }) => sum + credits, 0);
+  return creditsEarned + unearnedCredits <= year.creditsEnrolled ? unearnedSubjects : [];
 }
 
 /** The subjects that the student listed may be only some of the year's, hence « notamment ». */
@@ -113,8 +55,7 @@ export function writeRemainingWork({ path, subjects, fields }: LetterContext): s
   if (!summary || summary.programme.hasDegree) return '';
   const { programmeCredits, bridgingCreditsRequired } = summary.programme;
   const remainingCredits = programmeCredits + bridgingCreditsRequired - summary.held.total;
-  const names = subjects
-    .filter((subject) => subject.yearId === summary.year.id && getSubjectOutcome(subject) !== 'passed')
+  const names = listUnearnedSubjects(summary, subjects)
     .sort((left, right) => right.credits - left.credits || left.name.localeCompare(right.name))
     .slice(0, MAX_LISTED_SUBJECT_COUNT)
     .map(({ name, credits }) => `${quoteText(name)} (${writeCredits(credits)})`);

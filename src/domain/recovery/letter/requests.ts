@@ -1,7 +1,9 @@
 import {
+  getDeadlineTiming,
   selectAgreement,
   writeCitation,
   writeDateField,
+  writeDeadlineCitation,
   writeExemptionCitation,
   writeField,
   writeProgrammeField,
@@ -35,6 +37,9 @@ function writeDerogation(context: LetterContext): LetterRequest {
         `Je sollicite, à titre dérogatoire, l’autorisation de m’inscrire ${writeEnrolment(context)}.`,
         `${awareness} que l’inscription d’une personne non finançable relève de votre appréciation${writeExemptionCitation(ruleSet, 'derogation')}.`,
       ),
+      getDeadlineTiming(context, 'enrolment') === 'late'
+        ? `La date limite des demandes d’inscription étant passée, je vous demande également d’autoriser, à titre exceptionnel, mon inscription tardive${writeDeadlineCitation(ruleSet, 'late_enrolment')}.`
+        : '',
     ],
     conclusion:
       'Je vous remercie de l’attention que vous porterez à ma demande et me tiens à votre disposition pour un entretien.',
@@ -71,7 +76,10 @@ function writeFormalNotice(context: LetterContext): LetterRequest {
     subject: `mise en demeure de statuer sur mon recours interne du ${appealSentDate}`,
     opening: [
       `Par la présente, je mets votre établissement en demeure de me notifier sa décision sur le recours interne que j’ai introduit le ${appealSentDate}.`,
-      `Ce recours vise la décision du ${writeDateField(fields, 'decisionDate')} refusant mon inscription ${writeEnrolment(context)}.`,
+      joinSentences(
+        `Ce recours vise la décision du ${writeDateField(fields, 'decisionDate')} refusant mon inscription ${writeEnrolment(context)}.`,
+        fields.isUnanswered === 'yes' && 'À ce jour, aucune décision ne m’a été notifiée à son sujet.',
+      ),
       joinSentences(
         `Lorsqu’aucune décision n’a été notifiée ${writeCount(responseDays, 'jour', 'jours')} après l’introduction du recours, l’établissement dispose, à dater de la mise en demeure, d’un délai de ${writeCount(formalNoticeDays, 'jour', 'jours')} pour la notifier.`,
         `À défaut, sa décision est réputée positive${writeCitation(ruleSet, ruleSet.internalAppeal)}.`,
@@ -81,32 +89,55 @@ function writeFormalNotice(context: LetterContext): LetterRequest {
   };
 }
 
-function describeChange(context: LetterContext): { subject: string; request: string; exemptionCode: string } {
+interface ChangeRequest {
+  subject: string;
+  request: string;
+  citation: string;
+}
+
+/** Until the `programme_change` deadline, the change is not a reorientation, and the letter must not call it one. */
+function describeNewProgramme(context: LetterContext): ChangeRequest {
+  const newProgramme = writeProgrammeField(context, 'newProgramme');
+  if (getDeadlineTiming(context, 'programme_change') === 'in_time') {
+    return {
+      subject: 'demande de modification d’inscription',
+      request: `je demande à poursuivre l’année dans le ${newProgramme}`,
+      // The article applies only once ordinary enrolment has closed.
+      citation:
+        getDeadlineTiming(context, 'enrolment') === 'late'
+          ? writeDeadlineCitation(context.ruleSet, 'programme_change')
+          : '',
+    };
+  }
+  return {
+    subject: 'demande de réorientation',
+    request: `je sollicite l’accord du jury pour poursuivre l’année dans le ${newProgramme}`,
+    citation: writeExemptionCitation(context.ruleSet, 'mid_year_reorientation'),
+  };
+}
+
+function describeChange(context: LetterContext): ChangeRequest {
   switch (context.fields.changeKind) {
     case 'reorient':
-      return {
-        subject: 'demande de réorientation',
-        request: `je sollicite l’accord du jury pour poursuivre l’année dans le ${writeProgrammeField(context, 'newProgramme')}`,
-        exemptionCode: 'mid_year_reorientation',
-      };
+      return describeNewProgramme(context);
     case 'lighten_term':
       return {
         subject: 'allègement du programme du deuxième quadrimestre',
         request:
           'je souhaite alléger mon programme du deuxième quadrimestre et en établir le contenu en concertation avec le jury',
-        exemptionCode: 'second_term_reduction',
+        citation: writeExemptionCitation(context.ruleSet, 'second_term_reduction'),
       };
     default:
       return {
         subject: 'demande d’allègement de programme',
         request: 'je sollicite, à titre exceptionnel, un allègement de mon programme annuel',
-        exemptionCode: 'reduced_load',
+        citation: writeExemptionCitation(context.ruleSet, 'reduced_load'),
       };
   }
 }
 
 function writeProgrammeChange(context: LetterContext): LetterRequest {
-  const { subject, request, exemptionCode } = describeChange(context);
+  const { subject, request, citation } = describeChange(context);
   const status = selectAgreement(context.fields, {
     feminine: 'Inscrite',
     masculine: 'Inscrit',
@@ -114,9 +145,7 @@ function writeProgrammeChange(context: LetterContext): LetterRequest {
   });
   return {
     subject,
-    opening: [
-      `${status} ${writeEnrolment(context)}, ${request}${writeExemptionCitation(context.ruleSet, exemptionCode)}.`,
-    ],
+    opening: [`${status} ${writeEnrolment(context)}, ${request}${citation}.`],
     conclusion:
       'Je vous remercie de l’attention que vous porterez à ma demande et me tiens à votre disposition pour en discuter.',
   };

@@ -63,7 +63,8 @@ export const letters: typeof french.letters = {
   letterDate: 'Date of the letter',
   decisionDate: 'Date of the refusal',
   appealSentDate: 'Date of your internal appeal',
-  prematureNotice: 'Too early: wait {{responseDays}} days after your appeal before you send this letter.',
+  prematureNotice:
+    'Too early: this letter must be dated and sent at least {{responseDays}} days after your appeal.',
   weeklyHours: {
     label: 'Study hours a week',
     hint: 'Optional. Promise only what you will keep to.',
@@ -75,6 +76,7 @@ export const letters: typeof french.letters = {
     unsupported:
       'Jalon’s count does not find you eligible for this year and programme, so the letter does not quote it. Explain the error yourself.',
   },
+  unanswered: { title: 'I have received no answer', hint: 'Check your post and your student mailbox.' },
   changeKind: {
     label: 'Your request',
     reorient: { title: 'Reorient', hint: 'In block 1, to another programme' },
@@ -82,7 +84,7 @@ export const letters: typeof french.letters = {
     lighten_grounds: { title: 'Lighten on proven grounds', hint: 'Exceptionally, with evidence' },
   },
   truthNotice:
-    'Write only what is true and what you can prove: a false statement means being refused enrolment for three years.',
+    'Write only what is true and what you can prove: a false statement is fraud, and bars you from every institution of the Fédération for several years.',
   groundsLabel: 'What weighed on your studies',
   grounds: {
     illness: { title: 'Health', annex: 'For example: certificat médical.' },

@@ -10,6 +10,8 @@ export const exemptions: typeof french.exemptions = {
   closed: 'Closed since {{date}}',
   deadlineHint: 'Your faculty may close earlier: check its calendar.',
   evidence: 'To gather',
+  trackRefusal: 'Track my time limit',
+  resumeLetter: 'Continue my letter',
   writeLetter: 'Write the letter',
 };
 

@@ -20,9 +20,9 @@ export const plan: typeof french.plan = {
       action: 'See what to pass',
     },
     ask_jury: {
-      title: 'Your jury may grant you a year',
+      title: 'Your jury may grant you an exception',
       message:
-        'It must examine your case, and is free to decide. Hand in your evidence before the deliberation.',
+        'It must examine your case, and is free to decide: hand in your evidence before the deliberation. If it refuses, ask for a dérogation. Enrolment closes on {{date}}, sometimes earlier.',
       action: 'Prepare my case',
     },
     check_nationality: {
@@ -31,10 +31,16 @@ export const plan: typeof french.plan = {
         'Your residence or family situation may put you on a par with EU students. Ask your institution.',
       action: 'Review my answer',
     },
+    ask_about_agregation: {
+      title: 'Contact your institution',
+      message:
+        'The agrégation is ending: a further enrolment may no longer be possible, even with a dérogation. Ask how to finish your training.',
+      action: 'See whom to talk to',
+    },
     reorient: {
       title: 'Another programme is still possible',
       message:
-        'Going by your path, a reorientation may keep you eligible. Simulate it before you ask for a dérogation.',
+        'Going by your path, a reorientation may keep you eligible. Simulate it before you ask for a dérogation. Enrolment closes on {{date}}, sometimes earlier.',
       action: 'Simulate',
     },
     ask_derogation: {
@@ -51,13 +57,19 @@ export const plan: typeof french.plan = {
     },
     prepare_next_year: {
       title: 'Prepare for next year',
-      message: 'It is too late to enrol this year. Gather your evidence and look at the other ways forward.',
+      message:
+        'For the coming year, ask for a dérogation or look at the other ways forward. Enrolment closes on {{date}}, sometimes earlier.',
       action: 'See my options',
     },
-    check_aid: {
-      title: 'Nothing urgent',
+    enrol: {
+      title: 'Enrol in time',
       message:
-        'Going by your path, you are eligible. If you are refused anyway, challenge it quickly. Meanwhile, check your aid.',
+        'Going by your path, you are eligible. If you have not yet, apply by {{date}}. If you are refused, challenge it quickly.',
+      action: 'See the deadlines',
+    },
+    check_aid: {
+      title: 'Check your aid',
+      message: 'Going by your path, you are eligible. If you are refused anyway, challenge it quickly.',
       action: 'See my aid',
     },
   },
@@ -74,7 +86,7 @@ export const plan: typeof french.plan = {
   draftCount_other: '{{count}} drafts',
   recordHint: 'Path, credits and articles',
   refusalTitle: 'I have been refused',
-  refusalHint: 'Your time limit and the right answer',
+  refusalHint: 'Your time limit and the right remedy',
   refusalCount_one: '{{count}} open case',
   refusalCount_other: '{{count}} open cases',
   contactsHint: 'Free support and advice',

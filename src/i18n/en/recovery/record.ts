@@ -55,6 +55,7 @@ export const document: typeof french.document = {
   dueAt: 'End of {{year}} (enrolment {{number}})',
   upcoming: 'Not due yet',
   subjects: 'Teaching units {{year}}',
+  unknownResult: 'Not entered',
   subjectStatus: { planned: 'To be sat', passed: 'Passed', failed: 'Not passed', validated: 'Validated' },
   notices: 'Points for the institution to confirm',
   notice: {
@@ -72,6 +73,10 @@ export const document: typeof french.document = {
     gap_year: 'Years without a declared enrolment are not counted, subject to proof.',
     nationality_assumed: 'The result assumes EU nationality or assimilated status.',
     nationality_non_eu: 'Assimilated status would change this result.',
+    agregation_ending:
+      'The agrégation is being replaced by the master en enseignement section 5: a further enrolment may no longer be possible.',
+    entrance_exam_other_programme:
+      'Failed entrance exams bar funding in one programme; this result is for another programme.',
     veterinary_extension: 'The result assumes the extra enrolment provided for veterinary science.',
   },
   sources: 'Sources',

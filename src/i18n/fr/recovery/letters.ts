@@ -61,7 +61,8 @@ export const letters = {
   letterDate: 'Date de la lettre',
   decisionDate: 'Date du refus',
   appealSentDate: 'Date de ton recours interne',
-  prematureNotice: 'Trop tôt : attends {{responseDays}} jours après ton recours pour envoyer cette lettre.',
+  prematureNotice:
+    'Trop tôt : cette lettre doit être datée et envoyée au moins {{responseDays}} jours après ton recours.',
   weeklyHours: {
     label: 'Heures d’étude par semaine',
     hint: 'Facultatif. Ne promets que ce que tu tiendras.',
@@ -71,7 +72,11 @@ export const letters = {
     title: 'Je conteste ma non-finançabilité',
     hint: 'Sans cette mention, le Commissaire ne rend pas d’avis.',
     unsupported:
-      'Le calcul de Jalon ne te dit pas finançable pour cette année et ce cursus. La lettre ne le cite donc pas : explique toi-même l’erreur.',
+      'Jalon ne peut pas confirmer ta finançabilité pour cette année et ce cursus. La lettre ne cite donc pas son calcul : explique toi-même l’erreur.',
+  },
+  unanswered: {
+    title: 'Je n’ai reçu aucune réponse',
+    hint: 'Vérifie ton courrier et ta boîte mail étudiante.',
   },
   changeKind: {
     label: 'Ta demande',
@@ -83,7 +88,7 @@ export const letters = {
     },
   },
   truthNotice:
-    'N’écris que ce qui est vrai et que tu peux prouver : une fausse déclaration entraîne un refus d’inscription pendant trois ans.',
+    'N’écris que ce qui est vrai et que tu peux prouver : une fausse déclaration est une fraude, qui te ferme tous les établissements de la Fédération pendant plusieurs années.',
   groundsLabel: 'Ce qui a pesé sur tes études',
   grounds: {
     illness: { title: 'Santé', annex: 'Par exemple : certificat médical.' },

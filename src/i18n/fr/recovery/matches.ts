@@ -8,6 +8,8 @@ export const exemptions = {
   closed: 'Délai passé depuis le {{date}}',
   deadlineHint: 'Ta faculté peut clôturer plus tôt : vérifie son calendrier.',
   evidence: 'À rassembler',
+  trackRefusal: 'Suivre mon délai',
+  resumeLetter: 'Reprendre ma lettre',
   writeLetter: 'Écrire la lettre',
 };
 
@@ -19,7 +21,7 @@ export const aid = {
   possibleCount_other: 'aides possibles sur {{totalCount}}',
   totalCount_one: 'aide à passer en revue',
   totalCount_other: 'aides à passer en revue',
-  progress: 'Questions répondues : {{answeredCount}} sur {{totalCount}}',
+  progress: 'Réponses données : {{answeredCount}} sur {{totalCount}}',
   answer: 'Affiner avec quelques questions',
   editAnswers: 'Modifier mes réponses',
   notice: 'C’est l’organisme qui accorde l’aide qui décide. Les montants changent : vérifie-les à la source.',

@@ -18,9 +18,9 @@ export const plan = {
       action: 'Voir quoi réussir',
     },
     ask_jury: {
-      title: 'Ton jury peut t’accorder un an',
+      title: 'Ton jury peut t’accorder une exception',
       message:
-        'Il doit examiner ton cas, mais reste libre de sa décision. Remets-lui tes justificatifs avant la délibération.',
+        'Il doit examiner ton cas, mais reste libre : remets-lui tes justificatifs avant la délibération. S’il refuse, demande une dérogation. Les inscriptions ferment le {{date}}, parfois plus tôt.',
       action: 'Préparer mon dossier',
     },
     check_nationality: {
@@ -29,10 +29,16 @@ export const plan = {
         'Ton séjour ou ta situation familiale peut t’assimiler à un étudiant européen. Pose la question à ton établissement.',
       action: 'Revoir ma réponse',
     },
+    ask_about_agregation: {
+      title: 'Contacte ton établissement',
+      message:
+        'L’agrégation disparaît : une nouvelle inscription pourrait ne plus être possible, même par dérogation. Demande comment terminer ta formation.',
+      action: 'Voir à qui parler',
+    },
     reorient: {
       title: 'Un autre cursus reste possible',
       message:
-        'D’après ton parcours, une réorientation peut te garder finançable. Simule-la avant de demander une dérogation.',
+        'D’après ton parcours, une réorientation peut te garder finançable. Simule-la avant de demander une dérogation. Les inscriptions ferment le {{date}}, parfois plus tôt.',
       action: 'Simuler',
     },
     ask_derogation: {
@@ -50,13 +56,18 @@ export const plan = {
     prepare_next_year: {
       title: 'Prépare la prochaine rentrée',
       message:
-        'Il est trop tard pour t’inscrire cette année. Rassemble tes justificatifs et regarde les autres voies.',
+        'Pour la rentrée, demande une dérogation ou regarde les autres voies. Les inscriptions ferment le {{date}}, parfois plus tôt.',
       action: 'Voir mes pistes',
     },
-    check_aid: {
-      title: 'Rien d’urgent',
+    enrol: {
+      title: 'Inscris-toi à temps',
       message:
-        'D’après ton parcours, tu es finançable. Si on te refuse quand même, conteste vite. En attendant, vérifie tes aides.',
+        'D’après ton parcours, tu es finançable. Si ce n’est pas fait, demande ton inscription d’ici le {{date}}. En cas de refus, conteste vite.',
+      action: 'Voir les échéances',
+    },
+    check_aid: {
+      title: 'Vérifie tes aides',
+      message: 'D’après ton parcours, tu es finançable. Si on te refuse quand même, conteste vite.',
       action: 'Voir mes aides',
     },
   },
@@ -73,7 +84,7 @@ export const plan = {
   draftCount_other: '{{count}} brouillons',
   recordHint: 'Parcours, crédits et articles',
   refusalTitle: 'J’ai reçu un refus',
-  refusalHint: 'Ton délai et la bonne réponse',
+  refusalHint: 'Ton délai et le bon recours',
   refusalCount_one: '{{count}} démarche en cours',
   refusalCount_other: '{{count}} démarches en cours',
   contactsHint: 'Une écoute et des conseils gratuits',

@@ -53,6 +53,7 @@ export const document = {
   dueAt: 'Fin {{year}} (inscription n° {{number}})',
   upcoming: 'Pas encore exigée',
   subjects: 'Unités d’enseignement {{year}}',
+  unknownResult: 'Non renseigné',
   subjectStatus: { planned: 'À présenter', passed: 'Réussie', failed: 'Non réussie', validated: 'Validée' },
   notices: 'Points à confirmer par l’établissement',
   notice: {
@@ -73,6 +74,10 @@ export const document = {
     gap_year: 'Les années sans inscription déclarée ne sont pas comptées, sous réserve de preuve.',
     nationality_assumed: 'Le résultat suppose une nationalité de l’Union européenne ou un statut assimilé.',
     nationality_non_eu: 'Un statut assimilé modifierait ce résultat.',
+    agregation_ending:
+      'L’agrégation disparaît au profit du master en enseignement section 5 : une nouvelle inscription pourrait ne plus être possible.',
+    entrance_exam_other_programme:
+      'Des échecs à un concours ferment l’accès finançable à un cursus ; ce résultat vaut pour un autre cursus.',
     veterinary_extension: 'Le résultat suppose l’inscription supplémentaire prévue en sciences vétérinaires.',
   },
   sources: 'Sources',

@@ -32,7 +32,7 @@ export const refusals = {
       badge: 'Délai dépassé',
       title: 'Le délai semble dépassé',
       message:
-        'Jalon l’arrête au {{date}}, en comptant au plus court. Demande tout de suite à l’établissement s’il court encore.',
+        'En comptant au plus court, il a expiré le {{date}}. Demande tout de suite à l’établissement s’il court encore.',
     },
     appeal_sent: {
       badge: 'Envoyé',
@@ -54,13 +54,13 @@ export const refusals = {
     awaiting_notice_reply: {
       badge: 'En attente',
       title: 'L’établissement a jusqu’au {{date}}',
-      message: 'Sans décision à cette date, elle sera réputée positive.',
+      message: 'S’il ne décide rien d’ici là, ton recours sera réputé accepté.',
     },
     deemed_accepted: {
       badge: 'Réputé accepté',
       title: 'Le silence vaut accord',
       message:
-        'Si aucune décision n’est intervenue au {{date}}, elle est réputée positive. Demande à l’établissement de le confirmer par écrit et de t’inscrire.',
+        'Si aucune décision n’est intervenue au {{date}}, ton recours est réputé accepté. Demande à l’établissement de le confirmer par écrit et de t’inscrire.',
     },
     accepted: {
       badge: 'Accepté',
@@ -124,7 +124,7 @@ export const refusals = {
       date_required: 'Indique la date de la décision.',
       date_unreadable: 'Cette date n’est pas lisible.',
       time_limit_invalid: 'Indique un nombre entier de jours, de 1 à 365.',
-      future: 'Cette date n’est pas encore passée.',
+      future: 'Cette date est dans le futur.',
       before_decision: 'Le recours ne peut pas précéder la décision.',
       appeal_missing: 'Indique d’abord la date de ton recours.',
       notice_too_early:

@@ -3,7 +3,12 @@ import { copyKnownFields, findPeriodError, LETTER_KINDS } from '@/domain/recover
 import { splitLetterBlocks } from '@/domain/recovery/letter/layout';
 
 import { createAtRiskYears, createYears } from '../../../fixtures/paths';
-import { createStudentRecord, createYearSubjects, LETTER_FIELDS } from '../../../fixtures/recovery';
+import {
+  createStudentRecord,
+  createTenYears,
+  createYearSubjects,
+  LETTER_FIELDS,
+} from '../../../fixtures/recovery';
 import { createLetter } from '../../../support/factories';
 
 function compose(kind, fields, record = createStudentRecord(createAtRiskYears())) {
@@ -64,6 +69,48 @@ test('the plan lists the subjects that are not passed', () => {
   expect(body).not.toContain('Anglais');
 });
 
+test.each([
+  ['a subject without a result in a finished year', 20, 'Droit romain'],
+  ['a failed subject that the total of the year covers', 56, 'Économie politique'],
+])('the plan does not list %s', (_name, creditsEarned, subjectName) => {
+  const years = createYears([creditsEarned]);
+  const record = createStudentRecord(years, { subjects: createYearSubjects(years[0]) });
+  expect(compose('derogation', LETTER_FIELDS, record)).not.toContain(subjectName);
+});
+
+test.each([
+  ['hiver 2025', 'mars 2026'],
+  ['mars 2026', 'février 2026'],
+])('the invalid period from %j to %j is a placeholder', (start, end) => {
+  const body = compose('derogation', { ...LETTER_FIELDS, 'work.start': start, 'work.end': end });
+  expect(listPlaceholders(body)).toEqual(['[période]']);
+});
+
+test.each([
+  ['2027-09-30', false],
+  ['2027-10-01', true],
+])('a dérogation dated %s asks for a late enrolment: %s', (letterDate, expected) => {
+  const body = compose('derogation', { ...LETTER_FIELDS, letterDate });
+  expect(/inscription tardive .*art\. 101, al\. 1er/.test(body)).toBe(expected);
+});
+
+test.each([
+  ['2027-09-30', /dans le cursus \[nouveau cursus\]\./],
+  ['2027-10-31', /demande de modification d’inscription[^]*art\. 101, al\. 2/],
+  ['2027-11-01', /demande de réorientation[^]*art\. 102, § 8/],
+])('a change of programme dated %s matches %s', (letterDate, expected) => {
+  const fields = { ...LETTER_FIELDS, changeKind: 'reorient', letterDate };
+  expect(compose('programme_change', fields)).toMatch(expected);
+});
+
+test.each([
+  ['yes', true],
+  [undefined, false],
+])('a formal notice with isUnanswered %s states the silence: %s', (isUnanswered, expected) => {
+  const body = compose('formal_notice', { ...LETTER_FIELDS, isUnanswered });
+  expect(body.includes('aucune décision ne m’a été notifiée')).toBe(expected);
+});
+
 describe('an internal appeal', () => {
   const contested = { ...LETTER_FIELDS, contestsStatus: 'yes' };
   const eligibleRecord = createStudentRecord(
@@ -79,10 +126,31 @@ describe('an internal appeal', () => {
     );
   });
 
+  test('counts the earlier years only when the path already holds the refused year', () => {
+    const record = createStudentRecord(createAtRiskYears());
+    const body = compose('internal_appeal', { ...contested, academicYear: '2026-2027' }, record);
+    expect(body).toContain('une seule inscription entre en ligne de compte');
+  });
+
+  test('cites the paragraph of each kind of extra enrolment', () => {
+    const fields = { ...contested, programme: 'Sciences du travail' };
+    const body = compose('internal_appeal', fields, createStudentRecord(createTenYears()));
+    expect(body).toMatch(/2 inscriptions supplémentaires \([^)]*§ 5, al\. 1er[^)]*§ 5, al\. 3\)/);
+  });
+
   test.each([
     ['the student does not contest', LETTER_FIELDS, eligibleRecord],
     ['the verdict is not eligible', contested, createStudentRecord(createYears([10, 10]))],
-    ['the verdict is for another year', { ...contested, academicYear: '2026-2027' }, eligibleRecord],
+    [
+      'only a later year made the student eligible',
+      { ...contested, academicYear: '2026-2027' },
+      createStudentRecord(createYears([0, 60])),
+    ],
+    [
+      'the earlier years are a bachelor’s that shares the name of the refused master',
+      { ...contested, academicYear: '2026-2027' },
+      createStudentRecord(createYears([60, 60, 50, { cycle: 'master', programmeCredits: 120 }])),
+    ],
     ['the verdict is for another programme', { ...contested, programme: 'Histoire' }, eligibleRecord],
   ])('claims no eligibility when %s', (_name, fields, record) => {
     expect(compose('internal_appeal', fields, record)).not.toMatch(/décompte|être finançable/);
@@ -108,9 +176,11 @@ test.each([
 });
 
 test('copyKnownFields copies the addressee only within one refusal, and never a circumstance', () => {
-  const letters = [createLetter({ fields: { ...LETTER_FIELDS, refusalId: 'first' } })];
-  expect(copyKnownFields(letters, 'first')).toMatchObject({ institution: LETTER_FIELDS.institution });
-  expect(Object.keys(copyKnownFields(letters, 'second'))).toEqual([
+  const letters = [
+    createLetter({ kind: 'internal_appeal', fields: { ...LETTER_FIELDS, refusalId: 'first' } }),
+  ];
+  expect(copyKnownFields(letters, { id: 'first' })).toMatchObject({ institution: LETTER_FIELDS.institution });
+  expect(Object.keys(copyKnownFields(letters, { id: 'second' }))).toEqual([
     'senderName',
     'senderAddress',
     'senderContact',
