@@ -18,7 +18,7 @@ export const letters: typeof french.letters = {
   previous: 'Previous',
   steps: {
     sender: 'Who is writing?',
-    request: 'What do you ask?',
+    request: 'Your request',
     circumstances: 'What happened?',
     plan: 'What now?',
     annexes: 'What do you attach?',
@@ -78,7 +78,7 @@ export const letters: typeof french.letters = {
   },
   unanswered: { title: 'I have received no answer', hint: 'Check your post and your student mailbox.' },
   changeKind: {
-    label: 'Your request',
+    label: 'What you want to do',
     reorient: { title: 'Reorient', hint: 'In block 1, to another programme' },
     lighten_term: { title: 'Lighten the second term', hint: 'In block 1, with the jury' },
     lighten_grounds: { title: 'Lighten on proven grounds', hint: 'Exceptionally, with evidence' },

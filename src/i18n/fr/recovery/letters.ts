@@ -16,7 +16,7 @@ export const letters = {
   previous: 'Précédent',
   steps: {
     sender: 'Qui écrit ?',
-    request: 'Que demandes-tu ?',
+    request: 'Ta demande',
     circumstances: 'Que s’est-il passé ?',
     plan: 'Et maintenant ?',
     annexes: 'Que joins-tu ?',
@@ -79,7 +79,7 @@ export const letters = {
     hint: 'Vérifie ton courrier et ta boîte mail étudiante.',
   },
   changeKind: {
-    label: 'Ta demande',
+    label: 'Ce que tu veux faire',
     reorient: { title: 'Me réorienter', hint: 'En bloc 1, vers un autre cursus' },
     lighten_term: { title: 'Alléger le deuxième quadrimestre', hint: 'En bloc 1, avec le jury' },
     lighten_grounds: {
