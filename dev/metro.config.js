@@ -8,7 +8,6 @@ config.watchFolders = ['src', 'assets', 'node_modules'].map((directory) => path.
 
 module.exports = withNativeWind(config, {
   input: path.join(appRoot, 'src/theme/global.css'),
-  configPath: path.join(appRoot, 'tailwind.config.ts'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

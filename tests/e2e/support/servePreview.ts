@@ -11,13 +11,13 @@ import { PROJECT_DIRECTORY } from '../../../dev/serverCommands';
 export default async function servePreview() {
   if (process.env.PREVIEW_URL) return;
 
-  const outputDirectory = path.join(PROJECT_DIRECTORY, 'dev/dist');
-  execFileSync('npx', ['expo', 'export', 'dev', '--platform', 'web', '--output-dir', 'dist'], {
-    cwd: PROJECT_DIRECTORY,
+  const devDirectory = path.join(PROJECT_DIRECTORY, 'dev');
+  execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
+    cwd: devDirectory,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
   });
 
-  const server = createServer(sirv(outputDirectory, { single: true })).listen(0, '127.0.0.1');
+  const server = createServer(sirv(path.join(devDirectory, 'dist'), { single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   process.env.PREVIEW_URL = `http://127.0.0.1:${server.address().port}`;
   return () => server.close();
