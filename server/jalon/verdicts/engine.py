@@ -17,6 +17,8 @@ logger = logging.getLogger(__name__)
 
 ENGINE_PATH = Path(__file__).parents[2] / "engine" / "dist" / "engine.cjs"
 ENGINE_TIMEOUT_SECONDS = 30
+# The process is too short-lived to repay the optimising compiler, which doubles its CPU time.
+NODE_COMMAND = ["node", "--no-opt"]
 
 _RESULTS_ADAPTER = TypeAdapter(list[VerdictResult])
 
@@ -39,7 +41,7 @@ async def run_engine(
     header = json.dumps({"currentDate": current_date.isoformat(), "ruleSets": rule_sets})
     process = await asyncio.to_thread(
         subprocess.run,
-        ["node", str(ENGINE_PATH)],
+        [*NODE_COMMAND, str(ENGINE_PATH)],
         input="\n".join([header, *paths]).encode(),
         stdout=subprocess.PIPE,
         timeout=ENGINE_TIMEOUT_SECONDS,

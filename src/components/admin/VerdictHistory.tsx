@@ -27,7 +27,7 @@ function HistoryRow({ verdict }: { verdict: StoredVerdict }): ReactNode {
         <StatusBadge status={status} size="small" />
         {creditsRequired > 0 && (
           <Text weight="semibold">
-            {t('verdictHistory.credits', { creditsCounted, count: creditsRequired })}
+            {t('verdictHistory.credits', { count: creditsCounted, required: creditsRequired })}
           </Text>
         )}
       </View>

@@ -105,7 +105,7 @@ test('the explanation lists stored verdicts newest first, and older ones on requ
   );
   const app = await renderStudent({ verdict, path: 'why' });
   const listFigures = () =>
-    screen.getAllByText(/^\d+ \/ 60 credits$/).map(({ props }) => parseInt(props.children));
+    screen.getAllByText(/^\d+ credits · 60 required$/).map(({ props }) => parseInt(props.children));
 
   expect(listFigures()).toEqual([40, 30, 20]);
   await app.user.press(screen.getByRole('button', { name: 'Show older verdicts' }));

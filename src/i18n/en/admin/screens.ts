@@ -147,8 +147,8 @@ export const screens: typeof french = {
   verdictHistory: {
     title: 'Your verdict history',
     empty: 'Each change in your verdict will be listed here, once your path has synced.',
-    credits_one: '{{creditsCounted}} / {{count}} credit',
-    credits_other: '{{creditsCounted}} / {{count}} credits',
+    credits_one: '{{count}} credit · {{required}} required',
+    credits_other: '{{count}} credits · {{required}} required',
     newRules: 'New rules: {{note}}',
     details: '{{date}} · for {{targetYear}} · rules v{{version}}',
     showMore: 'Show older verdicts',

@@ -146,8 +146,8 @@ export const screens = {
   verdictHistory: {
     title: 'Historique de ton verdict',
     empty: 'Chaque changement de ton verdict s’inscrira ici, une fois ton parcours synchronisé.',
-    credits_one: '{{creditsCounted}} / {{count}} crédit',
-    credits_other: '{{creditsCounted}} / {{count}} crédits',
+    credits_one: '{{count}} crédit · {{required}} requis',
+    credits_other: '{{count}} crédits · {{required}} requis',
     newRules: 'Nouvelles règles : {{note}}',
     details: '{{date}} · pour {{targetYear}} · règles v{{version}}',
     showMore: 'Voir les plus anciens',
