@@ -50,13 +50,18 @@ function deleteDescendants(account: Account, parent: Change): void {
   }
 }
 
-function applyChange(account: Account, change: Change, now: number): PushResult {
-  const { type, id } = change;
-  const [outcome, reason] = decideOutcome(account, change, now);
-  if (outcome !== 'applied') return { type, id, outcome, reason, record: findChange(account, change) };
-  storeChange(account, change);
-  if (change.data === null) deleteDescendants(account, change);
-  return { type, id, outcome, reason, record: null };
+function applyChanges(account: Account, changes: Change[], now: number): PushResult[] {
+  const decisions = changes.map((change) => {
+    const [outcome, reason] = decideOutcome(account, change, now);
+    if (outcome === 'applied') storeChange(account, change);
+    if (outcome === 'applied' && change.data === null) deleteDescendants(account, change);
+    return { type: change.type, id: change.id, outcome, reason };
+  });
+  // A returned copy is the version that the whole batch leaves.
+  return decisions.map((decision) => ({
+    ...decision,
+    record: decision.outcome === 'applied' ? null : findChange(account, decision),
+  }));
 }
 
 function createLimitResponse(account: Account, results: PushResult[]): Response {
@@ -102,7 +107,7 @@ export function createSyncRoutes(state: ServerState): Route[] {
         if (changes.length > MAX_BATCH_SIZE) return createErrorResponse(422, 'validation_failed');
 
         const draft = { ...account, rows: new Map(account.rows) };
-        const results = changes.map((change) => applyChange(draft, change, state.now()));
+        const results = applyChanges(draft, changes, state.now());
         if (draft.rows.size > state.maxRecordCount) return createLimitResponse(account, results);
         Object.assign(account, draft);
         if (results.some(({ outcome }) => outcome === 'applied')) {

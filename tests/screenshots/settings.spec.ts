@@ -110,3 +110,16 @@ test('first launch', async ({ page, openApp, capture, t }) => {
   await expect(page.getByText(t('settings:gate.updateRequired.title'))).toBeVisible();
   await capture('settings-gate-update');
 });
+
+test('unreadable device-only data', async ({ page, openApp, capture, t }) => {
+  const { user } = await openApp({ records, path: '/settings' });
+  await expect(page.getByText(t('settings:sync.state.saved.title'))).toBeVisible();
+  await page.addInitScript((prefix) => {
+    for (const key of ['unsentReports', 'reminderSettings'])
+      localStorage.setItem(`${prefix}value/${key}`, '[{');
+    localStorage.removeItem(`${prefix}index`);
+  }, `user/${user.id}/`);
+  await page.goto(process.env.PREVIEW_URL);
+  await expect(page.getByText(t('settings:unreadable.title'))).toBeVisible();
+  await capture('settings-unreadable');
+});

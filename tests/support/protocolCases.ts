@@ -120,6 +120,12 @@ export const PROTOCOL_CASES = {
     await client.push(createDeletion(year));
     assert.deepEqual(await client.findChange(subject), createDeletion(subject, PAST + 51));
   },
+  async "a superseded deletion returns the tombstone left by its parent's deletion"(client) {
+    const { year, subject } = createTree();
+    await client.push(year, editChange(subject, {}, PAST + 20));
+    const [result] = await client.push(createDeletion(subject), createDeletion(year));
+    assertResult(result, subject, 'superseded', { record: createDeletion(subject, PAST + 21) });
+  },
   async 'a session outlives its subject'(client) {
     const { year, subject } = createTree();
     const session = createUpsert('session', createStudySession({ subjectId: subject.id }));

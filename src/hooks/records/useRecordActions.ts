@@ -12,7 +12,7 @@ export function useRecordActions(): RecordActions {
     () => ({
       saveRecord: (type, entity) => store.saveRecord(type, entity),
       saveRecords: (entities) => store.saveRecords(entities),
-      deleteRecord: (type, id) => store.deleteRecord(type, id),
+      deleteRecord: (type, id, updatedEntities) => store.deleteRecord(type, id, updatedEntities),
     }),
     [store],
   );

@@ -116,21 +116,19 @@ export class RecordStore {
 
   /** Writes all entities in one storage operation. A function is evaluated after every earlier write. */
   saveRecords(entities: TypedEntity[] | (() => TypedEntity[])): Promise<void> {
-    return this.writeEdits(() =>
-      (Array.isArray(entities) ? entities : entities()).flatMap(({ type, entity }) => {
-        const currentEntity = this.getStoredRecord({ type, id: entity.id })?.entity;
-        // A new stamp on unchanged content would override a real edit from another device.
-        const isUnchanged = replaceEqualDeep(currentEntity, entity) === currentEntity;
-        return isUnchanged ? [] : [this.createEdit({ type, id: entity.id }, entity)];
-      }),
-    );
+    return this.writeEdits(() => this.createUpserts(Array.isArray(entities) ? entities : entities()));
   }
 
-  /** Leaves a tombstone for the record and for each of its descendants. */
-  deleteRecord(type: WritableRecordType, id: string): Promise<void> {
-    return this.writeEdits(() =>
-      [{ type, id }, ...this.listDescendants([id])].map((reference) => this.createEdit(reference, null)),
-    );
+  /**
+   * Leaves a tombstone for the record and for each of its descendants.
+   *
+   * `updatedEntities` are saved in the same storage operation, and must not be among those descendants.
+   */
+  deleteRecord(type: WritableRecordType, id: string, updatedEntities: TypedEntity[] = []): Promise<void> {
+    return this.writeEdits(() => [
+      ...this.createUpserts(updatedEntities),
+      ...[{ type, id }, ...this.listDescendants([id])].map((reference) => this.createEdit(reference, null)),
+    ]);
   }
 
   dismissRejection(reference: RecordReference): Promise<void> {
@@ -155,6 +153,15 @@ export class RecordStore {
   private async writeEdits(computeEdits: () => StoredRecord[]): Promise<void> {
     await this.writeRecords(computeEdits);
     this.editCount.set(this.editCount.get() + 1);
+  }
+
+  private createUpserts(entities: TypedEntity[]): StoredRecord[] {
+    return entities.flatMap(({ type, entity }) => {
+      const currentEntity = this.getStoredRecord({ type, id: entity.id })?.entity;
+      // A new stamp on unchanged content would override a real edit from another device.
+      const isUnchanged = replaceEqualDeep(currentEntity, entity) === currentEntity;
+      return isUnchanged ? [] : [this.createEdit({ type, id: entity.id }, entity)];
+    });
   }
 
   private createEdit({ type, id }: RecordReference, entity: Entity | null): StoredRecord {

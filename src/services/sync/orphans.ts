@@ -1,4 +1,4 @@
-import { getParentReference, type RecordReference } from '@/domain/records';
+import { getParentReference, type Change } from '@/domain/records';
 import type { RecordStore } from '@/services/storage/recordStore';
 import { toTypedEntity, type StoredRecord } from '@/services/storage/storedRecord';
 
@@ -22,30 +22,37 @@ export function flagOrphans(store: RecordStore, deferrals: Receipt[]): Promise<v
 }
 
 /**
- * Keeps the content of the records that this device's deletions remove although the student did not see them.
- *
- * A local deletion leaves no descendant, so any that is here now was pulled from another device since.
- * `serverTombstones` are the records that the server is known to have deleted.
+ * The records that the student did not see when deleting `parentIds`. A local deletion leaves no descendant,
+ * so any that is here was pulled from another device since.
  */
-export function flagUnseenDescendants(
-  store: RecordStore,
-  serverTombstones: RecordReference[],
-): Promise<void> {
-  return store.writeRecords(() => {
-    const deletedIds = serverTombstones
-      .filter((reference) => isPendingDeletion(store.getStoredRecord(reference)))
-      .map(({ id }) => id);
-    return store
-      .listDescendants(deletedIds)
-      .filter(({ syncState }) => syncState === 'synced')
-      .map((record) => ({
-        ...record,
-        syncState: 'rejected',
-        rejection: { reason: 'parent_deleted', entity: record.entity },
-      }));
-  });
+function listUnseenDescendants(store: RecordStore, parentIds: string[]): StoredRecord[] {
+  return store.listDescendants(parentIds).filter(({ syncState }) => syncState === 'synced');
 }
 
-function isPendingDeletion(record: StoredRecord | undefined): boolean {
-  return record?.syncState === 'pending' && record.entity === null;
+function flagRecord(record: StoredRecord): StoredRecord {
+  return { ...record, syncState: 'rejected', rejection: { reason: 'parent_deleted', entity: record.entity } };
+}
+
+/** Keeps the content of the unseen descendants that the server has removed with the deletions of a push. */
+export function flagPushedCascade(store: RecordStore, receipts: Receipt[]): Promise<void> {
+  const deletedIds = receipts
+    .filter(({ sentRecord }) => sentRecord.entity === null && findUneditedRecord(store, sentRecord))
+    // A deletion that loses is still carried out if an ancestor's deletion in the same batch wins.
+    .filter(({ result }) => result.outcome === 'applied' || result.record?.data === null)
+    .map(({ sentRecord }) => sentRecord.id);
+  return store.writeRecords(() => listUnseenDescendants(store, deletedIds).map(flagRecord));
+}
+
+/** Does the same when the response to that push was lost, and the descendants' tombstones arrive in a pull. */
+export function flagPulledCascade(store: RecordStore, changes: Change[]): Promise<void> {
+  const tombstoneIds = new Set(changes.filter(({ data }) => data === null).map(({ id }) => id));
+  return store.writeRecords(() => {
+    const pendingDeletions = store.listPendingRecords().filter(({ entity }) => entity === null);
+    return listUnseenDescendants(
+      store,
+      pendingDeletions.map(({ id }) => id),
+    )
+      .filter(({ id }) => tombstoneIds.has(id))
+      .map(flagRecord);
+  });
 }

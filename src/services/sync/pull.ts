@@ -5,17 +5,13 @@ import { NO_VERSION, type StoredRecord } from '@/services/storage/storedRecord';
 
 import { fromChange, type SyncDependencies } from './changes';
 import { INITIAL_CURSOR, readCheckpoint, updateCheckpoint } from './checkpoint';
-import { flagUnseenDescendants } from './orphans';
+import { flagPulledCascade } from './orphans';
 
 /** Differences below this come from network latency, and are not worth a storage write. */
 const OFFSET_TOLERANCE_MS = 1000;
 
 async function applyPulledChanges(store: RecordStore, changes: Change[]): Promise<void> {
-  // If the response to a deletion was lost, its tombstone is the first sign that it was applied.
-  await flagUnseenDescendants(
-    store,
-    changes.filter(({ data }) => data === null),
-  );
+  await flagPulledCascade(store, changes);
   await store.writeRecords(() =>
     changes.flatMap((change) => {
       const record = store.getStoredRecord(change);

@@ -5,17 +5,13 @@ import { createRefetchPlaceholder, getRecordKey, type StoredRecord } from '@/ser
 
 import { splitIntoBatches } from './batches';
 import { toChange, type SyncDependencies } from './changes';
-import { flagUnseenDescendants } from './orphans';
+import { flagPushedCascade } from './orphans';
 import { applyOutcome, findUneditedRecord, type Receipt } from './outcomes';
 
 interface PushSummary {
   deferrals: Receipt[];
   /** Set if the account is full. The new records stay pending, and the others have been sent. */
   limitError: ApiError | null;
-}
-
-function isAppliedDeletion({ sentRecord, result }: Receipt): boolean {
-  return sentRecord.entity === null && result.outcome === 'applied';
 }
 
 /** Returns the receipts of the deferred records. */
@@ -38,10 +34,7 @@ async function pushBatch({ api, store }: SyncDependencies, batch: StoredRecord[]
     const result = resultsByKey.get(getRecordKey(sentRecord));
     return result ? [{ sentRecord, result }] : [];
   });
-  await flagUnseenDescendants(
-    store,
-    receipts.filter(isAppliedDeletion).map(({ sentRecord }) => sentRecord),
-  );
+  await flagPushedCascade(store, receipts);
   await store.writeRecords(() =>
     receipts.flatMap(({ sentRecord, result }) => {
       const record = findUneditedRecord(store, sentRecord);

@@ -35,6 +35,7 @@ async function runScenario(steps) {
     skewsMs.map((_, index) => account.addDevice({ clock: { now: () => now + skewsMs[index] } })),
   );
   const savesById = new Map();
+  const deletedIds = new Set();
 
   for (const [stepIndex, step] of steps.entries()) {
     now += 1000;
@@ -56,7 +57,10 @@ async function runScenario(steps) {
     }
     if (action === 'edit' && target) await saveEntity(target);
     if (action === 'move' && target && parent) await saveEntity({ ...target, [parentField]: parent.id });
-    if (action === 'delete' && target) await store.deleteRecord(type, target.id);
+    if (action === 'delete' && target) {
+      for (const { id } of [target, ...store.listDescendants([target.id])]) deletedIds.add(id);
+      await store.deleteRecord(type, target.id);
+    }
     if (action === 'skew') skewsMs[deviceIndex] = step.skewMs;
     if (action === 'restart') devices[deviceIndex] = await devices[deviceIndex].restart();
     if (action === 'sync') {
@@ -70,7 +74,8 @@ async function runScenario(steps) {
     now += 1000;
     await device.sync();
   }
-  return { account, devices: await Promise.all(devices.map((device) => device.restart())), savesById };
+  const restartedDevices = await Promise.all(devices.map((device) => device.restart()));
+  return { account, devices: restartedDevices, savesById, deletedIds };
 }
 
 function assertForAllScenarios(actions, checkResult) {
@@ -91,6 +96,21 @@ test('three devices converge with the server under clock skew, lost responses an
         expect(sortById(store.list(type))).toEqual(sortById(account.listServerRecords(type)));
     }
   }));
+
+test('a record that no device deleted is on the server, or flagged with its content', () =>
+  assertForAllScenarios(
+    [...EDIT_ACTIONS, 'delete', 'skew'],
+    ({ account, devices, savesById, deletedIds }) => {
+      const keptEntities = [
+        ...TYPES.flatMap(account.listServerRecords),
+        ...devices.flatMap(({ store }) =>
+          store.listFlaggedRecords().map(({ rejection }) => rejection.entity),
+        ),
+      ];
+      const keptIds = new Set(keptEntities.map((entity) => entity?.id));
+      expect([...savesById.keys()].filter((id) => !deletedIds.has(id) && !keptIds.has(id))).toEqual([]);
+    },
+  ));
 
 test('without deletions, each record ends as the last save of one of the devices, whatever their clocks', () =>
   assertForAllScenarios([...EDIT_ACTIONS, 'skew'], ({ account, savesById }) => {

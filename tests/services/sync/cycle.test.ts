@@ -107,6 +107,14 @@ describe('order', () => {
     expect(account.listServerRecords('todo')).toEqual([todo]);
   });
 
+  test('a deletion and the edits that go with it take one storage write', async () => {
+    const editedYear = { ...year, creditsEarned: 5 };
+    const multiSet = jest.spyOn(phone.services.storage, 'multiSet');
+    await phone.store.deleteRecord('subject', subject.id, [{ type: 'year', entity: editedYear }]);
+    expect(multiSet).toHaveBeenCalledTimes(1);
+    expect([phone.store.list('year'), phone.store.list('subject')]).toEqual([[editedYear], []]);
+  });
+
   test('a deletion undone after its push restores the descendants', async () => {
     await phone.store.deleteRecord('year', year.id);
     await phone.sync();
@@ -158,12 +166,32 @@ describe('a deletion that takes records from another device', () => {
     ]);
   });
 
+  test("it is flagged when its subject's deletion loses but its year's wins", async () => {
+    await phone.store.deleteRecord('year', year.id);
+    await tablet.store.saveRecord('subject', { ...subject, name: 'Later' });
+    await addTodoOnTablet();
+    await phone.sync();
+    expect(listFlaggedEntities(phone)).toEqual([newTodo]);
+  });
+
   test('it is flagged even if the response to the deletion is lost', async () => {
     await phone.store.deleteRecord('year', year.id);
     await addTodoOnTablet();
     server.setFault('lostResponse', 'POST /sync');
     await expect(phone.sync()).rejects.toThrow();
     server.setFault(null);
+    await phone.sync();
+    expect(listFlaggedEntities(phone)).toEqual([newTodo]);
+  });
+
+  test('it is flagged if the response is lost and a later edit restores its subject', async () => {
+    await phone.store.deleteRecord('subject', subject.id);
+    await addTodoOnTablet();
+    server.setFault('lostResponse', 'POST /sync');
+    await expect(phone.sync()).rejects.toThrow();
+    server.setFault(null);
+    await tablet.store.saveRecord('subject', { ...subject, name: 'Later' });
+    await tablet.sync();
     await phone.sync();
     expect(listFlaggedEntities(phone)).toEqual([newTodo]);
   });
