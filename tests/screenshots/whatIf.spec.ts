@@ -1,5 +1,5 @@
 import { createAtRiskRecords } from '../fixtures/courses';
-import { createYears } from '../fixtures/paths';
+import { createTwoCycleYears, createYears } from '../fixtures/paths';
 import { toTypedEntities } from '../support/factories';
 import { expect, test } from './fixtures';
 
@@ -39,10 +39,18 @@ test('grades, the minimum, a saved simulation and the scenarios', async ({ page,
 
 test('no result makes the student eligible', async ({ page, openApp, capture, t }) => {
   const records = createAtRiskRecords();
-  Object.assign(records.subject[0], { status: 'failed', hasResit: false });
+  for (const subject of records.subject) Object.assign(subject, { status: 'failed', hasResit: false });
   await openApp({ records: toTypedEntities(records), path: '/what-if' });
   await pressButton(page, t('whatIf:minimum.open'));
   await capture('whatIf-minimum-unreachable');
+});
+
+test('a bachelor and a master in one year', async ({ page, openApp, capture, t }) => {
+  await openApp({ records: toTypedEntities({ year: createTwoCycleYears() }), path: '/what-if' });
+  await expect(page.getByText(t('whatIf:title')).last()).toBeVisible();
+  await capture('whatIf-two-cycles');
+  await pressButton(page, t('whatIf:scenarios.open'));
+  await capture('whatIf-two-cycles-scenarios');
 });
 
 test('final results', async ({ page, openApp, capture, t }) => {

@@ -4,32 +4,35 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { isPassedSubject, retainSubjectCredits } from '@/domain/planning/subjects';
+import { toStoredYear } from '@/domain/planning/storedCredits';
+import { isPassedSubject } from '@/domain/planning/subjects';
 import type { Subject, TypedEntity } from '@/domain/records';
 import { useDeleteWithUndo } from '@/hooks/courses/useDeleteWithUndo';
+import { usePathSummary } from '@/hooks/path/usePathSummary';
 import { useRecords } from '@/hooks/records/useRecords';
 
 export function DeleteSubjectButton({ subject }: { subject: Subject }): ReactNode {
   const { t } = useTranslation('courses');
   const navigation = useNavigation();
   const deleteWithUndo = useDeleteWithUndo();
-  const year = useRecords('year').find(({ id }) => id === subject.yearId);
+  const summary = usePathSummary().find(({ year }) => year.id === subject.yearId);
+  const otherSubjects = useRecords('subject').filter(({ id }) => id !== subject.id);
   const todos = useRecords('todo').filter(({ subjectId }) => subjectId === subject.id);
   const [isAskingCredits, setIsAskingCredits] = useState(false);
 
   function deleteSubject(keepsCredits: boolean): void {
-    const changedYears = keepsCredits && year ? [year] : [];
+    const changedYears = keepsCredits && summary ? [summary] : [];
     setIsAskingCredits(false);
     navigation.goBack();
     deleteWithUndo({
       record: { type: 'subject', entity: subject },
       message: t('subject.deleted'),
-      updatedRecords: changedYears.map((entity) => ({
+      updatedRecords: changedYears.map((entry) => ({
         type: 'year',
-        entity: retainSubjectCredits(subject, entity),
+        entity: toStoredYear(entry, otherSubjects),
       })),
       restoredRecords: [
-        ...changedYears.map((entity): TypedEntity => ({ type: 'year', entity })),
+        ...changedYears.map(({ year }): TypedEntity => ({ type: 'year', entity: year })),
         ...todos.map((entity): TypedEntity => ({ type: 'todo', entity })),
       ],
     });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,8 @@ import type { BlockSelection } from '@/hooks/courses/useCourseImport';
 const EXCERPT_LENGTH = 60;
 const LIMITS = { min: MIN_SUBJECT_CREDITS, max: MAX_SUBJECT_CREDITS, maxLength: MAX_SUBJECT_NAME_LENGTH };
 
-function SkippedLineRow({ lineNumber, text, reason }: SkippedLine): ReactNode {
+// The rows are memoised on plain values, so that a keystroke renders only the line that it changes.
+const SkippedLineRow = memo(function SkippedLineRow({ lineNumber, text, reason }: SkippedLine): ReactNode {
   const { t } = useTranslation('courses');
   const excerpt = text.length > EXCERPT_LENGTH ? `${text.slice(0, EXCERPT_LENGTH)}…` : text;
   return (
@@ -26,43 +27,50 @@ function SkippedLineRow({ lineNumber, text, reason }: SkippedLine): ReactNode {
       subtitle={t(`import.reason.${reason}`, LIMITS)}
     />
   );
+});
+
+interface CourseRowProps extends ParsedCourse {
+  /** Both are undefined unless the student has to say which courses belong to `block`. */
+  block?: BlockSelection['block'];
+  onSelect?: BlockSelection['setSelected'];
+  isInBlock: boolean;
 }
 
-function CourseRow({
-  course,
-  blockSelection,
-}: {
-  course: ParsedCourse;
-  blockSelection: BlockSelection | null;
-}): ReactNode {
+const CourseRow = memo(function CourseRow({
+  name,
+  credits,
+  examDate,
+  block,
+  isInBlock,
+  onSelect,
+}: CourseRowProps): ReactNode {
   const { t } = useTranslation(['courses', 'common']);
   const { formatDate } = useFormatters();
-  const isInBlock = blockSelection?.isSelected(course) ?? false;
   const subtitle = [
-    t('common:credits', { count: course.credits }),
-    course.examDate && formatDate(course.examDate),
-    isInBlock && blockSelection && t(`block.${blockSelection.block}`),
+    t('common:credits', { count: credits }),
+    examDate && formatDate(examDate),
+    isInBlock && block && t(`block.${block}`),
   ]
     .filter(Boolean)
     .join(' · ');
-  if (!blockSelection) {
+  if (!onSelect) {
     return (
       <ListRow
         leading={<Icon name="checkmark-circle" size={22} color="eligible" />}
-        title={course.name}
+        title={name}
         subtitle={subtitle}
       />
     );
   }
   return (
     <SwitchRow
-      title={course.name}
+      title={name}
       subtitle={subtitle}
       value={isInBlock}
-      onChange={(value) => blockSelection.setSelected(course, value)}
+      onChange={(value) => onSelect(name, value)}
     />
   );
-}
+});
 
 interface ImportPreviewProps {
   courseList: CourseList;
@@ -100,7 +108,13 @@ export function ImportPreview({
           })}
         >
           {courses.map((course) => (
-            <CourseRow key={course.name} course={course} blockSelection={blockSelection} />
+            <CourseRow
+              key={course.name}
+              {...course}
+              block={blockSelection?.block}
+              isInBlock={blockSelection?.selectedNames.includes(course.name) ?? false}
+              onSelect={blockSelection?.setSelected}
+            />
           ))}
         </ListGroup>
       )}

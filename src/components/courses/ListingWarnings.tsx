@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { YearSummary } from '@/domain/eligibility';
 import { listExceededCapacities } from '@/domain/planning/listing';
-import { countOverlappingCredits } from '@/domain/planning/subjects';
+import { countOverlappingCredits } from '@/domain/planning/storedCredits';
 import { useCurrentYears } from '@/hooks/courses/useCurrentYears';
 import { useRecords } from '@/hooks/records/useRecords';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
@@ -37,6 +37,6 @@ function ListingWarning({ summary }: { summary: YearSummary }): ReactNode {
 }
 
 /** Shown when the subjects contradict the year that they belong to. */
-export function ListingWarnings(): ReactNode {
+export const ListingWarnings = memo(function ListingWarnings(): ReactNode {
   return useCurrentYears().map((summary) => <ListingWarning key={summary.year.id} summary={summary} />);
-}
+});

@@ -7,11 +7,13 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Rollover } from '@/domain/planning/rollover';
 import type { RolloverForm } from '@/hooks/courses/useRolloverForm';
+import { useUnitName } from '@/hooks/whatIf/useUnitName';
 
 import { IntegerField } from './IntegerField';
 
 export function RolloverResults({ rollover, form }: { rollover: Rollover; form: RolloverForm }): ReactNode {
-  const { t } = useTranslation(['courses', 'whatIf', 'common']);
+  const { t } = useTranslation(['courses', 'common']);
+  const getUnitName = useUnitName();
   const { units, pastLabel } = rollover;
   const { earnedCredits } = form;
   const subjects = units.flatMap(({ subject }) => subject ?? []);
@@ -49,15 +51,15 @@ export function RolloverResults({ rollover, form }: { rollover: Rollover; form: 
       {unlistedUnits.length > 0 && (
         <SectionTitle>{t('rollover.unlistedResults', { year: pastLabel })}</SectionTitle>
       )}
-      {unlistedUnits.map(({ key, credits, curriculumBlock }) => (
+      {unlistedUnits.map((unit) => (
         <IntegerField
-          key={key}
-          label={t(`whatIf:unlisted.${curriculumBlock}`)}
-          subtitle={t('rollover.unlistedMax', { credits: t('common:credits', { count: credits }) })}
+          key={unit.key}
+          label={getUnitName(unit)}
+          subtitle={t('rollover.unlistedMax', { credits: t('common:credits', { count: unit.credits }) })}
           min={0}
-          max={credits}
-          value={earnedCredits[key] ?? 0}
-          onChange={(value) => setEarnedCredits(key, value)}
+          max={unit.credits}
+          value={earnedCredits[unit.key] ?? 0}
+          onChange={(value) => setEarnedCredits(unit.key, value)}
         />
       ))}
       {form.closedYears.map(({ year, creditsEarned }) => (

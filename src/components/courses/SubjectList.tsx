@@ -26,7 +26,7 @@ export function SubjectList(): ReactNode {
     return (
       <SubjectTile
         key={id}
-        workload={workload}
+        {...workload}
         openTodoCount={openTodos.filter(({ subjectId }) => subjectId === id).length}
         isRequired={priorities.some(({ subject, isRequired }) => isRequired && subject.id === id)}
       />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,13 +13,17 @@ import { getSubjectColor } from '@/theme/color';
 import { StudyProgressBar } from './StudyProgressBar';
 import { SubjectBadge } from './SubjectBadge';
 
-interface SubjectTileProps {
-  workload: SubjectWorkload;
+interface SubjectTileProps extends SubjectWorkload {
   openTodoCount: number;
   isRequired: boolean;
 }
 
-export function SubjectTile({ workload, openTodoCount, isRequired }: SubjectTileProps): ReactNode {
+/** Memoised on the fields of its workload, so that a change to one subject renders one tile. */
+export const SubjectTile = memo(function SubjectTile({
+  openTodoCount,
+  isRequired,
+  ...workload
+}: SubjectTileProps): ReactNode {
   const { t } = useTranslation(['courses', 'common']);
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
@@ -67,4 +71,4 @@ export function SubjectTile({ workload, openTodoCount, isRequired }: SubjectTile
       )}
     </Tile>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,11 +16,13 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** False when the content is a virtualised list, which scrolls and pads itself. */
   isScrollable?: boolean;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 export function Screen({
   footer,
   isScrollable = true,
+  onScroll,
   children,
   ...headerProps
 }: PropsWithChildren<ScreenProps>): ReactNode {
@@ -38,6 +40,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + 2 * SCREEN_MARGIN}
           keyboardShouldPersistTaps="handled"
+          onScroll={onScroll}
           contentContainerStyle={styles.content}
         >
           <View className="grow gap-3 px-4 pb-4">{children}</View>

@@ -8,6 +8,7 @@ import { getParameter } from '@/domain/eligibility';
 import { isPassingGrade, parseGrade, type OpenUnit } from '@/domain/planning/projection';
 import { useDescribeCredits } from '@/hooks/courses/useDescribeCredits';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
+import { useUnitName } from '@/hooks/whatIf/useUnitName';
 
 import { UnitDot } from './UnitDot';
 
@@ -26,7 +27,7 @@ export const GradeRow = memo(function GradeRow({ unit, text, onChange }: GradeRo
   const grade = parseGrade(text, ruleSet);
   // Without a grade, "+" gives the lowest pass and "−" the highest failure.
   const stepperValue = grade ?? getParameter(ruleSet, 'passGrade') - 0.5;
-  const name = unit.subject?.name ?? t(`unlisted.${unit.curriculumBlock}`);
+  const name = useUnitName()(unit);
   const label = t('grade', { name });
 
   return (

@@ -25,6 +25,9 @@ import { SaveSimulationSheet } from './SaveSimulationSheet';
 import { SettledSubjects } from './SettledSubjects';
 import { SimulationList } from './SimulationList';
 
+/** The scroll offset from which the card's own badge has left the screen. */
+const BADGE_SCROLL_OFFSET = 56;
+
 interface GradeSimulatorProps {
   verdict: Verdict;
   units: OpenUnit[];
@@ -49,6 +52,7 @@ export function GradeSimulator({ verdict, units, yearId }: GradeSimulatorProps):
     replaceGrades,
   } = useWhatIf(units);
   const [openSheet, setOpenSheet] = useState<'minimum' | 'save' | null>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const hasGrades = Object.keys(grades).length > 0;
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -68,7 +72,10 @@ export function GradeSimulator({ verdict, units, yearId }: GradeSimulatorProps):
       title={t('title')}
       overline={openedSimulation?.name}
       // The header does not scroll, so the result stays visible beside any row.
-      actions={hasGrades && !hasLargeText && <StatusBadge status={projected.status} size="small" />}
+      actions={
+        hasGrades && isScrolled && !hasLargeText && <StatusBadge status={projected.status} size="small" />
+      }
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > BADGE_SCROLL_OFFSET)}
       footer={
         <Button
           label={t('simulations.save')}
@@ -99,7 +106,7 @@ export function GradeSimulator({ verdict, units, yearId }: GradeSimulatorProps):
       <SettledSubjects />
       <SimulationList onOpen={replaceGrades} />
       {openSheet === 'minimum' && (
-        <MinimumSheet targetYear={verdict.targetYear} onApply={applyMinimum} onClose={closeSheet} />
+        <MinimumSheet verdict={verdict} onApply={applyMinimum} onClose={closeSheet} />
       )}
       {openSheet === 'save' && (
         <SaveSimulationSheet

@@ -10,17 +10,21 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Disclaimer } from '@/components/verdict/Disclaimer';
+import type { Verdict } from '@/domain/eligibility';
+import { describeNeed } from '@/domain/eligibility/wording';
 import { findMinimumToPass, type MinimumToPass } from '@/domain/planning/minimumToPass';
 import type { OpenUnit } from '@/domain/planning/projection';
 import { useDescribeCredits } from '@/hooks/courses/useDescribeCredits';
 import { usePlanningInput } from '@/hooks/courses/usePlanningInput';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
+import { useUnitName } from '@/hooks/whatIf/useUnitName';
 
 import { UnitDot } from './UnitDot';
 
 function MinimumUnits({ minimum, year }: { minimum: MinimumToPass; year: string }): ReactNode {
   const { t } = useTranslation(['whatIf', 'common']);
   const describeCredits = useDescribeCredits();
+  const getUnitName = useUnitName();
   return (
     <>
       <View accessible className="px-1">
@@ -32,7 +36,7 @@ function MinimumUnits({ minimum, year }: { minimum: MinimumToPass; year: string 
           <ListRow
             key={unit.key}
             leading={<UnitDot unit={unit} />}
-            title={unit.subject?.name ?? t(`unlisted.${unit.curriculumBlock}`)}
+            title={getUnitName(unit)}
             subtitle={
               unit.subject
                 ? describeCredits(unit)
@@ -49,13 +53,15 @@ function MinimumUnits({ minimum, year }: { minimum: MinimumToPass; year: string 
 }
 
 interface MinimumSheetProps {
-  targetYear: string;
+  verdict: Verdict;
   onApply: (passedUnits: OpenUnit[]) => void;
   onClose: () => void;
 }
 
-export function MinimumSheet({ targetYear: year, onApply, onClose }: MinimumSheetProps): ReactNode {
+export function MinimumSheet({ verdict, onApply, onClose }: MinimumSheetProps): ReactNode {
   const { t } = useTranslation('whatIf');
+  const { t: tVerdict } = useTranslation('verdict');
+  const year = verdict.targetYear;
   const navigation = useNavigation();
   const input = usePlanningInput();
   const ruleSet = useRuleSet();
@@ -75,7 +81,16 @@ export function MinimumSheet({ targetYear: year, onApply, onClose }: MinimumShee
 
   return (
     <Sheet isOpen title={t('minimum.title')} onClose={onClose} footer={renderAction()}>
-      {!minimum && <Notice icon="compass-outline" message={t('minimum.unreachable', { year })} />}
+      {!minimum && (
+        <Notice
+          icon="compass-outline"
+          message={
+            verdict.reason === 'jury_decision'
+              ? describeNeed(verdict, tVerdict)
+              : t('minimum.unreachable', { year })
+          }
+        />
+      )}
       {minimum?.credits === 0 && (
         <Notice icon="checkmark-circle" tone="eligible" message={t('minimum.eligible', { year })} />
       )}

@@ -24,10 +24,11 @@ interface ProjectionCardProps {
 export function ProjectionCard({ current, projected, hasGrades }: ProjectionCardProps): ReactNode {
   const { t } = useTranslation('whatIf');
   const { t: tVerdict } = useTranslation('verdict');
+  const { t: tPath } = useTranslation('path');
   const { fills } = useTheme();
   const passGrade = getParameter(useRuleSet(), 'passGrade');
   const { tone } = STATUS_STYLES[projected.status];
-  const { milestone } = projected;
+  const { milestone, programme, otherCycleVerdict } = projected;
   const scope = milestone?.scope ?? 'total';
   const gainedCredits = countGainedCredits(current, projected);
 
@@ -52,6 +53,7 @@ export function ProjectionCard({ current, projected, hasGrades }: ProjectionCard
             </View>
             <Text variant="caption" color="onSurfaceVariant" className="-mt-1">
               {tVerdict(`unit.${scope}`, { count: milestone.creditsRequired })}
+              {otherCycleVerdict && programme && ` · ${tPath(`cycle.${programme.cycle}`)}`}
             </Text>
           </View>
           <ProgressBar

@@ -49,7 +49,9 @@ export function ReorientCard({
         </StepperTile>
       )}
       <Text variant="caption" color="onSurfaceVariant">
-        {t('scenarios.reorient.note', { count: programme.programmeCredits })}
+        {t(`scenarios.reorient.${scenario.isThisYear ? 'thisYearNote' : 'nextYearNote'}`, {
+          count: programme.programmeCredits,
+        })}
       </Text>
     </ScenarioCard>
   );

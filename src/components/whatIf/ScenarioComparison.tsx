@@ -5,14 +5,16 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { STATUS_STYLES } from '@/components/verdict/statusStyles';
-import type { ScenarioOutcome } from '@/domain/planning/scenarios';
+import { listScenarioNotices, type ScenarioOutcome } from '@/domain/planning/scenarios';
 import { useHasLargeText } from '@/hooks/app/useHasLargeText';
+import { useVerdict } from '@/hooks/verdict/useVerdict';
 
 export type ScenarioKind = 'stay' | 'lighten' | 'reorient';
 
 function ScenarioColumn({ kind, outcome }: { kind: ScenarioKind; outcome: ScenarioOutcome }): ReactNode {
   const { t } = useTranslation(['whatIf', 'verdict']);
-  const { verdict, creditsToPass } = outcome;
+  const { verdict, requirement } = outcome;
+  const hasNotices = listScenarioNotices(verdict, useVerdict()).length > 0;
   const { tone, icon } = STATUS_STYLES[verdict.status];
   return (
     <View
@@ -26,14 +28,24 @@ function ScenarioColumn({ kind, outcome }: { kind: ScenarioKind; outcome: Scenar
       <Text variant="caption" weight="semibold" color={tone} className="text-center">
         {t(`verdict:status.${verdict.status}`)}
       </Text>
+      <Text variant="caption" color="onSurfaceVariant" className="-mt-1 text-center">
+        {t(
+          `scenarios.condition.${kind !== 'stay' && verdict.status === 'not_eligible' ? 'regardless' : kind}`,
+        )}
+      </Text>
       <Text variant="display" className="pt-1">
-        {creditsToPass ?? '–'}
+        {requirement?.credits ?? '–'}
       </Text>
       <Text variant="caption" color="onSurfaceVariant" className="-mt-1 text-center">
-        {creditsToPass === null
-          ? t('scenarios.unreachable')
-          : t('scenarios.toPass', { count: creditsToPass })}
+        {requirement
+          ? t('scenarios.toPass', { count: requirement.credits, year: requirement.dueYear })
+          : t(verdict.reason === 'jury_decision' ? 'scenarios.juryDecides' : 'scenarios.unreachable')}
       </Text>
+      {hasNotices && (
+        <Text variant="caption" weight="semibold" color="atRisk" className="text-center">
+          {t('scenarios.toConfirm')}
+        </Text>
+      )}
     </View>
   );
 }

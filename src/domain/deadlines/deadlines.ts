@@ -1,5 +1,10 @@
 import type { PlainDate } from '@/domain/calendar/plainDate';
-import { getCurrentStartYear, isBlockOneUnfinished, type YearSummary } from '@/domain/eligibility';
+import {
+  formatAcademicYear,
+  getCurrentStartYear,
+  isBlockOneUnfinished,
+  type YearSummary,
+} from '@/domain/eligibility';
 import type { RuleSet } from '@/domain/records';
 
 type Deadline = RuleSet['deadlines'][number];
@@ -38,19 +43,28 @@ function getAudiences(
   };
 }
 
-/** The next occurrence of each deadline from `today` on, earliest first. `path` is sorted oldest first. */
+/**
+ * The next occurrence of each deadline from `today` on, earliest first. `path` is sorted oldest first.
+ * `unenrolledLabel` is an academic year in which the student said that they are not studying.
+ */
 export function listUpcomingDeadlines(
   path: readonly YearSummary[],
   today: PlainDate,
   ruleSet: RuleSet,
+  unenrolledLabel: string | null,
 ): UpcomingDeadline[] {
   const startYear = getCurrentStartYear(today, ruleSet);
   const audiences = getAudiences(path, startYear, ruleSet);
+  const isUnenrolled = audiences.not_enrolled && unenrolledLabel === formatAcademicYear(startYear);
   return ruleSet.deadlines
     .map((deadline) => {
       const currentDate = getDeadlineDate(deadline, startYear, ruleSet);
       const date = currentDate >= today ? currentDate : getDeadlineDate(deadline, startYear + 1, ruleSet);
-      return { ...deadline, date, isApplicable: audiences[deadline.audience] };
+      const isApplicable =
+        isUnenrolled && date === currentDate
+          ? deadline.audience === 'not_enrolled'
+          : audiences[deadline.audience];
+      return { ...deadline, date, isApplicable };
     })
     .sort((first, second) => first.date.localeCompare(second.date));
 }

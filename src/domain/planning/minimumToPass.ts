@@ -89,7 +89,9 @@ function findYearMinimum(
   const splits = listSplits(tables, totalCredits);
   const eligibleCount = findFirstIndex(splits, (split) => !isEligible(split));
   const split = selectPreferredSplit(splits.slice(0, eligibleCount));
-  return split ? [...split.block.units, ...split.other.units] : null;
+  if (!split) return null;
+  const selectedUnits = [...split.block.units, ...split.other.units];
+  return units.flatMap(({ key }) => selectedUnits.find((unit) => unit.key === key) ?? []);
 }
 
 export interface MinimumToPass {

@@ -1,9 +1,11 @@
 import {
   computeVerdict,
+  type Cycle,
   type EligibilityRules,
   type MilestoneResult,
   type Verdict,
   type VerdictStatus,
+  type YearSummary,
 } from '@/domain/eligibility';
 import type { Subject } from '@/domain/records';
 
@@ -41,16 +43,20 @@ function listPendingMilestones({ trace, upcomingMilestones }: Verdict): Mileston
   return upcoming.filter(({ dueEnrolment }) => dueEnrolment === upcoming[0]?.dueEnrolment);
 }
 
-function countMissingCredits(subject: Subject, milestones: MilestoneResult[]): number {
-  const shortfalls = milestones
-    .filter(({ scope }) => scope === 'total' || scope === subject.curriculumBlock)
-    .map(({ missing }) => missing);
-  return Math.max(0, ...shortfalls);
+function countsToward({ curriculumBlock }: Subject, { scope }: MilestoneResult): boolean {
+  return scope === 'total' || scope === curriculumBlock;
 }
 
-/** Subjects of one year, block and size have the same impact, so the engine runs once for them. */
-function createImpactEvaluator(
+/** With a bachelor and a master in one year, each has a verdict of its own. */
+function selectCycleVerdict(verdict: Verdict, cycle: Cycle): Verdict {
+  const other = verdict.otherCycleVerdict;
+  return other?.programme?.cycle === cycle ? other : verdict;
+}
+
+/** Subjects of one block and size have the same impact, so the engine runs once for them. */
+function createAtRiskEvaluator(
   input: PlanningInput,
+  cycle: Cycle,
   rules: EligibilityRules,
 ): (subject: Subject) => SubjectImpact {
   const impacts = new Map<string, SubjectImpact>();
@@ -58,10 +64,10 @@ function createImpactEvaluator(
     const subjects = input.subjects.map((entry) =>
       entry === subject ? toFinalResult(subject, isPassed) : entry,
     );
-    return computeVerdict({ ...input, subjects }, rules).status;
+    return selectCycleVerdict(computeVerdict({ ...input, subjects }, rules), cycle).status;
   };
   return (subject) => {
-    const key = `${subject.yearId} ${subject.curriculumBlock} ${subject.credits}`;
+    const key = `${subject.curriculumBlock} ${subject.credits}`;
     const impact = impacts.get(key) ?? {
       reachesMilestone: projectStatus(subject, true) === 'eligible',
       isRequired: projectStatus(subject, false) === 'not_eligible',
@@ -69,6 +75,13 @@ function createImpactEvaluator(
     impacts.set(key, impact);
     return impact;
   };
+}
+
+/** For a student who is not at risk, no result changes the status, so only the milestones are compared. */
+function evaluateAgainstMilestones(subject: Subject, milestones: MilestoneResult[]): SubjectImpact {
+  const isReached = (milestone: MilestoneResult): boolean =>
+    countsToward(subject, milestone) && subject.credits >= milestone.missing;
+  return { reachesMilestone: milestones.length > 0 && milestones.every(isReached), isRequired: false };
 }
 
 function selectReason(impact: SubjectImpact, missingCredits: number): PriorityReason {
@@ -82,24 +95,26 @@ function comparePriorities(first: Priority, second: Priority): number {
   return getTier(first) - getTier(second) || second.score - first.score;
 }
 
-/** The subjects still to be sat, most urgent first. The score is credits × need ÷ days to the exam. */
-export function rankPriorities(input: PlanningInput, rules: EligibilityRules): Priority[] {
-  const verdict = computeVerdict(input, rules);
-  const years = listCurrentYears(input, rules);
-  const decisiveYear = years.find(({ year }) => year.cycle === verdict.programme?.cycle);
+function listYearPriorities(
+  summary: YearSummary,
+  verdict: Verdict,
+  input: PlanningInput,
+  rules: EligibilityRules,
+): Priority[] {
   const milestones = listPendingMilestones(verdict);
-  const evaluateImpact = createImpactEvaluator(input, rules);
-
-  return listYearSubjects(input.subjects, years)
+  const evaluateAtRisk = createAtRiskEvaluator(input, summary.year.cycle, rules);
+  return listYearSubjects(input.subjects, [summary])
     .filter(isOpenSubject)
     .filter(({ examDate }) => examDate === null || examDate >= input.currentDate)
-    .map((subject): Priority => {
+    .map((subject) => {
       const impact =
         verdict.status === 'at_risk'
-          ? evaluateImpact(subject)
-          : { reachesMilestone: false, isRequired: false };
-      const missingCredits =
-        subject.yearId === decisiveYear?.year.id ? countMissingCredits(subject, milestones) : 0;
+          ? evaluateAtRisk(subject)
+          : evaluateAgainstMilestones(subject, milestones);
+      const shortfalls = milestones
+        .filter((entry) => countsToward(subject, entry))
+        .map(({ missing }) => missing);
+      const missingCredits = Math.max(0, ...shortfalls);
       const daysToExam = countDaysToExam(subject, input.currentDate);
       const need = Math.max(missingCredits, MIN_NEED);
       return {
@@ -110,6 +125,15 @@ export function rankPriorities(input: PlanningInput, rules: EligibilityRules): P
         score: (subject.credits * need) / Math.max(daysToExam ?? UNDATED_EXAM_DAYS, 1),
         daysToExam,
       };
-    })
+    });
+}
+
+/** The subjects still to be sat, most urgent first. The score is credits × need ÷ days to the exam. */
+export function rankPriorities(input: PlanningInput, rules: EligibilityRules): Priority[] {
+  const verdict = computeVerdict(input, rules);
+  return listCurrentYears(input, rules)
+    .flatMap((summary) =>
+      listYearPriorities(summary, selectCycleVerdict(verdict, summary.year.cycle), input, rules),
+    )
     .sort(comparePriorities);
 }

@@ -11,12 +11,8 @@ import { foldText } from '@/domain/input/text';
 import type { AcademicYear, Subject, TypedEntity } from '@/domain/records';
 
 import { listYearOpenUnits, toFinalResult, type OpenUnit } from './projection';
-import {
-  countPossiblyStoredCredits,
-  isPassedSubject,
-  listYearSubjects,
-  type PlanningInput,
-} from './subjects';
+import { toStoredYear } from './storedCredits';
+import { isPassedSubject, listYearSubjects, type PlanningInput } from './subjects';
 
 export interface Rollover {
   /** The latest academic year of the path that is over. */
@@ -54,44 +50,20 @@ export function findRollover(input: PlanningInput, rules: EligibilityRules): Rol
   };
 }
 
-/** The stored row of a closed year. `summary` counts its unlisted results as subjects. */
-function closeYear(summary: YearSummary, subjects: readonly Subject[]): AcademicYear {
-  const { year, held, heldBefore, curriculumBlocks } = summary;
-  const getShare = (block: 'block_1' | 'bridging', isUnknown: boolean): number | null =>
-    curriculumBlocks.includes(block) && !isUnknown ? held[block] - heldBefore[block] : null;
-  const totals: AcademicYear = {
-    ...year,
-    hasExamsRemaining: false,
-    creditsEarned: summary.creditsEarned,
-    blockOneCreditsEarned: getShare(
-      'block_1',
-      summary.requiresBlockOneCredits && year.blockOneCreditsEarned === null,
-    ),
-    bridgingCreditsEarned: getShare(
-      'bridging',
-      summary.requiresBridgingCredits && year.bridgingCreditsEarned === null,
-    ),
-  };
-  return toStoredFigures(totals, subjects);
-}
-
 /** Takes the subjects that `earnedCredits` passes out of the stored figures that already include them. */
 export function deductStoredOverlap(
   input: PlanningInput,
   units: readonly OpenUnit[],
   earnedCredits: EarnedCredits,
 ): PlanningInput {
-  const years = input.years.map((year) => {
-    let remainingCredits = countPossiblyStoredCredits(year, input.subjects);
-    const storedResults = units
-      .filter(({ key, subject }) => subject?.yearId === year.id && earnedCredits[key])
-      .map((unit) => {
-        const credits = Math.min(unit.credits, remainingCredits);
-        remainingCredits -= credits;
-        return toFinalResult({ ...unit, credits }, true);
-      });
-    return storedResults.length > 0 ? toStoredFigures(year, storedResults) : year;
-  });
+  const results = units
+    .filter(({ key, subject }) => subject && earnedCredits[key])
+    .map((unit) => toFinalResult(unit, true));
+  const years = input.years.map((year) =>
+    year.creditsEarned > 0 && results.some(({ yearId }) => yearId === year.id)
+      ? toStoredFigures(year, results)
+      : year,
+  );
   return { ...input, years };
 }
 
@@ -111,7 +83,9 @@ export function enterFinalResults(
     .map((unit) => toFinalResult({ ...unit, credits: earnedCredits[unit.key] || 0 }, true));
   const path = summarizePath({ ...input, subjects: [...subjects, ...unlistedResults] }, rules);
   const years = path.map((summary) =>
-    units.some(({ yearId }) => yearId === summary.year.id) ? closeYear(summary, subjects) : summary.year,
+    units.some(({ yearId }) => yearId === summary.year.id)
+      ? { ...toStoredYear(summary, subjects), hasExamsRemaining: false }
+      : summary.year,
   );
   return { ...input, years, subjects };
 }

@@ -1,95 +1,61 @@
 import type { PlainDate } from '@/domain/calendar/plainDate';
+import { findDeadlineDate } from '@/domain/deadlines/deadlines';
 import {
   computeVerdict,
   findNextMilestone,
+  formatAcademicYear,
   getParameter,
+  getStartYear,
   isBlockOneUnfinished,
-  sumSubjectCredits,
   type EligibilityRules,
   type MilestoneResult,
+  type Notice,
   type Verdict,
   type YearSummary,
 } from '@/domain/eligibility';
-import type { AcademicYear, Subject } from '@/domain/records';
+import type { AcademicYear, RuleSet } from '@/domain/records';
 
 import { findMinimumToPass } from './minimumToPass';
-import { isOpenSubject, listCurrentYears, type PlanningInput } from './subjects';
+import { listCurrentYears, replaceYear, type PlanningInput } from './subjects';
 
 /** Stands for any programme that the student has not followed. It is never shown or stored. */
 const SIMULATED_PROGRAMME = '#simulated-programme';
 
-type MidYearClosure = 'not_first_year' | 'deadline_passed' | 'results_final';
+/** The notices that follow from a result; the others follow from the path, which every scenario shares. */
+const RESULT_NOTICE_CODES: readonly Notice['code'][] = [
+  'decisive_extra_enrolment',
+  'short_annual_programme',
+  'combined_late_reorientation',
+  'final_balance',
+];
 
-export interface ScenarioOptions {
-  /** The current year to change; null when the latest year is over. */
-  summary: YearSummary | null;
-  /** Why lightening or reorienting during this year is not open; null when it is. */
-  midYearClosure: MidYearClosure | null;
-  /** The sizes that a lightened programme can have; null when it cannot be lightened. */
-  lightenedRange: { min: number; max: number } | null;
+/** Whether the student can still lighten or reorient during the year (Paysage art. 150 and 102 §8). */
+export type MidYearAccess =
+  | { closure: null; summary: YearSummary; deadline: PlainDate }
+  | { closure: 'not_first_year' | 'deadline_passed' | 'results_final' };
+
+/** The fewest credits to pass by the end of `dueYear`. */
+interface Requirement {
+  credits: number;
+  dueYear: string;
 }
 
 export interface ScenarioOutcome {
   verdict: Verdict;
-  /** The fewest credits to pass this year; null when no result makes the student eligible. */
-  creditsToPass: number | null;
+  /** For the target year if the student is at risk, and else for the next milestone. Null if out of reach. */
+  requirement: Requirement | null;
   nextMilestone: MilestoneResult | null;
 }
 
-function findMidYearClosure(
-  summary: YearSummary | null,
-  today: PlainDate,
-  deadline: PlainDate | null,
-  rules: EligibilityRules,
-): MidYearClosure | null {
-  if (!summary?.hasExamsRemaining) return 'results_final';
-  if (!isBlockOneUnfinished({ ...summary.programme, held: summary.held }, rules)) {
-    return 'not_first_year';
+export function getMidYearAccess(input: PlanningInput, ruleSet: RuleSet): MidYearAccess {
+  const [summary] = listCurrentYears(input, ruleSet);
+  if (!summary?.hasExamsRemaining) return { closure: 'results_final' };
+  if (!isBlockOneUnfinished({ ...summary.programme, held: summary.held }, ruleSet)) {
+    return { closure: 'not_first_year' };
   }
-  return deadline !== null && today > deadline ? 'deadline_passed' : null;
-}
-
-export function getScenarioOptions(
-  input: PlanningInput,
-  deadline: PlainDate | null,
-  rules: EligibilityRules,
-): ScenarioOptions {
-  const summary = listCurrentYears(input, rules)[0] ?? null;
-  const midYearClosure = findMidYearClosure(summary, input.currentDate, deadline, rules);
-  if (!summary || midYearClosure || summary.year.situations.includes('allegement')) {
-    return { summary, midYearClosure, lightenedRange: null };
-  }
-  // Credits already earned or lost stay in the programme, with at least one still to sit.
-  const min = summary.creditsEarned + sumSubjectCredits(input.subjects, summary.year.id).lost.total + 1;
-  const max = summary.year.creditsEnrolled - 1;
-  return { summary, midYearClosure, lightenedRange: min <= max ? { min, max } : null };
-}
-
-function replaceYear(
-  input: PlanningInput,
-  year: AcademicYear,
-  isSubjectKept: (subject: Subject) => boolean,
-): PlanningInput {
-  return {
-    ...input,
-    years: input.years.map((entry) => (entry.id === year.id ? year : entry)),
-    subjects: input.subjects.filter((subject) => subject.yearId !== year.id || isSubjectKept(subject)),
-  };
-}
-
-/** Which open subjects are dropped is unknown, so the remaining credits become unlisted. */
-export function lightenYear(
-  input: PlanningInput,
-  year: AcademicYear,
-  creditsEnrolled: number,
-): PlanningInput {
-  const lightenedYear: AcademicYear = {
-    ...year,
-    creditsEnrolled,
-    reducedLoadBasis: 'article_150',
-    situations: [...year.situations, 'allegement'],
-  };
-  return replaceYear(input, lightenedYear, (subject) => !isOpenSubject(subject));
+  const deadline = findDeadlineDate(ruleSet, 'reorientation', summary.startYear);
+  if (deadline === null || input.currentDate > deadline) return { closure: 'deadline_passed' };
+  return { closure: null, summary, deadline };
 }
 
 /** A year names the programme in which it ends, so the row moves to the new programme. */
@@ -97,17 +63,26 @@ export function reorientThisYear(
   input: PlanningInput,
   year: AcademicYear,
   creditsRecognised: number,
+  ruleSet: RuleSet,
 ): PlanningInput {
+  // Paysage art. 101 al. 2: an earlier change is no reorientation, and earns no extra enrolment by itself.
+  const changeDeadline = findDeadlineDate(ruleSet, 'programme_change', getStartYear(year.label));
+  const isReorientation = changeDeadline === null || input.currentDate > changeDeadline;
   const reorientedYear: AcademicYear = {
     ...year,
     programme: SIMULATED_PROGRAMME,
+    // Paysage art. 100 §1: a first enrolment in a programme covers its whole first block.
+    creditsEnrolled: getParameter(ruleSet, 'blockCredits'),
     creditsEarned: 0,
     creditsRecognised,
     recognitionSourceProgramme: creditsRecognised > 0 ? year.programme : null,
     blockOneCreditsEarned: creditsRecognised,
-    situations: [...new Set([...year.situations, 'reorientation' as const])],
+    situations: isReorientation
+      ? [...new Set([...year.situations, 'reorientation' as const])]
+      : year.situations,
   };
-  return replaceYear(input, reorientedYear, () => false);
+  const subjects = input.subjects.filter(({ yearId }) => yearId !== year.id);
+  return { ...replaceYear(input, reorientedYear), subjects };
 }
 
 export function reorientNextYear(
@@ -121,15 +96,50 @@ export function reorientNextYear(
   };
 }
 
+/** The first shortfall to come, summed over the cycles of the latest year. */
+function getNextRequirement(verdict: Verdict): Requirement {
+  const unmetByCycle = [verdict, verdict.otherCycleVerdict ?? []]
+    .flat()
+    .map(({ trace, upcomingMilestones }) =>
+      [...trace.milestones, ...upcomingMilestones]
+        .filter(({ missing }) => missing > 0)
+        // A milestone that a wholly passed programme has waived is due again at the end of the target year.
+        .map(({ missing, isDue, dueYear }) => ({ missing, dueYear: isDue ? verdict.targetYear : dueYear })),
+    );
+  const [dueYear = verdict.targetYear] = unmetByCycle
+    .flat()
+    .map((unmet) => unmet.dueYear)
+    .sort();
+  const shortfalls = unmetByCycle.map((unmet) =>
+    Math.max(0, ...unmet.filter((entry) => entry.dueYear === dueYear).map(({ missing }) => missing)),
+  );
+  return { credits: shortfalls.reduce((sum, shortfall) => sum + shortfall, 0), dueYear };
+}
+
+function findRequirement(
+  verdict: Verdict,
+  input: PlanningInput,
+  rules: EligibilityRules,
+): Requirement | null {
+  if (verdict.status === 'eligible') return getNextRequirement(verdict);
+  const minimum = findMinimumToPass(input, rules);
+  const dueYear = formatAcademicYear(getStartYear(verdict.targetYear) - 1);
+  return minimum && { credits: minimum.credits, dueYear };
+}
+
 export function evaluateScenario(input: PlanningInput, rules: EligibilityRules): ScenarioOutcome {
   const verdict = computeVerdict(input, rules);
   return {
     verdict,
-    creditsToPass: findMinimumToPass(input, rules)?.credits ?? null,
+    requirement: findRequirement(verdict, input, rules),
     nextMilestone: findNextMilestone(verdict.upcomingMilestones.filter(({ missing }) => missing > 0)),
   };
 }
 
-export function endangersFamilyAllowance(creditsEnrolled: number, rules: EligibilityRules): boolean {
-  return creditsEnrolled < getParameter(rules, 'familyAllowanceMinCredits');
+/** The open points on which a scenario rests: those of its result, and those that its change raises. */
+export function listScenarioNotices(scenario: Verdict, current: Verdict): Notice[] {
+  return scenario.notices.filter(
+    ({ code }) =>
+      RESULT_NOTICE_CODES.includes(code) || current.notices.every((notice) => notice.code !== code),
+  );
 }

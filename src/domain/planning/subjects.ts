@@ -2,16 +2,13 @@ import {
   getCurrentStartYear,
   getSubjectOutcome,
   summarizePath,
-  toStoredFigures,
-  toTotalFigures,
   type EligibilityRules,
   type PathInput,
   type SubjectResult,
   type VerdictInput,
   type YearSummary,
 } from '@/domain/eligibility';
-import { clampNumber } from '@/domain/input/number';
-import type { AcademicYear, Subject, TypedEntity } from '@/domain/records';
+import type { AcademicYear, Subject } from '@/domain/records';
 
 import { SUBJECT_COLOR_COUNT } from './limits';
 
@@ -32,6 +29,10 @@ export function isPassedSubject(subject: SubjectResult): boolean {
 
 export function sumCredits(items: readonly { credits: number }[]): number {
   return items.reduce((sum, { credits }) => sum + credits, 0);
+}
+
+export function replaceYear(input: PlanningInput, year: AcademicYear): PlanningInput {
+  return { ...input, years: input.years.map((entry) => (entry.id === year.id ? year : entry)) };
 }
 
 /** The rows of the latest academic year (two for a bachelor and a master), unless it is over. */
@@ -72,30 +73,4 @@ export function createPlannedSubject(
     colorIndex: selectColorIndex(existingSubjects),
     priorStudyHours: 0,
   };
-}
-
-/**
- * The credits that the stored figure of `year` must share with its `subjects`, because together they
- * exceed the annual programme. Passing those subjects would count them twice.
- */
-export function countOverlappingCredits(year: AcademicYear, subjects: readonly Subject[]): number {
-  const listedCredits = sumCredits(subjects.filter(({ yearId }) => yearId === year.id));
-  return clampNumber(year.creditsEarned + listedCredits - year.creditsEnrolled, 0, year.creditsEarned);
-}
-
-/** As `countOverlappingCredits`, except that a figure declared final may include any subject. */
-export function countPossiblyStoredCredits(year: AcademicYear, subjects: readonly Subject[]): number {
-  return year.hasExamsRemaining ? countOverlappingCredits(year, subjects) : year.creditsEarned;
-}
-
-/** The records that itemise a passed `subject` whose credits the stored figures of `year` include. */
-export function itemisePassedSubject(subject: Subject, year: AcademicYear): TypedEntity[] {
-  const subjectRecord: TypedEntity = { type: 'subject', entity: subject };
-  if (year.creditsEarned === 0) return [subjectRecord];
-  return [{ type: 'year', entity: toStoredFigures(year, [subject]) }, subjectRecord];
-}
-
-/** The year that keeps the credits of a passed `subject` once that subject is deleted. */
-export function retainSubjectCredits(subject: Subject, year: AcademicYear): AcademicYear {
-  return toTotalFigures(year, [subject]);
 }

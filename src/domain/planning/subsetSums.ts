@@ -8,13 +8,20 @@ export interface Selection {
 /** At each index, the fewest `units` whose credits add up to that index. */
 function listSubjectSelections(units: OpenUnit[]): (OpenUnit[] | undefined)[] {
   const selections: (OpenUnit[] | undefined)[] = [[]];
-  for (const unit of units) {
-    for (let sum = selections.length - 1; sum >= 0; sum--) {
-      const base = selections[sum];
-      const existing = selections[sum + unit.credits];
-      if (base && (!existing || base.length + 1 < existing.length)) {
-        selections[sum + unit.credits] = [...base, unit];
+  for (const credits of [...new Set(units.map((unit) => unit.credits))].sort((a, b) => b - a)) {
+    // Descending, so that a selection takes each unit once.
+    let sums = [...selections.keys()].reverse();
+    for (const unit of units.filter((entry) => entry.credits === credits)) {
+      const improvedSums: number[] = [];
+      for (const sum of sums) {
+        const base = selections[sum];
+        if (base && base.length + 1 < (selections[sum + credits]?.length ?? Infinity)) {
+          selections[sum + credits] = [...base, unit];
+          improvedSums.push(sum + credits);
+        }
       }
+      // The next unit of this size can only extend a selection that this one has just improved.
+      sums = improvedSums;
     }
   }
   return selections;

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { YearSummary } from '@/domain/eligibility';
@@ -21,8 +21,8 @@ export interface BlockSelection {
   block: 'block_1' | 'bridging';
   listedCredits: number;
   availableCredits: number;
-  isSelected: (course: ParsedCourse) => boolean;
-  setSelected: (course: ParsedCourse, isSelected: boolean) => void;
+  selectedNames: string[];
+  setSelected: (name: string, isSelected: boolean) => void;
 }
 
 interface CourseImport {
@@ -48,6 +48,12 @@ export function useCourseImport(text: string, summary: YearSummary): CourseImpor
     [text, today, subjects],
   );
 
+  const setSelected = useCallback<BlockSelection['setSelected']>(
+    (name, isSelected) =>
+      setSelectedNames((names) => (isSelected ? [...names, name] : names.filter((entry) => entry !== name))),
+    [],
+  );
+
   const { courses } = courseList;
   const block = findUnfinishedBlock(summary);
   const defaultBlock = selectDefaultBlock(summary, subjects, sumCredits(courses), ruleSet);
@@ -61,11 +67,8 @@ export function useCourseImport(text: string, summary: YearSummary): CourseImpor
       block,
       listedCredits: listedCredits + sumCredits(courses.filter(isSelected)),
       availableCredits,
-      isSelected,
-      setSelected: ({ name }, isNowSelected) =>
-        setSelectedNames((names) =>
-          isNowSelected ? [...names, name] : names.filter((entry) => entry !== name),
-        ),
+      selectedNames,
+      setSelected,
     };
   }
   const blockSelection = createBlockSelection();
@@ -73,7 +76,7 @@ export function useCourseImport(text: string, summary: YearSummary): CourseImpor
   function saveCourses(): Promise<void> {
     const newSubjects: Subject[] = [];
     for (const course of courses) {
-      const curriculumBlock = blockSelection?.isSelected(course) ? blockSelection.block : defaultBlock;
+      const curriculumBlock = blockSelection && isSelected(course) ? blockSelection.block : defaultBlock;
       const fields = { ...course, id: createId(), yearId: summary.year.id, curriculumBlock };
       newSubjects.push(createPlannedSubject(fields, [...subjects, ...newSubjects]));
     }

@@ -8,7 +8,7 @@ import { useRecordActions } from '@/hooks/records/useRecordActions';
 interface Deletion {
   record: TypedEntity;
   message: string;
-  /** Saved once `record` is deleted. */
+  /** Saved in the same write as the deletion. */
   updatedRecords?: TypedEntity[];
   /** Saved with `record` on undo: its descendants, and `updatedRecords` as they were. */
   restoredRecords?: TypedEntity[];
@@ -22,8 +22,7 @@ export function useDeleteWithUndo(): (deletion: Deletion) => void {
 
   return ({ record, message, updatedRecords = [], restoredRecords = [] }) => {
     const undoDeletion = (): void => void saveRecords([record, ...restoredRecords]).catch(reportFailure);
-    deleteRecord(record.type, record.entity.id)
-      .then(() => saveRecords(updatedRecords))
+    deleteRecord(record.type, record.entity.id, updatedRecords)
       .then(() => showToast({ message, action: { label: t('actions.undo'), onPress: undoDeletion } }))
       .catch(reportFailure);
   };

@@ -12,7 +12,7 @@ import {
   type EarnedCredits,
   type Rollover,
 } from '@/domain/planning/rollover';
-import { countPossiblyStoredCredits } from '@/domain/planning/subjects';
+import { isOverlapLikely } from '@/domain/planning/storedCredits';
 import { useRecordActions } from '@/hooks/records/useRecordActions';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
@@ -51,7 +51,10 @@ export function useRolloverForm(rollover: Rollover): RolloverForm {
   const ruleSet = useRuleSet();
   const [edits, setEdits] = useState<Partial<RolloverAnswers>>({});
 
-  const { earnedCredits = {}, carriesSubjects = true, deductsOverlap = true } = edits;
+  const pastYears = input.years.filter(({ label }) => label === rollover.pastLabel);
+  const { earnedCredits = {}, carriesSubjects = true } = edits;
+  const deductsOverlap =
+    edits.deductsOverlap ?? pastYears.some((year) => isOverlapLikely(year, input.subjects));
   const baseInput = deductsOverlap ? deductStoredOverlap(input, rollover.units, earnedCredits) : input;
   const closedInput = enterFinalResults(baseInput, rollover.units, earnedCredits, ruleSet);
   const continuations = listContinuations(closedInput, rollover, ruleSet);
@@ -82,10 +85,7 @@ export function useRolloverForm(rollover: Rollover): RolloverForm {
     enrolledCredits,
     carriesSubjects,
     deductsOverlap,
-    ambiguousCredits: input.years
-      .filter(({ label }) => label === rollover.pastLabel)
-      .filter((year) => countPossiblyStoredCredits(year, input.subjects) > 0)
-      .reduce((sum, { creditsEarned }) => sum + creditsEarned, 0),
+    ambiguousCredits: pastYears.reduce((sum, { creditsEarned }) => sum + creditsEarned, 0),
     setAnswers: (answers) => setEdits((current) => ({ ...current, ...answers })),
     closedYears: summarizePath(closedInput, ruleSet).filter(({ year }) => year.label === rollover.pastLabel),
     continuations,

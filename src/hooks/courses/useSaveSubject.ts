@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/contexts/ConfirmContext';
-import {
-  isPassedSubject,
-  itemisePassedSubject,
-  countPossiblyStoredCredits,
-} from '@/domain/planning/subjects';
+import { itemisePassedSubject, mayBeStored } from '@/domain/planning/storedCredits';
+import { isPassedSubject } from '@/domain/planning/subjects';
 import type { AcademicYear, Subject } from '@/domain/records';
 import { useRecordActions } from '@/hooks/records/useRecordActions';
 import { useRecords } from '@/hooks/records/useRecords';
@@ -21,7 +18,7 @@ export function useSaveSubject(): (subject: Subject) => Promise<void> {
   async function isInStoredFigures(subject: Subject, year: AcademicYear): Promise<boolean> {
     const previous = subjects.find(({ id }) => id === subject.id);
     if (!previous) return true;
-    if (isPassedSubject(previous) || countPossiblyStoredCredits(year, subjects) === 0) return false;
+    if (isPassedSubject(previous) || !mayBeStored(subject, year, subjects)) return false;
     // Dismissing the question takes the answer that cannot inflate the verdict.
     const isAdditional = await confirm({
       title: t('overlap.title'),

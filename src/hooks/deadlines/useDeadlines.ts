@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { listUpcomingDeadlines, type UpcomingDeadline } from '@/domain/deadlines/deadlines';
 import { useToday } from '@/hooks/calendar/useToday';
+import { useUnenrolledLabel } from '@/hooks/courses/useRollover';
 import { usePathSummary } from '@/hooks/path/usePathSummary';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
@@ -9,5 +10,9 @@ export function useDeadlines(): UpcomingDeadline[] {
   const path = usePathSummary();
   const today = useToday();
   const ruleSet = useRuleSet();
-  return useMemo(() => listUpcomingDeadlines(path, today, ruleSet), [path, today, ruleSet]);
+  const [unenrolledLabel] = useUnenrolledLabel();
+  return useMemo(
+    () => listUpcomingDeadlines(path, today, ruleSet, unenrolledLabel),
+    [path, today, ruleSet, unenrolledLabel],
+  );
 }

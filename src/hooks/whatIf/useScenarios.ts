@@ -1,30 +1,28 @@
 import { useMemo, useState } from 'react';
 
-import type { PlainDate } from '@/domain/calendar/plainDate';
-import { getCurrentStartYear, type ProgrammeStanding } from '@/domain/eligibility';
-import { clampNumber } from '@/domain/input/number';
+import type { ProgrammeStanding } from '@/domain/eligibility';
+import { lightenYear, listLightenedProgrammes, type LightenedProgramme } from '@/domain/planning/lightening';
 import {
   evaluateScenario,
-  getScenarioOptions,
-  lightenYear,
+  getMidYearAccess,
   reorientNextYear,
   reorientThisYear,
-  type ScenarioOptions,
+  type MidYearAccess,
   type ScenarioOutcome,
 } from '@/domain/planning/scenarios';
-import { findDeadlineDate } from '@/domain/deadlines/deadlines';
 import { usePlanningInput } from '@/hooks/courses/usePlanningInput';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
-/** A lightened programme starts at this share of the current one. */
+/** The first programme shown is the smallest that keeps this share of the current one. */
 const INITIAL_LIGHTENED_SHARE = 0.75;
 
 export interface LightenScenario {
   outcome: ScenarioOutcome;
-  credits: number;
-  min: number;
-  max: number;
-  setCredits: (credits: number) => void;
+  programme: LightenedProgramme;
+  /** The position of `programme` among the possible ones, from the smallest. */
+  index: number;
+  maxIndex: number;
+  selectIndex: (index: number) => void;
 }
 
 export interface ReorientScenario {
@@ -35,53 +33,60 @@ export interface ReorientScenario {
   setCreditsRecognised: (credits: number) => void;
 }
 
-interface Scenarios extends Pick<ScenarioOptions, 'midYearClosure'> {
-  deadline: PlainDate | null;
+interface Scenarios {
+  access: MidYearAccess;
   stay: ScenarioOutcome;
   lighten: LightenScenario | null;
   reorient: ReorientScenario | null;
 }
 
-export function useScenarios(programme: ProgrammeStanding): Scenarios {
+function useLightenScenario(access: MidYearAccess): LightenScenario | null {
   const input = usePlanningInput();
   const ruleSet = useRuleSet();
-  const [requestedCredits, setCredits] = useState<number | null>(null);
+  const [requestedCredits, setRequestedCredits] = useState<number>();
+
+  return useMemo(() => {
+    if (access.closure) return null;
+    const { summary, deadline } = access;
+    const programmes = listLightenedProgrammes(summary, input.subjects, deadline);
+    const minCredits = requestedCredits ?? summary.year.creditsEnrolled * INITIAL_LIGHTENED_SHARE;
+    const programme =
+      programmes.find(({ creditsEnrolled }) => creditsEnrolled >= minCredits) ?? programmes.at(-1);
+    if (!programme) return null;
+    return {
+      outcome: evaluateScenario(lightenYear(input, summary.year, programme), ruleSet),
+      programme,
+      index: programmes.indexOf(programme),
+      maxIndex: programmes.length - 1,
+      selectIndex: (index) => setRequestedCredits(programmes[index]?.creditsEnrolled),
+    };
+  }, [access, input, requestedCredits, ruleSet]);
+}
+
+function useReorientScenario(access: MidYearAccess, programme: ProgrammeStanding): ReorientScenario | null {
+  const input = usePlanningInput();
+  const ruleSet = useRuleSet();
   const [prefersThisYear, setIsThisYear] = useState(true);
   const [creditsRecognised, setCreditsRecognised] = useState(0);
 
-  const deadline = findDeadlineDate(
-    ruleSet,
-    'reorientation',
-    getCurrentStartYear(input.currentDate, ruleSet),
-  );
-  const { summary, midYearClosure, lightenedRange } = getScenarioOptions(input, deadline, ruleSet);
-  const stay = useMemo(() => evaluateScenario(input, ruleSet), [input, ruleSet]);
-
-  function createLightenScenario(): LightenScenario | null {
-    if (!summary || !lightenedRange) return null;
-    const { min, max } = lightenedRange;
-    const initialCredits = Math.round(summary.year.creditsEnrolled * INITIAL_LIGHTENED_SHARE);
-    const credits = clampNumber(requestedCredits ?? initialCredits, min, max);
-    const outcome = evaluateScenario(lightenYear(input, summary.year, credits), ruleSet);
-    return { outcome, credits, min, max, setCredits };
-  }
-
-  function createReorientScenario(): ReorientScenario | null {
+  return useMemo(() => {
     if (programme.hasDegree || programme.cycle === 'agregation') return null;
-    const isThisYear = prefersThisYear && midYearClosure === null;
-    const reorientedInput =
-      summary && isThisYear
-        ? reorientThisYear(input, summary.year, creditsRecognised)
-        : reorientNextYear(input, programme.programmeCredits, creditsRecognised);
+    const isThisYear = prefersThisYear && access.closure === null;
+    const reorientedInput = isThisYear
+      ? reorientThisYear(input, access.summary.year, creditsRecognised, ruleSet)
+      : reorientNextYear(input, programme.programmeCredits, creditsRecognised);
     const outcome = evaluateScenario(reorientedInput, ruleSet);
     return { outcome, isThisYear, setIsThisYear, creditsRecognised, setCreditsRecognised };
-  }
+  }, [access, creditsRecognised, input, prefersThisYear, programme, ruleSet]);
+}
 
-  return {
-    deadline,
-    midYearClosure,
-    stay,
-    lighten: createLightenScenario(),
-    reorient: createReorientScenario(),
-  };
+/** Each scenario is memoised, so that a change to one evaluates only that one. */
+export function useScenarios(programme: ProgrammeStanding): Scenarios {
+  const input = usePlanningInput();
+  const ruleSet = useRuleSet();
+  const access = useMemo(() => getMidYearAccess(input, ruleSet), [input, ruleSet]);
+  const stay = useMemo(() => evaluateScenario(input, ruleSet), [input, ruleSet]);
+  const lighten = useLightenScenario(access);
+  const reorient = useReorientScenario(access, programme);
+  return { access, stay, lighten, reorient };
 }

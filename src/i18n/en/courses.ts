@@ -196,7 +196,7 @@ export const courses: typeof french = {
     notPassed: 'Not passed',
     overlap: 'Already counted in my year',
     overlapHint:
-      'Your year already shows {{earned}} earned. Turn this off if the subjects above come on top.',
+      'Your year already shows {{earned}} earned. Turn this on if the subjects passed above are among them.',
     unlistedMax: 'out of {{credits}}',
     total_one: '{{count}} of {{enrolled}} credits earned',
     total_other: '{{count}} of {{enrolled}} credits earned',

@@ -58,25 +58,37 @@ export const whatIf: typeof french = {
     title: 'Your options',
     open: 'My options',
     compare: 'Compare my options',
-    intro: 'Your verdict for {{year}}, depending on your choice.',
-    deadline: 'You can lighten or reorient until {{date}}. Your faculty may close earlier.',
-    toPass_one: 'credit to pass this year',
-    toPass_other: 'credits to pass this year',
+    intro: 'Your verdict for {{year}} and the minimum to pass, depending on your choice.',
+    deadline:
+      'Ask for a mid-year change by {{date}}; your faculty may close earlier. It counts only once your institution has recorded it.',
+    toPass_one: 'credit by end of\n{{year}}',
+    toPass_other: 'credits by end of\n{{year}}',
+    condition: {
+      stay: 'as it stands',
+      regardless: 'even so',
+      lighten: 'if granted',
+      reorient: 'if accepted',
+    },
+    toConfirm: 'To confirm',
+    juryDecides: 'your jury decides',
     unreachable: 'out of reach',
     nextMilestone: 'Then: {{milestone}}, end of {{year}}',
     name: { stay: 'Stay', lighten: 'Lighten', reorient: 'Reorient' },
     lighten: {
       credits: 'Credits once lightened',
-      note: 'Your lightened programme is agreed with your jury. Under {{count}} credits, your family allowance can end.',
+      dropped: 'You drop: {{names}}',
+      condition:
+        'You can drop only second-term subjects, and your lightened programme is agreed with your jury.',
+      note: 'Under {{count}} credits, your family allowance can end.',
       allowanceTitle: 'Mind your family allowance',
       allowance:
         'Under {{count}} credits, your family allowance can end. Ask your allowance fund before you decide.',
       closedTitle: 'Lightening your year',
       closed: {
         not_first_year:
-          'Lightening mid-year is for block 1 students. For serious social or medical reasons, talk to your institution.',
+          'Lightening mid-year is for block 1 students. Your institution can grant an exception on serious, documented social or medical grounds.',
         deadline_passed:
-          'The deadline has passed. For serious social or medical reasons, talk to your institution.',
+          'The deadline has passed. Your institution can grant an exception on serious, documented social or medical grounds.',
         results_final:
           'You have no exams left. A reduced load is requested at your next enrolment, on proven grounds.',
         already_lightened: 'Your year is already lightened, or has nothing left to drop.',
@@ -87,7 +99,10 @@ export const whatIf: typeof french = {
       thisYear: 'This year',
       nextYear: 'In {{year}}',
       recognised: 'Credits recognised',
-      note: 'To another programme of {{count}} credits. Its jury decides which credits are recognised.',
+      thisYearNote:
+        'To block 1 of another programme of {{count}} credits. Its jury must accept your reorientation, and decides which credits are recognised.',
+      nextYearNote:
+        'To another programme of {{count}} credits, if your enrolment is accepted. Its jury decides which credits are recognised.',
     },
   },
 };

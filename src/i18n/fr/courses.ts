@@ -196,7 +196,8 @@ export const courses = {
     unlistedResults: 'Crédits réussis en {{year}}, hors cours listés',
     notPassed: 'Non réussi',
     overlap: 'Déjà comptés dans mon année',
-    overlapHint: 'Ton année indique déjà {{earned}} acquis. Désactive si les cours ci-dessus s’y ajoutent.',
+    overlapHint:
+      'Ton année indique déjà {{earned}} acquis. Active si les cours réussis ci-dessus en font partie.',
     unlistedMax: 'sur {{credits}}',
     total_one: '{{count}} crédit acquis sur {{enrolled}}',
     total_other: '{{count}} crédits acquis sur {{enrolled}}',

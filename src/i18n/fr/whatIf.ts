@@ -48,7 +48,7 @@ export const whatIf = {
     nameMissing: 'Donne un nom à cette simulation.',
     nameTooLong: 'Le nom compte {{max}} caractères au plus.',
     saved: 'Simulation enregistrée',
-    closed: 'résultats définitifs depuis',
+    closed: 'résultats désormais définitifs',
     delete: 'Supprimer {{name}}',
     deleted: 'Simulation supprimée',
   },
@@ -56,25 +56,32 @@ export const whatIf = {
     title: 'Tes options',
     open: 'Mes options',
     compare: 'Comparer mes options',
-    intro: 'Ton verdict pour {{year}}, selon ton choix.',
-    deadline: 'Tu peux alléger ou te réorienter jusqu’au {{date}}. Ta faculté peut clôturer plus tôt.',
-    toPass_one: 'crédit à réussir cette année',
-    toPass_other: 'crédits à réussir cette année',
+    intro: 'Ton verdict pour {{year}} et le minimum à réussir, selon ton choix.',
+    deadline:
+      'Un changement en cours d’année se demande jusqu’au {{date}}, parfois plus tôt selon ta faculté. Il ne compte qu’une fois acté par ton établissement.',
+    toPass_one: 'crédit d’ici fin\n{{year}}',
+    toPass_other: 'crédits d’ici fin\n{{year}}',
+    condition: { stay: 'en l’état', regardless: 'même ainsi', lighten: 'si accordé', reorient: 'si accepté' },
+    toConfirm: 'À confirmer',
+    juryDecides: 'ton jury décide',
     unreachable: 'hors de portée',
     nextMilestone: 'Ensuite : {{milestone}}, fin {{year}}',
     name: { stay: 'Continuer', lighten: 'Alléger', reorient: 'Te réorienter' },
     lighten: {
       credits: 'Crédits après allègement',
-      note: 'Ton programme allégé se décide avec ton jury. Sous {{count}} crédits, tes allocations familiales peuvent prendre fin.',
+      dropped: 'Tu retires : {{names}}',
+      condition:
+        'Tu ne peux retirer que des cours du deuxième quadrimestre, et ton programme allégé s’établit avec ton jury.',
+      note: 'Sous {{count}} crédits, tes allocations familiales peuvent prendre fin.',
       allowanceTitle: 'Attention aux allocations familiales',
       allowance:
         'Sous {{count}} crédits, tes allocations familiales peuvent prendre fin. Renseigne-toi auprès de ta caisse avant de décider.',
       closedTitle: 'Alléger ton année',
       closed: {
         not_first_year:
-          'L’allègement de mi-année est réservé au bloc 1. Pour un motif social ou médical grave, parles-en à ton établissement.',
+          'L’allègement de mi-année est réservé au bloc 1. Ton établissement peut faire une exception pour un motif social ou médical grave et attesté.',
         deadline_passed:
-          'La date limite est passée. Pour un motif social ou médical grave, parles-en à ton établissement.',
+          'La date limite est passée. Ton établissement peut faire une exception pour un motif social ou médical grave et attesté.',
         results_final:
           'Tu n’as plus d’examens en cours. Un allègement se demande à ta prochaine inscription, sur un motif attesté.',
         already_lightened: 'Ton année est déjà allégée, ou il ne reste rien à en retirer.',
@@ -85,7 +92,10 @@ export const whatIf = {
       thisYear: 'Cette année',
       nextYear: 'En {{year}}',
       recognised: 'Crédits valorisés',
-      note: 'Vers un autre cursus de {{count}} crédits. C’est son jury qui décide des crédits valorisés.',
+      thisYearNote:
+        'Vers le bloc 1 d’un autre cursus de {{count}} crédits. Son jury doit accepter ta réorientation, et décide des crédits valorisés.',
+      nextYearNote:
+        'Vers un autre cursus de {{count}} crédits, si ton inscription y est acceptée. C’est son jury qui décide des crédits valorisés.',
     },
   },
 };

@@ -18,7 +18,7 @@ import { useScenarios } from '@/hooks/whatIf/useScenarios';
 function ScenarioList({ programme }: { programme: ProgrammeStanding }): ReactNode {
   const { t } = useTranslation('whatIf');
   const { formatDate } = useFormatters();
-  const { deadline, midYearClosure, stay, lighten, reorient } = useScenarios(programme);
+  const { access, stay, lighten, reorient } = useScenarios(programme);
   return (
     <>
       <Text color="onSurfaceVariant" className="px-1">
@@ -26,21 +26,21 @@ function ScenarioList({ programme }: { programme: ProgrammeStanding }): ReactNod
       </Text>
       <ScenarioComparison outcomes={{ stay, lighten: lighten?.outcome, reorient: reorient?.outcome }} />
       <Disclaimer />
-      {midYearClosure === null && deadline && (
+      {access.closure === null && (
         <Notice
           icon="time-outline"
-          message={t('scenarios.deadline', { date: formatDate(deadline, 'dayMonth') })}
+          message={t('scenarios.deadline', { date: formatDate(access.deadline, 'dayMonth') })}
         />
       )}
       <ScenarioCard kind="stay" outcome={stay} />
       {lighten && <LightenCard {...lighten} />}
       {reorient && (
-        <ReorientCard {...reorient} programme={programme} isOpenThisYear={midYearClosure === null} />
+        <ReorientCard {...reorient} programme={programme} isOpenThisYear={access.closure === null} />
       )}
       {!lighten && (
         <Notice
           title={t('scenarios.lighten.closedTitle')}
-          message={t(`scenarios.lighten.closed.${midYearClosure ?? 'already_lightened'}`)}
+          message={t(`scenarios.lighten.closed.${access.closure ?? 'already_lightened'}`)}
         />
       )}
     </>

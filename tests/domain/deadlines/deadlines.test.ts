@@ -4,9 +4,14 @@ import { summarizePath } from '@/domain/eligibility';
 import ruleSet from '../../../server/rulesets/2026-2027.json';
 import { createAcademicYear } from '../../support/factories';
 
-function findDeadline(code, { years = [createAcademicYear()], today = '2027-01-10' } = {}) {
+function findDeadline(
+  code,
+  { years = [createAcademicYear()], today = '2027-01-10', unenrolledLabel = null } = {},
+) {
   const path = summarizePath({ currentDate: today, years, subjects: [] }, ruleSet);
-  return listUpcomingDeadlines(path, today, ruleSet).find((deadline) => deadline.code === code);
+  return listUpcomingDeadlines(path, today, ruleSet, unenrolledLabel).find(
+    (deadline) => deadline.code === code,
+  );
 }
 
 test('a deadline is still upcoming on its own day', () => {
@@ -38,4 +43,13 @@ test('a not_enrolled deadline does not apply with a row for the current year', (
 test('a not_enrolled deadline applies without a row for the current year', () => {
   const years = [createAcademicYear({ label: '2025-2026' })];
   expect(findDeadline('late_enrolment', { years }).isApplicable).toBe(true);
+});
+
+test.each([
+  ['reorientation', false],
+  ['late_enrolment', true],
+  ['enrolment', true],
+])('for a student who is not studying this year, %s has isApplicable %s', (code, expected) => {
+  const years = [createAcademicYear({ label: '2025-2026', creditsEarned: 38 })];
+  expect(findDeadline(code, { years, unenrolledLabel: '2026-2027' }).isApplicable).toBe(expected);
 });

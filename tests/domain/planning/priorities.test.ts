@@ -1,5 +1,6 @@
 import { rankPriorities } from '@/domain/planning/priorities';
 
+import { createTwoCycleYears } from '../../fixtures/paths';
 import { createAcademicYear, createSubject } from '../../support/factories';
 import { createAtRiskInput, createInput, createPastYear, rules, TODAY } from './fixtures';
 
@@ -41,6 +42,29 @@ describe('rankPriorities', () => {
       missingCredits: 60,
       isRequired: false,
     });
+  });
+
+  test('ranks first a subject whose pass reaches a milestone that is not due yet', () => {
+    const years = [createAcademicYear({ creditsEarned: 55, creditsEnrolled: 65 })];
+    const subjects = [
+      { name: 'Logique', credits: 4, examDate: '2027-01-11' },
+      { name: 'Latin', credits: 5, examDate: '2027-06-20' },
+    ].map((fields) => createSubject({ yearId: years[0].id, ...fields }));
+
+    const [first] = rankPriorities(createInput(years, subjects), rules);
+
+    expect(first).toMatchObject({ subject: { name: 'Latin' }, reason: 'reaches_milestone' });
+  });
+
+  test('takes the need of each subject from its own cycle', () => {
+    const years = createTwoCycleYears();
+    const subjects = years
+      .slice(-2)
+      .map(({ id }) => createSubject({ yearId: id, curriculumBlock: 'after_block_1' }));
+
+    const priorities = rankPriorities(createInput(years, subjects), rules);
+
+    expect(priorities.map(({ missingCredits }) => missingCredits)).toEqual([60, 15]);
   });
 
   test('gives a finite score to an exam today and to one without a date', () => {

@@ -1,5 +1,10 @@
 import { computeVerdict } from '@/domain/eligibility';
-import { enterFinalResults, findRollover, listContinuations } from '@/domain/planning/rollover';
+import {
+  deductStoredOverlap,
+  enterFinalResults,
+  findRollover,
+  listContinuations,
+} from '@/domain/planning/rollover';
 
 import { createAcademicYear, createSubject } from '../../support/factories';
 import { createAtRiskInput, createInput, createPastYear, rules } from './fixtures';
@@ -57,6 +62,17 @@ describe('enterFinalResults', () => {
 
     expect(year).toMatchObject({ creditsEarned: 35, blockOneCreditsEarned: 35 });
   });
+});
+
+test('deductStoredOverlap takes every passed subject out of the stored figure', () => {
+  const year = createAcademicYear({ creditsEarned: 20 });
+  const subjects = [20, 30].map((credits) => createSubject({ yearId: year.id, credits }));
+  const input = createInput([year], subjects, YEAR_START);
+  const { units } = findRollover(input, rules);
+
+  const { years } = deductStoredOverlap(input, units, { [subjects[0].id]: 20 });
+
+  expect(years[0].creditsEarned).toBe(0);
 });
 
 describe('listContinuations', () => {

@@ -40,6 +40,15 @@ describe('result', () => {
     expect(await screen.findByText(`${total} credits earned this year`)).toBeOnTheScreen();
   });
 
+  test('asks whether the credits are new when the course list is partial', async () => {
+    const app = await openSubject({ yearFields: { creditsEarned: 20 } });
+
+    await app.user.press(getRadio('Passed'));
+    await app.user.press(await screen.findByRole('button', { name: 'No, they are already counted' }));
+
+    expect(await screen.findByText('20 credits earned this year')).toBeOnTheScreen();
+  });
+
   test('failing asks for the resit and stores its date', async () => {
     const app = await openSubject();
 

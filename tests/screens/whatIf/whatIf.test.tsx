@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAtRiskRecords } from '../../fixtures/courses';
+import { createTwoCycleYears, createYears } from '../../fixtures/paths';
 import { createSimulation } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 
@@ -44,6 +45,17 @@ describe('grades', () => {
     await app.user.press(getButton(`${action}: Grade: Droit romain`));
 
     expect(getGradeField()).toHaveDisplayValue(expected);
+  });
+
+  test('a bachelor and a master in one year each have their row', async () => {
+    const bachelorYears = createYears([60, 60, 30, 15, { creditsEnrolled: 15, hasExamsRemaining: true }]);
+    const app = await openWhatIf({ year: [...bachelorYears, createTwoCycleYears().at(-1)] });
+
+    await app.user.type(getGradeField('Other subjects · Master’s'), '12');
+    expect(screen.getByLabelText('Today: At risk. With these grades: At risk.')).toBeOnTheScreen();
+    await app.user.type(getGradeField('Other subjects · Bachelor’s'), '12');
+
+    expect(screen.getByLabelText('Today: At risk. With these grades: Eligible.')).toBeOnTheScreen();
   });
 
   test('survive a restart', async () => {
@@ -119,9 +131,19 @@ describe('the minimum to pass', () => {
     expect(getGradeField('Droit des biens')).toHaveDisplayValue('9');
   });
 
+  test('names the jury’s exception when the remaining exams open it', async () => {
+    const records = createAtRiskRecords();
+    Object.assign(records.subject[1], { status: 'failed', hasResit: false });
+    const app = await openWhatIf(records);
+
+    await app.user.press(getButton('Minimum to pass'));
+
+    expect(screen.getByText(/your jury/)).toBeOnTheScreen();
+  });
+
   test('says when no result is enough', async () => {
     const records = createAtRiskRecords();
-    Object.assign(records.subject[0], { status: 'failed', hasResit: false });
+    for (const subject of records.subject) Object.assign(subject, { status: 'failed', hasResit: false });
     const app = await openWhatIf(records);
 
     await app.user.press(getButton('Minimum to pass'));
@@ -131,7 +153,16 @@ describe('the minimum to pass', () => {
 });
 
 describe('scenarios', () => {
-  test('warns about family allowance from 26 credits', async () => {
+  test('an eligible lightened year says on what it rests', async () => {
+    await renderApp({ records: createAtRiskRecords(), path: 'scenarios' });
+
+    expect(screen.getByText('if granted')).toBeOnTheScreen();
+    expect(screen.getByText('To confirm')).toBeOnTheScreen();
+    expect(screen.getByText('credits by end of 2027-2028')).toBeOnTheScreen();
+    expect(screen.getByText(/^Half an .*2026-2027/)).toBeOnTheScreen();
+  });
+
+  test('warns about family allowance under 27 credits', async () => {
     const app = await renderApp({ records: createAtRiskRecords(), path: 'scenarios' });
     const decreaseCredits = () => app.user.press(getButton('Decrease: Credits once lightened'));
     for (let credits = 33; credits > 27; credits--) await decreaseCredits();

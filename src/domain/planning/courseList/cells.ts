@@ -21,29 +21,36 @@ const NAME_TITLES = [
   /^(nom|name)\b/,
   /^(cours|courses?|matieres?|subjects?|unites?|units?|ue)\b(?! ?(code|id))/,
 ];
+/** A cell that begins with a digit. */
+const VALUE_CELL = /^[\s"]*\d/;
 const EXAM_DATE_TITLE = /^(date|exam(en)?s?$|exam date)/;
 
 export function findDelimiter(line: string): Delimiter | undefined {
   return UNAMBIGUOUS_DELIMITERS.find((delimiter) => line.includes(delimiter));
 }
 
-/** Splits one line. A quoted cell may hold the delimiter, and `""` stands for a quote inside it. */
-export function splitCells(line: string, delimiter: Delimiter): string[] {
+function splitQuotedCells(line: string, delimiter: Delimiter): string[] {
   const cellPattern = new RegExp(
     `[${delimiter}](?: *"((?:[^"]|"")*)" *(?=[${delimiter}]|$)|([^${delimiter}]*))`,
     'g',
   );
-  return Array.from((delimiter + line).matchAll(cellPattern), ([, quoted, plain]) =>
-    normalizeText(quoted?.replaceAll('""', '"') ?? plain ?? ''),
+  return Array.from(
+    (delimiter + line).matchAll(cellPattern),
+    ([, quoted, plain]) => quoted?.replaceAll('""', '"') ?? plain ?? '',
   );
+}
+
+/** Splits one line. A quoted cell may hold the delimiter, and `""` stands for a quote inside it. */
+export function splitCells(line: string, delimiter: Delimiter): string[] {
+  return (line.includes('"') ? splitQuotedCells(line, delimiter) : line.split(delimiter)).map(normalizeText);
 }
 
 export function parseHeader(line: string): Header | null {
   const delimiter = findDelimiter(line) ?? ',';
+  if (line.split(delimiter).some((cell) => VALUE_CELL.test(cell))) return null;
   const titles = splitCells(line, delimiter).map((cell) => foldText(cell.replaceAll('_', ' ')));
   const creditsIndex = titles.findIndex((title) => CREDITS_TITLE.test(title));
-  const hasValueCell = titles.some((title) => /^\d/.test(title));
-  if (creditsIndex === -1 || titles.length < 2 || hasValueCell) return null;
+  if (creditsIndex === -1 || titles.length < 2) return null;
 
   const nameIndex = NAME_TITLES.map((pattern) => titles.findIndex((title) => pattern.test(title)));
   return {

@@ -1,4 +1,4 @@
-import { foldText, normalizeText } from '@/domain/input/text';
+import { normalizeText } from '@/domain/input/text';
 
 import { findDelimiter, splitCells, type Header } from './cells';
 
@@ -16,6 +16,8 @@ const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const UNIT = String.raw`(?:cr[ée]dits?(?: ects)?|ects|cr[ée]d|cr)(?![\p{L}\d])\.?(?:\(s\))?`;
 const CREDITS_THEN_UNIT = new RegExp(String.raw`(?<![\p{L}\d])(${NUMBER}) ?${UNIT}`, 'giu');
 const UNIT_THEN_CREDITS = new RegExp(String.raw`(?<![\p{L}\d])${UNIT} ?[:=] ?(${NUMBER})`, 'giu');
+const CREDITS_CELL = new RegExp(`^${NUMBER} ?${UNIT}$`, 'iu');
+const UNIT_HINT = /cr|ects/i;
 const NUMBER_CELL = new RegExp(`^-?${NUMBER}$`);
 const TRAILING_NUMBER = new RegExp(String.raw`^(.*?)( ?[-–—:=,([] ?| )(${NUMBER})[)\]]?$`);
 const DATE =
@@ -24,9 +26,11 @@ const TIME_SUFFIX = /[ T](?:à |at )?\d{1,2}[:h]\d*(?::\d\d)?\S*$/;
 const LIST_MARKER = /^(?:[-–—•*·▪◦]|\d{1,2}[.)]) /;
 const OUTER_PUNCTUATION = /^[\s\-–—:=,)\]/]+|[\s\-–—:=,([/]+$/g;
 /** A course code such as LDROI1001 or INFO-F101, a term or a block. */
-const CODE_CELL = /^(?:\S*\d\S*|(?:bloc|block|quadri|quadrimestre|semestre|ue) ?\d+)$/;
+const CODE_CELL = /^(?:\S*\d\S*|(?:bloc|block|quadri|quadrimestre|semestre|ue) ?\d+)$/i;
 
 function matchCreditsWithUnit(text: string): RegExpMatchArray[] {
+  // matchAll copies its pattern on each call, which costs more than this test.
+  if (!UNIT_HINT.test(text)) return [];
   const labelledMatches = [...text.matchAll(UNIT_THEN_CREDITS)];
   return labelledMatches.length > 0 ? labelledMatches : [...text.matchAll(CREDITS_THEN_UNIT)];
 }
@@ -60,10 +64,9 @@ function readSentence(line: string): LineFields {
 }
 
 function findNameCell(cells: string[]): string {
-  const textCells = cells.filter(
-    (cell) => /\p{L}/u.test(cell) && !DATE.test(cell) && listCreditsWithUnit(cell).length === 0,
-  );
-  return textCells.find((cell) => !CODE_CELL.test(foldText(cell))) ?? textCells[0] ?? '';
+  const isText = (cell: string): boolean =>
+    /\p{L}/u.test(cell) && !DATE.test(cell) && listCreditsWithUnit(cell).length === 0;
+  return cells.find((cell) => !CODE_CELL.test(cell) && isText(cell)) ?? cells.find(isText) ?? '';
 }
 
 function listCreditValues(cells: string[]): string[] {
@@ -73,13 +76,14 @@ function listCreditValues(cells: string[]): string[] {
 
 function readCellsWithoutHeader(cells: string[]): LineFields {
   const filledCells = cells.filter((cell) => cell !== '');
-  const name = findNameCell(filledCells);
+  if (filledCells.length === 1) return readSentence(filledCells.join(''));
   const creditValues = listCreditValues(filledCells);
   const examDateText = filledCells.map((cell) => DATE.exec(cell)?.[0]).find(Boolean) ?? '';
-  const sentenceCell = filledCells.find((cell) => listCreditsWithUnit(cell).length > 0);
-  const sentenceName = sentenceCell === undefined ? '' : readSentence(sentenceCell).name;
-  if (filledCells.length === 1) return readSentence(filledCells.join(''));
-  return { name: sentenceName || name, creditValues, examDateText, hasBareCredits: false };
+  const sentenceCell = filledCells.find(
+    (cell) => !CREDITS_CELL.test(cell) && listCreditsWithUnit(cell).length > 0,
+  );
+  const name = (sentenceCell && readSentence(sentenceCell).name) || findNameCell(filledCells);
+  return { name, creditValues, examDateText, hasBareCredits: false };
 }
 
 function readCellsWithHeader(cells: string[], header: Header): LineFields {

@@ -87,7 +87,7 @@ function readLines(rawLines: string[]): Line[] {
       header = lineHeader;
     } else {
       const fields = isReadable ? readLineFields(rawLine, header) : null;
-      lines.push({ lineNumber: index + 1, text: normalizeText(rawLine), fields });
+      lines.push({ lineNumber: index + 1, text: rawLine, fields });
     }
   }
   return lines;
@@ -101,7 +101,6 @@ function validateFields(
   if (fields === null) return 'too_long';
   const { name, creditValues, examDateText, hasBareCredits } = fields;
   const [creditValue] = creditValues;
-  if (TOTAL_NAME.test(foldText(name))) return 'total';
   if (creditValue === undefined) return 'missing_credits';
   if (creditValues.length > 1 || (hasBareCredits && !acceptsBareCredits)) return 'ambiguous_credits';
 
@@ -133,14 +132,14 @@ export function parseCourseList(
   const lines = readLines(rawLines);
   const listFormat = detectListFormat(lines);
   const knownNames = new Set(existingNames.map(foldText));
-  for (const { fields, ...line } of lines) {
-    const result = validateFields(fields, today, listFormat);
-    if (typeof result === 'string') {
-      courseList.skippedLines.push({ ...line, reason: result });
-    } else if (knownNames.has(foldText(result.name))) {
-      courseList.skippedLines.push({ ...line, reason: 'duplicate' });
+  for (const { fields, lineNumber, text: lineText } of lines) {
+    const nameKey = foldText(fields?.name ?? '');
+    const result = TOTAL_NAME.test(nameKey) ? 'total' : validateFields(fields, today, listFormat);
+    if (typeof result === 'string' || knownNames.has(nameKey)) {
+      const reason = typeof result === 'string' ? result : 'duplicate';
+      courseList.skippedLines.push({ lineNumber, text: normalizeText(lineText), reason });
     } else {
-      knownNames.add(foldText(result.name));
+      knownNames.add(nameKey);
       courseList.courses.push(result);
     }
   }
