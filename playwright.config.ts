@@ -28,6 +28,7 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e', use: { language: 'en' } },
+    { name: 'rendering', testDir: 'tests/rendering', use: { language: 'en' } },
     { name: 'dark-fr', testDir: 'tests/screenshots', use: { language: 'fr', deviceScaleFactor: 2 } },
     {
       name: 'light-en',
