@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAuth } from '@/contexts/AuthContext';
 import { useConfirm } from '@/contexts/ConfirmContext';
+import { useSessionRunner } from '@/contexts/RunningSessionContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { toPlainDate } from '@/domain/calendar/plainDate';
@@ -17,13 +18,15 @@ export function useSignOut(): Action {
   const { t } = useTranslation('settings');
   const { store, localValues, syncClient } = useAccount();
   const { signOut } = useAuth();
+  const runner = useSessionRunner();
   const confirm = useConfirm();
 
   return useAction(async () => {
     await syncClient.syncNow();
     const refusedRecords = store.listFlaggedRecords().filter(({ rejection }) => rejection.entity);
     const unsentRecords = new Set([...store.listPendingRecords(), ...refusedRecords]);
-    const count = unsentRecords.size + listUnsentReports(localValues).length;
+    const unsavedSessionCount = runner.state.get().isSaveDeferred ? 1 : 0;
+    const count = unsentRecords.size + unsavedSessionCount + listUnsentReports(localValues).length;
     const isConfirmed = await confirm(
       count === 0
         ? { title: t('signOut.title'), message: t('signOut.message'), confirmLabel: t('signOut.confirm') }

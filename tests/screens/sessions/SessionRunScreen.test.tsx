@@ -208,6 +208,15 @@ describe('while storage stays full', () => {
     expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
 
+  test('signing out warns that the unsaved session will be lost', async () => {
+    const { app } = await failFinalSave();
+    await app.press('button', 'Later');
+    await app.press('tab', 'Home');
+    await app.press('button', 'Settings');
+    await app.press('button', 'Sign out');
+    expect(await screen.findByText('1 change has not been sent')).toBeOnTheScreen();
+  });
+
   test('Start shows the unsaved session instead of replacing it', async () => {
     const { app } = await failFinalSave();
     await app.press('button', 'Later');
