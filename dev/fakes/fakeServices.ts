@@ -16,7 +16,7 @@ interface FakeNetwork extends NetworkMonitor {
   setOnline: (isOnline: boolean) => void;
 }
 
-export interface FakeServices extends Services {
+interface FakeServices extends Services {
   openedUrls: string[];
   network: FakeNetwork;
   appState: AppStateMonitor & { setForeground: (isForeground: boolean) => void };

@@ -3,6 +3,6 @@ import type { AccountScope } from '@/services/auth/accountScope';
 
 import { createRequiredContext } from './createRequiredContext';
 
-export type Account = { user: User } & Pick<AccountScope, 'api' | 'store' | 'localValues' | 'syncClient'>;
+type Account = { user: User } & Pick<AccountScope, 'api' | 'store' | 'localValues' | 'syncClient'>;
 
 export const [AccountContext, useAccount] = createRequiredContext<Account>('AccountContext');

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { createRequiredContext } from './createRequiredContext';
 
-export interface Toast {
+interface Toast {
   message: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };

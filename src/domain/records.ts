@@ -32,7 +32,6 @@ export type Subject = Entity<'subject'>;
 export type Todo = Entity<'todo'>;
 export type Simulation = Entity<'simulation'>;
 export type StudySession = Entity<'session'>;
-export type Unlock = Entity<'unlock'>;
 export type Letter = Entity<'letter'>;
 export type Refusal = Entity<'refusal'>;
 export type StoredVerdict = Entity<'verdict'>;

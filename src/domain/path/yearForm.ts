@@ -29,7 +29,7 @@ export const MAX_PROGRAMME_LENGTH = 120;
 export const MAX_ANNUAL_CREDITS = 120;
 const MAX_BRIDGING_CREDITS = 60;
 
-export interface YearFieldError {
+interface YearFieldError {
   code:
     | 'duplicateYear'
     | 'programmeRequired'
@@ -49,7 +49,7 @@ export interface YearFieldError {
 
 export type YearFormErrors = Partial<Record<keyof YearFormValues, YearFieldError>>;
 
-export interface YearFormContext {
+interface YearFormContext {
   yearId: string;
   path: PathInput;
   rules: EligibilityRules;

@@ -3,10 +3,10 @@ import { SESSION_REMINDER_PREFIX } from '@/domain/reminders/reminder';
 import { getCurrentPhase, type RunningSession } from './runningSession';
 import { applyTransition, getNextTransition, type Transition } from './timeline';
 
-export type AlertKind =
+type AlertKind =
   'work_end' | 'break_end' | 'strict_break_end' | 'session_end' | 'pause_end' | 'warning' | 'abandoned';
 
-export interface SessionAlert {
+interface SessionAlert {
   id: string;
   kind: AlertKind;
   /** In device time. */

@@ -28,7 +28,7 @@ export const REST_TIP_CODES = [
   'jaw',
 ] as const;
 
-export type RestTipCode = (typeof REST_TIP_CODES)[number];
+type RestTipCode = (typeof REST_TIP_CODES)[number];
 
 /** Stable for one break, also across a relaunch, and different for each break of a session. */
 export function getRestTipCode(session: RunningSession): RestTipCode {

@@ -21,8 +21,8 @@ const IDEA_CODES = {
 } as const;
 
 type StudyStage = keyof typeof IDEA_CODES;
-export type IdeaCode = (typeof IDEA_CODES)[StudyStage][number];
-export type TaskSuggestion = Pick<SessionTask, 'text' | 'todoId'>;
+type IdeaCode = (typeof IDEA_CODES)[StudyStage][number];
+type TaskSuggestion = Pick<SessionTask, 'text' | 'todoId'>;
 
 const SUGGESTION_COUNT = 3;
 

@@ -7,7 +7,7 @@ export interface CatalogueItem {
   itemCode: string;
 }
 
-export interface UnlockProgress {
+interface UnlockProgress {
   /** Completed sessions since the last multiple of SESSIONS_PER_UNLOCK, from 0 to 4. */
   completedInStepCount: number;
   /** Completed sessions until the next multiple of SESSIONS_PER_UNLOCK, from 1 to 5. */

@@ -1,4 +1,4 @@
-export interface FieldError {
+interface FieldError {
   path: string;
   code: string;
 }
