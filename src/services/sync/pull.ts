@@ -3,15 +3,14 @@ import { unwrapResponse } from '@/services/api/client';
 import type { RecordStore } from '@/services/storage/recordStore';
 import { NO_VERSION, type StoredRecord } from '@/services/storage/storedRecord';
 
+import { flagUnseenDescendants } from './cascade';
 import { fromChange, type SyncDependencies } from './changes';
 import { INITIAL_CURSOR, readCheckpoint, updateCheckpoint } from './checkpoint';
-import { flagPulledCascade } from './orphans';
 
 /** Differences below this come from network latency, and are not worth a storage write. */
 const OFFSET_TOLERANCE_MS = 1000;
 
 async function applyPulledChanges(store: RecordStore, changes: Change[]): Promise<void> {
-  await flagPulledCascade(store, changes);
   await store.writeRecords(() =>
     changes.flatMap((change) => {
       const record = store.getStoredRecord(change);
@@ -63,6 +62,7 @@ export async function pullChanges(dependencies: SyncDependencies): Promise<PullR
       if (checkpoint.cursor !== INITIAL_CURSOR) continue;
     }
 
+    await flagUnseenDescendants(dependencies, page.changes);
     await applyPulledChanges(store, page.changes);
     await updateCheckpoint(localValues, {
       cursor: page.cursor,

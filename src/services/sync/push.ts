@@ -4,8 +4,8 @@ import { unwrapResponse } from '@/services/api/client';
 import { createRefetchPlaceholder, getRecordKey, type StoredRecord } from '@/services/storage/storedRecord';
 
 import { splitIntoBatches } from './batches';
+import { trackUnseenDescendants } from './cascade';
 import { toChange, type SyncDependencies } from './changes';
-import { flagPushedCascade } from './orphans';
 import { applyOutcome, findUneditedRecord, type Receipt } from './outcomes';
 
 interface PushSummary {
@@ -34,7 +34,6 @@ async function pushBatch({ api, store }: SyncDependencies, batch: StoredRecord[]
     const result = resultsByKey.get(getRecordKey(sentRecord));
     return result ? [{ sentRecord, result }] : [];
   });
-  await flagPushedCascade(store, receipts);
   await store.writeRecords(() =>
     receipts.flatMap(({ sentRecord, result }) => {
       const record = findUneditedRecord(store, sentRecord);
@@ -75,7 +74,10 @@ export async function pushPendingChanges(dependencies: SyncDependencies): Promis
   const deletions = records.filter((record) => record.entity === null).reverse();
 
   const summary: PushSummary = { deferrals: [], limitError: null };
+  await trackUnseenDescendants(dependencies);
   await pushRecords(dependencies, upserts, summary);
+  // A move that was superseded has put its record back under its old parent.
+  await trackUnseenDescendants(dependencies);
   // A deferred edit may move a record out of a parent whose deletion would otherwise remove it.
   const hasDeferredEdit = summary.deferrals.some(({ result }) => result.record?.data);
   if (!hasDeferredEdit) await pushRecords(dependencies, deletions, summary);

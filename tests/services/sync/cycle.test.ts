@@ -196,6 +196,58 @@ describe('a deletion that takes records from another device', () => {
     expect(listFlaggedEntities(phone)).toEqual([newTodo]);
   });
 
+  describe('when its subject is moved out of the deleted year too late', () => {
+    const newYear = createAcademicYear();
+    const newSubject = createSubject({ yearId: year.id });
+    const newSubjectTodo = createTodo({ subjectId: newSubject.id });
+
+    function moveSubject(device) {
+      return device.store.saveRecord('subject', { ...newSubject, yearId: newYear.id });
+    }
+
+    beforeEach(async () => {
+      await phone.store.deleteRecord('year', year.id);
+      await tablet.store.saveRecords(
+        toTypedEntities({ year: [newYear], subject: [newSubject], todo: [newSubjectTodo] }),
+      );
+      await tablet.sync();
+    });
+
+    test('a to-do is flagged if the move follows a lost response and a restart', async () => {
+      server.setFault('lostResponse', 'POST /sync');
+      await expect(phone.sync()).rejects.toThrow();
+      server.setFault(null);
+      const restartedPhone = await phone.restart();
+      await moveSubject(restartedPhone);
+      await restartedPhone.sync();
+      expect(listFlaggedEntities(restartedPhone)).toEqual([newSubjectTodo]);
+    });
+
+    test('a to-do is flagged if the move is made while the deletion is in flight', async () => {
+      runDuringNextPush(phone, () => moveSubject(phone));
+      await phone.sync();
+      expect(listFlaggedEntities(phone)).toEqual([newSubjectTodo]);
+    });
+
+    test('a to-do is flagged if the move is made while the upserts are in flight', async () => {
+      await phone.store.saveRecord('letter', createLetter());
+      runDuringNextPush(phone, () => moveSubject(phone));
+      await phone.sync();
+      expect(listFlaggedEntities(phone)).toEqual([newSubjectTodo]);
+    });
+  });
+
+  test('a to-do that outlived the deletion is not flagged when another device deletes it', async () => {
+    await phone.store.deleteRecord('subject', subject.id);
+    await tablet.store.saveRecord('subject', { ...subject, name: 'Later' });
+    await addTodoOnTablet();
+    await phone.sync();
+    await tablet.store.deleteRecord('todo', newTodo.id);
+    await tablet.sync();
+    await phone.sync();
+    expect(listFlaggedEntities(phone)).toEqual([]);
+  });
+
   test('nothing is flagged when the deletion loses', async () => {
     await phone.store.deleteRecord('subject', subject.id);
     await tablet.store.saveRecord('subject', { ...subject, name: 'Later' });
