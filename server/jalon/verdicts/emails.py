@@ -2,7 +2,8 @@
 
 import logging
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, exists, func, select
+from sqlalchemy.orm import aliased
 
 from jalon.accounts.models import User
 from jalon.clock import get_current_ms
@@ -19,6 +20,13 @@ EMAILS_PER_TASK = 50
 MAX_ATTEMPT_COUNT = 8
 FIRST_RETRY_DELAY_MS = 15 * 60 * 1000
 
+_EarlierEmail = aliased(StatusEmailRow)
+# A user's e-mails go in version order, so that the last one received holds the current status.
+_HAS_EARLIER_EMAIL = exists().where(
+    _EarlierEmail.user_id == StatusEmailRow.user_id,
+    _EarlierEmail.rule_set_version < StatusEmailRow.rule_set_version,
+)
+
 
 async def _send_next_email(resources: Resources) -> bool:
     """Returns False if no e-mail is due."""
@@ -28,7 +36,7 @@ async def _send_next_email(resources: Resources) -> bool:
             select(StatusEmailRow, User.email, func.coalesce(ProfileRow.language, User.language))
             .join(User, User.id == StatusEmailRow.user_id)
             .outerjoin(ProfileRow, ProfileRow.user_id == User.id)
-            .where(StatusEmailRow.next_attempt_at <= now_ms)
+            .where(StatusEmailRow.next_attempt_at <= now_ms, ~_HAS_EARLIER_EMAIL)
             .order_by(StatusEmailRow.next_attempt_at)
             .limit(1)
             .with_for_update(of=StatusEmailRow, skip_locked=True)

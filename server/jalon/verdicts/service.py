@@ -6,14 +6,27 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, delete, insert, literal, or_, select, true, update
+from sqlalchemy import (
+    ScalarSelect,
+    Select,
+    delete,
+    func,
+    insert,
+    literal,
+    or_,
+    select,
+    true,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jalon.accounts.models import User
 from jalon.clock import get_current_ms
 from jalon.resources import Resources
+from jalon.rulesets.models import RuleSetRow
 from jalon.rulesets.service import get_active_version, get_rule_set_row
 from jalon.sync.records.verdict import VerdictResult, VerdictRow
+from jalon.sync.records.year import AcademicYearRow
 from jalon.verdicts.engine import run_engine
 from jalon.verdicts.models import StatusEmailRow, VerdictCheckRow
 from jalon.verdicts.paths import BATCH_SIZE, get_student_date, load_paths, match_any
@@ -29,9 +42,28 @@ class Evaluation:
     result: VerdictResult
 
 
-def _select_outdated_users(active_version: int, today: date) -> Select[UUID, int]:
+def _select_version_at_last_edit() -> ScalarSelect[int]:
+    """The version that was active when a user last saved a year. NULL for a user without one."""
+    last_edit_ms = (
+        select(func.max(AcademicYearRow.updated_at))
+        .where(AcademicYearRow.user_id == User.id)
+        .correlate(User)
+        .scalar_subquery()
+    )
     return (
-        select(User.id, VerdictCheckRow.rule_set_version)
+        select(func.max(RuleSetRow.version))
+        .where(RuleSetRow.published_at <= last_edit_ms)
+        .scalar_subquery()
+    )
+
+
+def _select_outdated_users(active_version: int, today: date) -> Select[UUID, int]:
+    """Selects each user with the rule set version under which they last had a verdict."""
+    previous_version = func.coalesce(
+        VerdictCheckRow.rule_set_version, _select_version_at_last_edit(), active_version
+    )
+    return (
+        select(User.id, previous_version)
         .outerjoin(VerdictCheckRow)
         .where(
             or_(
@@ -185,9 +217,7 @@ async def recompute_users(resources: Resources, user_ids: Sequence[UUID]) -> Non
         outdated_users = await session.execute(
             _select_outdated_users(active_version, today).where(User.id == match_any(user_ids))
         )
-        checked_versions = {
-            user_id: version or active_version for user_id, version in outdated_users
-        }
+        checked_versions = dict(outdated_users.all())
         if not checked_versions:
             return
 
@@ -212,4 +242,4 @@ async def enqueue_outdated_users(resources: Resources) -> None:
         query = _select_outdated_users(await get_active_version(session), today)
         user_ids = await session.stream_scalars(query.order_by(User.id))
         async for batch in user_ids.partitions(BATCH_SIZE):
-            await resources.jobs.enqueue("verdicts.recompute_users", [str(id) for id in batch])
+            await resources.jobs.enqueue("verdicts.recompute_users", list(map(str, batch)))

@@ -59,6 +59,20 @@ def test_programme_size_without_milestones_is_named(content):
     assert list_errors(content) == [("size_without_milestones", ("milestones", "agregation", 30))]
 
 
+def test_milestone_that_adds_a_size_needs_a_total_milestone(content):
+    milestone = next(entry for entry in content["milestones"] if entry["kind"] == "block_one")
+    milestone["programmeCredits"] = 120
+
+    assert list_errors(content) == [("size_without_milestones", ("milestones", "bachelor", 120))]
+
+
+def test_pass_grade_above_the_maximum_grade_is_out_of_range(content):
+    index = [entry["code"] for entry in content["parameters"]].index("passGrade")
+    content["parameters"][index]["value"] = 21
+
+    assert list_errors(content) == [("out_of_range", ("parameters", index, "value"))]
+
+
 def test_missing_parameter_is_named(content):
     removed = content["parameters"].pop()
 

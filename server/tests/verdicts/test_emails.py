@@ -1,6 +1,7 @@
 import pytest
 
 from dev.sample_changes import create_change, edit_change
+from jalon.clock import get_current_ms
 from jalon.mail import Mailer, MailError
 from jalon.verdicts import emails
 from tests.support.rules import CHANGE_NOTE, create_draft, create_path, publish_draft
@@ -70,6 +71,36 @@ def test_failed_email_is_sent_by_a_later_sweep(
     set_time("2027-01-10T12:20+01:00")
     run_sweep()
     assert len(outbox) == 1
+
+
+def test_retried_email_does_not_follow_that_of_a_later_version(
+    path, maintainer, outbox, run_jobs, run_sweep, set_time, monkeypatch
+):
+    publish_draft(maintainer, create_draft(40))
+    with monkeypatch.context() as patch:
+        patch.setattr(Mailer, "send", refuse_mail)
+        run_jobs()
+    publish_draft(maintainer, create_draft(60, base_version=2))
+    run_jobs()
+    set_time("2027-01-10T12:20+01:00")
+    run_sweep()
+    assert ["Now: Not eligible" in mail.text for mail in outbox] == [False, True]
+
+
+def test_path_not_yet_checked_at_a_publication_gets_its_email(
+    student, maintainer, outbox, run_jobs
+):
+    student.push(*(change | {"updatedAt": get_current_ms()} for change in create_path(45)))
+    publish_draft(maintainer, create_draft(40))
+    run_jobs()
+    assert len(outbox) == 1
+
+
+def test_path_entered_after_a_publication_gets_no_email(student, maintainer, outbox, run_jobs):
+    publish_draft(maintainer, create_draft(40))
+    student.push(*(change | {"updatedAt": get_current_ms()} for change in create_path(45)))
+    run_jobs()
+    assert outbox == []
 
 
 def test_email_is_dropped_after_its_last_attempt(path, maintainer, run_jobs, run_sql, monkeypatch):

@@ -91,23 +91,29 @@ def find_missing_codes(sections: dict[str, Any]) -> Iterator[InitErrorDetails]:
 
 
 def find_sizes_without_milestones(content: EligibilityContent) -> Iterator[InitErrorDetails]:
-    """Every size needs a `total` milestone, the only kind that applies to every student."""
+    """Every size needs a `total` milestone, the only kind that applies to every student.
+
+    The app also offers any size outside PROGRAMME_SIZES that a milestone names.
+    """
+    offered_sizes = {(cycle, size) for cycle, sizes in PROGRAMME_SIZES.items() for size in sizes}
+    offered_sizes |= {(entry.cycle, entry.programme_credits) for entry in content.milestones}
     covered_sizes = {
         (milestone.cycle, milestone.programme_credits)
         for milestone in content.milestones
         if milestone.kind == "total"
     }
-    for cycle, sizes in PROGRAMME_SIZES.items():
-        for size in sizes:
-            if (cycle, size) not in covered_sizes:
-                detail = f"no milestone of kind total for cycle {cycle} with {size} credits"
-                yield create_error("size_without_milestones", ("milestones", cycle, size), detail)
+    for cycle, size in sorted(offered_sizes - covered_sizes):
+        detail = f"no milestone of kind total for cycle {cycle} with {size} credits"
+        yield create_error("size_without_milestones", ("milestones", cycle, size), detail)
 
 
 def find_invalid_parameters(content: EligibilityContent) -> Iterator[InitErrorDetails]:
+    values = {parameter.code: parameter.value for parameter in content.parameters}
     for index, parameter in enumerate(content.parameters):
         path = ("parameters", index, "value")
         minimum, maximum = PARAMETER_RANGES.get(parameter.code, (0, parameter.value))
+        if parameter.code == "passGrade":
+            maximum = values.get("maxGrade", maximum)
         if not minimum <= parameter.value <= maximum:
             detail = f"{parameter.code} ({parameter.value}) is outside {minimum} to {maximum}"
             yield create_error("out_of_range", path, detail)

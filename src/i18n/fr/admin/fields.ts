@@ -178,6 +178,6 @@ export const fields = {
     unknown_source: 'Cette source n’existe plus. Choisis-en une autre.',
     unknown_fact: 'Une condition utilise une réponse qui n’existe plus.',
     unknown_deadline: 'Cette échéance n’existe plus. Choisis-en une autre.',
-    size_without_milestones: 'Ce cursus n’a plus de balise sur le total des crédits. Ajoutes-en une.',
+    size_without_milestones: 'Ce cursus n’a pas de balise sur le total des crédits. Ajoutes-en une.',
   },
 };
