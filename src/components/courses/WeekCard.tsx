@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -21,7 +21,7 @@ interface WeekCardProps {
 }
 
 /** The hours that this week needs, the overload banner when they exceed the target, and the priorities. */
-export function WeekCard({ workloads, priorities }: WeekCardProps): ReactNode {
+export const WeekCard = memo(function WeekCard({ workloads, priorities }: WeekCardProps): ReactNode {
   const { t } = useTranslation('courses');
   const navigation = useNavigation();
   const { weeklyTargetHours } = useProfile();
@@ -68,4 +68,4 @@ export function WeekCard({ workloads, priorities }: WeekCardProps): ReactNode {
       {priorities.length > 0 && <PriorityList priorities={priorities} />}
     </Card>
   );
-}
+});

@@ -34,7 +34,7 @@ export function SessionGrid({
       }
       // Each tile is a native SVG view, so few rows are kept mounted around the viewport.
       initialNumToRender={4}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={2}
       windowSize={5}
       contentContainerClassName="grow px-4 pb-2"
     />

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StartSessionButton } from '@/components/library/StartSessionButton';
+import { Deferred } from '@/components/ui/Deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { KpiRow } from '@/components/ui/KpiRow';
 import { useFormatters } from '@/hooks/app/useFormatters';
@@ -17,7 +18,12 @@ import { SubjectSplitCard } from './SubjectSplitCard';
 
 const NO_VALUE = '–';
 
-export function PeriodDashboard({ period, isCurrentPeriod, statistics, pace }: PeriodStatistics): ReactNode {
+export const PeriodDashboard = memo(function PeriodDashboard({
+  period,
+  isCurrentPeriod,
+  statistics,
+  pace,
+}: PeriodStatistics): ReactNode {
   const { t } = useTranslation('statistics');
   const { formatDuration } = useFormatters();
   const { formatPercent, formatHourRange } = useChartLabels();
@@ -51,12 +57,12 @@ export function PeriodDashboard({ period, isCurrentPeriod, statistics, pace }: P
       <GoalTile period={period} isCurrentPeriod={isCurrentPeriod} pace={pace} />
       <BarsCard kind={period.kind} bars={statistics.bars} series={series} pace={pace} />
       {minuteCount > 0 && focusHour !== null && (
-        <>
+        <Deferred>
           <SubjectSplitCard statistics={statistics} series={series} />
           {period.kind !== 'week' && <HeatmapCard kind={period.kind} days={statistics.days} />}
           <HoursCard hourMinutes={statistics.hourMinutes} focusHour={focusHour} />
-        </>
+        </Deferred>
       )}
     </>
   );
-}
+});

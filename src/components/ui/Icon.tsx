@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ColorName } from '@/theme/tokens';
@@ -13,6 +13,6 @@ interface IconProps {
 }
 
 /** Decorative: the text or the control around it carries the label. */
-export function Icon({ name, size = 20, color = 'onSurface' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'onSurface' }: IconProps): ReactNode {
   return <Ionicons name={name} size={size} color={useTheme().colors[color]} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -16,7 +16,12 @@ interface ProgressBarProps {
   height?: number;
 }
 
-export function ProgressBar({ progress, label, color, height = 8 }: ProgressBarProps): ReactNode {
+export const ProgressBar = memo(function ProgressBar({
+  progress,
+  label,
+  color,
+  height = 8,
+}: ProgressBarProps): ReactNode {
   const { colors, fills } = useTheme();
   const isMotionReduced = useReducedMotion();
   const share = clampNumber(progress, 0, 1);
@@ -45,4 +50,4 @@ export function ProgressBar({ progress, label, color, height = 8 }: ProgressBarP
       />
     </View>
   );
-}
+});

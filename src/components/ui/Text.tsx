@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -30,7 +30,7 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   weight,
   color = 'onSurface',
@@ -48,4 +48,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ListingWarnings } from '@/components/courses/ListingWarnings';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { Deferred } from '@/components/ui/Deferred';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { StatusBadge } from '@/components/verdict/StatusBadge';
@@ -27,6 +28,8 @@ import { SimulationList } from './SimulationList';
 
 /** The scroll offset from which the card's own badge has left the screen. */
 const BADGE_SCROLL_OFFSET = 56;
+/** About as many rows as fit on screen below the projection. */
+const INITIAL_ROW_COUNT = 4;
 
 interface GradeSimulatorProps {
   verdict: Verdict;
@@ -67,6 +70,10 @@ export function GradeSimulator({ verdict, units, yearId }: GradeSimulatorProps):
     showToast({ message: t('simulations.saved') });
   }
 
+  function renderRow(unit: OpenUnit): ReactNode {
+    return <GradeRow key={unit.key} unit={unit} text={texts[unit.key] ?? ''} onChange={setText} />;
+  }
+
   return (
     <Screen
       title={t('title')}
@@ -94,17 +101,18 @@ export function GradeSimulator({ verdict, units, yearId }: GradeSimulatorProps):
           onPress={() => navigation.navigate('Scenarios')}
         />
       </View>
-      {units.map((unit) => (
-        <GradeRow key={unit.key} unit={unit} text={texts[unit.key] ?? ''} onChange={setText} />
-      ))}
-      {hasGrades && (
-        <Notice {...STATUS_STYLES[projected.status]} message={describeNeed(projected, tVerdict)} />
-      )}
-      {hasGrades && (
-        <Button variant="ghost" label={t('clear')} onPress={() => replaceGrades({ grades: {} })} />
-      )}
-      <SettledSubjects />
-      <SimulationList onOpen={replaceGrades} />
+      {units.slice(0, INITIAL_ROW_COUNT).map(renderRow)}
+      <Deferred>
+        {units.slice(INITIAL_ROW_COUNT).map(renderRow)}
+        {hasGrades && (
+          <Notice {...STATUS_STYLES[projected.status]} message={describeNeed(projected, tVerdict)} />
+        )}
+        {hasGrades && (
+          <Button variant="ghost" label={t('clear')} onPress={() => replaceGrades({ grades: {} })} />
+        )}
+        <SettledSubjects />
+        <SimulationList onOpen={replaceGrades} />
+      </Deferred>
       {openSheet === 'minimum' && (
         <MinimumSheet verdict={verdict} onApply={applyMinimum} onClose={closeSheet} />
       )}

@@ -3,8 +3,8 @@ import { useCallback, useMemo } from 'react';
 import { computeWorkload, sumMinutesBySubject, type Workload } from '@/domain/planning/workload';
 import type { Subject } from '@/domain/records';
 import { useToday } from '@/hooks/calendar/useToday';
-import { useRecords } from '@/hooks/records/useRecords';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
+import { useSessionHistory } from '@/hooks/records/useSessionHistory';
 
 import { useCurrentSubjects } from './useCurrentSubjects';
 
@@ -14,7 +14,7 @@ export interface SubjectWorkload extends Workload {
 
 /** Suspends until the session history is loaded. */
 export function useComputeWorkload(): (subject: Subject) => SubjectWorkload {
-  const sessions = useRecords('session');
+  const sessions = useSessionHistory();
   const today = useToday();
   const ruleSet = useRuleSet();
   const minutesBySubjectId = useMemo(() => sumMinutesBySubject(sessions), [sessions]);

@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useSessionRunner } from '@/contexts/RunningSessionContext';
 import { useShowToast } from '@/contexts/ToastContext';
@@ -36,14 +36,18 @@ export function useSessionSetup(linkedSubjectId: string | undefined): SessionSet
   const subject = subjectOptions.subjects.find(({ id }) => id === (linkedSubjectId ?? setup.subjectId));
   const setupTasks = useSetupTasks(subject, subjectOptions.subjects);
 
-  function updateSetup(changes: Partial<SessionSetup>): void {
-    setSetup((current) => ({ ...current, ...changes }));
-  }
-
-  function selectSubject(subjectId: string | null): void {
-    navigation.setParams({ subjectId: undefined });
-    updateSetup({ subjectId });
-  }
+  // The callbacks keep their identity, so that a change renders only the memoised picker that shows it.
+  const updateSetup = useCallback<SessionSetupForm['updateSetup']>(
+    (changes) => setSetup((current) => ({ ...current, ...changes })),
+    [],
+  );
+  const selectSubject = useCallback<SessionSetupForm['selectSubject']>(
+    (subjectId) => {
+      navigation.setParams({ subjectId: undefined });
+      updateSetup({ subjectId });
+    },
+    [navigation, updateSetup],
+  );
 
   const { run: startSession } = useAction(async () => {
     const { tasks, draft } = setupTasks;

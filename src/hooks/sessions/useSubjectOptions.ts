@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { Subject } from '@/domain/records';
 import { useCurrentSubjects } from '@/hooks/courses/useCurrentSubjects';
 import { usePriorities } from '@/hooks/courses/usePriorities';
@@ -9,9 +11,13 @@ export interface SubjectOptions {
 }
 
 export function useSubjectOptions(): SubjectOptions {
-  const rankedSubjects = usePriorities().map(({ subject }) => subject);
-  const otherSubjects = useCurrentSubjects().filter(
-    ({ id }) => !rankedSubjects.some((ranked) => ranked.id === id),
-  );
-  return { subjects: [...rankedSubjects, ...otherSubjects], topPriorityId: rankedSubjects[0]?.id };
+  const priorities = usePriorities();
+  const currentSubjects = useCurrentSubjects();
+  return useMemo(() => {
+    const rankedSubjects = priorities.map(({ subject }) => subject);
+    const otherSubjects = currentSubjects.filter(
+      ({ id }) => !rankedSubjects.some((ranked) => ranked.id === id),
+    );
+    return { subjects: [...rankedSubjects, ...otherSubjects], topPriorityId: rankedSubjects[0]?.id };
+  }, [priorities, currentSubjects]);
 }

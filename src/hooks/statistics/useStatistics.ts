@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { computeStatistics, getHistoryRange, type Statistics } from '@/domain/statistics/computeStatistics';
 import { computePace, type Pace } from '@/domain/statistics/pace';
@@ -6,6 +6,7 @@ import { getPeriod, type Period, type PeriodKind } from '@/domain/statistics/per
 import { useToday } from '@/hooks/calendar/useToday';
 import { useProfile } from '@/hooks/records/useProfile';
 import { useRecords } from '@/hooks/records/useRecords';
+import { useSessionHistory } from '@/hooks/records/useSessionHistory';
 
 export interface PeriodStatistics {
   period: Period;
@@ -14,7 +15,10 @@ export interface PeriodStatistics {
   pace: Pace;
 }
 
-interface StatisticsState extends PeriodStatistics {
+interface StatisticsState {
+  selectedPeriod: Period;
+  /** Follows `selectedPeriod` in an interruptible render, so that the controls respond first. */
+  dashboard: PeriodStatistics;
   hasHistory: boolean;
   hasPrevious: boolean;
   hasNext: boolean;
@@ -24,7 +28,7 @@ interface StatisticsState extends PeriodStatistics {
 
 /** The statistics of the selected period, by default this week. Each tab keeps its own position. */
 export function useStatistics(): StatisticsState {
-  const sessions = useRecords('session');
+  const sessions = useSessionHistory();
   const subjects = useRecords('subject');
   const { weeklyTargetHours } = useProfile();
   const today = useToday();
@@ -33,20 +37,24 @@ export function useStatistics(): StatisticsState {
   const offset = offsets[kind];
 
   const history = useMemo(() => getHistoryRange(sessions, today), [sessions, today]);
-  const period = useMemo(() => getPeriod(kind, today, offset), [kind, today, offset]);
-  const statistics = useMemo(
-    () => computeStatistics(sessions, period, subjects),
-    [sessions, period, subjects],
-  );
+  const selectedPeriod = useMemo(() => getPeriod(kind, today, offset), [kind, today, offset]);
+  const period = useDeferredValue(selectedPeriod);
+  const dashboard = useMemo(() => {
+    const statistics = computeStatistics(sessions, period, subjects);
+    return {
+      period,
+      isCurrentPeriod: period.firstDate <= today && today <= period.lastDate,
+      statistics,
+      pace: computePace(statistics, history.firstDate, today, weeklyTargetHours),
+    };
+  }, [sessions, period, subjects, history, today, weeklyTargetHours]);
 
   return {
-    period,
-    isCurrentPeriod: offset === 0,
-    statistics,
-    pace: computePace(statistics, history.firstDate, today, weeklyTargetHours),
+    selectedPeriod,
+    dashboard,
     hasHistory: sessions.length > 0,
-    hasPrevious: history.firstDate < period.firstDate,
-    hasNext: history.lastDate > period.lastDate,
+    hasPrevious: history.firstDate < selectedPeriod.firstDate,
+    hasNext: history.lastDate > selectedPeriod.lastDate,
     selectKind,
     movePeriod: (step) => setOffsets((current) => ({ ...current, [kind]: current[kind] + step })),
   };

@@ -8,6 +8,7 @@ import { ResultCard } from '@/components/courses/ResultCard';
 import { TodoCard } from '@/components/courses/TodoCard';
 import { WorkloadCard } from '@/components/courses/WorkloadCard';
 import { Button } from '@/components/ui/Button';
+import { Deferred } from '@/components/ui/Deferred';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { isOpenSubject } from '@/domain/planning/subjects';
@@ -43,8 +44,10 @@ export function SubjectScreen({ route }: StaticScreenProps<{ subjectId: string }
     >
       <WorkloadCard subject={subject} />
       <TodoCard subjectId={subjectId} />
-      <ResultCard subject={subject} />
-      <DeleteSubjectButton subject={subject} />
+      <Deferred>
+        <ResultCard subject={subject} />
+        <DeleteSubjectButton subject={subject} />
+      </Deferred>
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { UnlockProgressCard } from '@/components/library/UnlockProgressCard';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { countCompletedSessions } from '@/domain/sessions/unlocks';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useSessionHistory } from '@/hooks/records/useSessionHistory';
 import { useUnlockRecording } from '@/hooks/sessions/useUnlockRecording';
 
 const TABS = ['sessions', 'styles'] as const;
@@ -19,7 +19,7 @@ type LibraryScreenProps = StaticScreenProps<{ tab?: (typeof TABS)[number] } | un
 export function LibraryScreen({ route }: LibraryScreenProps): ReactNode {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
-  const sessions = useRecords('session');
+  const sessions = useSessionHistory();
   const completedCount = countCompletedSessions(sessions);
   const tab = route.params?.tab === 'styles' ? 'styles' : 'sessions';
   useUnlockRecording(completedCount);

@@ -13,14 +13,14 @@ import { Screen } from '@/components/ui/Screen';
 import { getLocalTimes } from '@/domain/statistics/localTime';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useSubjectName } from '@/hooks/library/useSubjectName';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useSessionHistory } from '@/hooks/records/useSessionHistory';
 
 export function SessionDetailScreen({ route }: StaticScreenProps<{ sessionId: string }>): ReactNode {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const { formatDate, formatDuration } = useFormatters();
   const getSubjectName = useSubjectName();
-  const session = useRecords('session').find(({ id }) => id === route.params.sessionId);
+  const session = useSessionHistory().find(({ id }) => id === route.params.sessionId);
 
   if (!session) {
     return (

@@ -10,6 +10,7 @@ import { SessionPreview } from '@/components/sessions/setup/SessionPreview';
 import { SubjectPicker } from '@/components/sessions/setup/SubjectPicker';
 import { TaskPlanner } from '@/components/sessions/setup/TaskPlanner';
 import { Button } from '@/components/ui/Button';
+import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSessionSetup, type StudyParams } from '@/hooks/sessions/useSessionSetup';
@@ -39,9 +40,11 @@ export function SessionSetupScreen({ route }: StaticScreenProps<StudyParams>): R
       <SessionPreview setup={setup} onChange={updateSetup} />
       <View className="gap-4">
         <RhythmPicker setup={setup} onChange={updateSetup} />
-        <SubjectPicker {...subjectOptions} value={subject?.id ?? null} onChange={selectSubject} />
-        <CommitmentPicker value={setup.commitment} onChange={(commitment) => updateSetup({ commitment })} />
-        <TaskPlanner {...setupTasks} />
+        <Deferred>
+          <SubjectPicker {...subjectOptions} value={subject?.id ?? null} onChange={selectSubject} />
+          <CommitmentPicker value={setup.commitment} onChange={updateSetup} />
+          <TaskPlanner {...setupTasks} />
+        </Deferred>
       </View>
     </Screen>
   );

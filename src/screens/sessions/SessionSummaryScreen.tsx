@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import type { EndReason } from '@/domain/sessions/runningSession';
 import { countCompletedSessions, listItemsUnlockedAt } from '@/domain/sessions/unlocks';
 import { useHasLargeText } from '@/hooks/app/useHasLargeText';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useSessionHistory } from '@/hooks/records/useSessionHistory';
 import { useUnlockRecording } from '@/hooks/sessions/useUnlockRecording';
 import { playSuccessHaptic } from '@/services/device/haptics';
 
@@ -22,7 +22,7 @@ export function SessionSummaryScreen({
   const { t } = useTranslation('sessions');
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
-  const sessions = useRecords('session');
+  const sessions = useSessionHistory();
   const session = sessions.find(({ id }) => id === route.params.sessionId);
   const isCompleted = session?.status === 'completed';
   // Read once, so that a session arriving from another device does not remove the unlock from the screen.

@@ -15,8 +15,8 @@ import { useStatistics } from '@/hooks/statistics/useStatistics';
 export function StatisticsScreen(): ReactNode {
   const { t } = useTranslation('statistics');
   const { formatPeriod } = useChartLabels();
-  const { hasHistory, hasPrevious, hasNext, selectKind, movePeriod, ...dashboard } = useStatistics();
-  const { period } = dashboard;
+  const { selectedPeriod, dashboard, hasHistory, hasPrevious, hasNext, selectKind, movePeriod } =
+    useStatistics();
 
   if (!hasHistory) {
     return (
@@ -31,27 +31,27 @@ export function StatisticsScreen(): ReactNode {
   return (
     <Screen
       title={t('title')}
-      overline={formatPeriod(period)}
+      overline={formatPeriod(selectedPeriod)}
       exit="none"
       actions={
         <StepButtons
-          previousLabel={t(`previous.${period.kind}`)}
-          nextLabel={t(`next.${period.kind}`)}
+          previousLabel={t(`previous.${selectedPeriod.kind}`)}
+          nextLabel={t(`next.${selectedPeriod.kind}`)}
           hasPrevious={hasPrevious}
           hasNext={hasNext}
           onStep={movePeriod}
         />
       }
     >
-      <OverlineFallback>{formatPeriod(period)}</OverlineFallback>
+      <OverlineFallback>{formatPeriod(selectedPeriod)}</OverlineFallback>
       <SegmentedTabs
         label={t('periodLabel')}
         options={PERIOD_KINDS.map((value) => ({ value, label: t(`periods.${value}`) }))}
-        value={period.kind}
+        value={selectedPeriod.kind}
         onChange={selectKind}
       />
       {/* The key clears the charts' selections when the period changes. */}
-      <PeriodDashboard key={`${period.kind}:${period.firstDate}`} {...dashboard} />
+      <PeriodDashboard key={`${dashboard.period.kind}:${dashboard.period.firstDate}`} {...dashboard} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,10 +12,13 @@ import { OptionTile } from './OptionTile';
 
 interface CommitmentPickerProps {
   value: Commitment;
-  onChange: (commitment: Commitment) => void;
+  onChange: (changes: { commitment: Commitment }) => void;
 }
 
-export function CommitmentPicker({ value, onChange }: CommitmentPickerProps): ReactNode {
+export const CommitmentPicker = memo(function CommitmentPicker({
+  value,
+  onChange,
+}: CommitmentPickerProps): ReactNode {
   const { t } = useTranslation('sessions');
   return (
     <Field label={t('setup.commitment')} hint={t(`commitments.${value}.description`)}>
@@ -27,7 +30,7 @@ export function CommitmentPicker({ value, onChange }: CommitmentPickerProps): Re
               key={commitment}
               label={name}
               isSelected={commitment === value}
-              onPress={() => onChange(commitment)}
+              onPress={() => onChange({ commitment })}
               className="min-w-[30%] grow gap-1 px-2"
             >
               <Icon
@@ -41,4 +44,4 @@ export function CommitmentPicker({ value, onChange }: CommitmentPickerProps): Re
       </View>
     </Field>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -116,7 +116,7 @@ function PomodoroFields({ setup, onChange }: RhythmPickerProps): ReactNode {
   );
 }
 
-export function RhythmPicker({ setup, onChange }: RhythmPickerProps): ReactNode {
+export const RhythmPicker = memo(function RhythmPicker({ setup, onChange }: RhythmPickerProps): ReactNode {
   const { t } = useTranslation('sessions');
   const Fields = setup.mode === 'single' ? BlockFields : PomodoroFields;
   return (
@@ -130,4 +130,4 @@ export function RhythmPicker({ setup, onChange }: RhythmPickerProps): ReactNode 
       <Fields setup={setup} onChange={onChange} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +19,10 @@ interface SessionPreviewProps {
 }
 
 /** The planned focus time beside the chosen animation, above the theme picker. */
-export function SessionPreview({ setup, onChange }: SessionPreviewProps): ReactNode {
+export const SessionPreview = memo(function SessionPreview({
+  setup,
+  onChange,
+}: SessionPreviewProps): ReactNode {
   const { t } = useTranslation('sessions');
   const { formatDuration } = useFormatters();
   const rhythm = getSetupRhythm(setup);
@@ -66,4 +69,4 @@ export function SessionPreview({ setup, onChange }: SessionPreviewProps): ReactN
       </View>
     </Card>
   );
-}
+});

@@ -16,6 +16,7 @@ import {
 import { useHasLargeText } from '@/hooks/app/useHasLargeText';
 import { useStyleName } from '@/hooks/library/useStyleName';
 import { useRecords } from '@/hooks/records/useRecords';
+import { useSessionHistory } from '@/hooks/records/useSessionHistory';
 
 import { OptionTile } from './OptionTile';
 
@@ -33,7 +34,7 @@ function StyleOptions({ kind, theme, value, onChange }: StylePickerProps): React
   const hasLargeText = useHasLargeText();
   const unlockedCodes = listUnlockedCodes(
     kind,
-    countCompletedSessions(useRecords('session')),
+    countCompletedSessions(useSessionHistory()),
     useRecords('unlock'),
   );
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +15,12 @@ interface SubjectPickerProps extends SubjectOptions {
   onChange: (subjectId: string | null) => void;
 }
 
-export function SubjectPicker({ subjects, topPriorityId, value, onChange }: SubjectPickerProps): ReactNode {
+export const SubjectPicker = memo(function SubjectPicker({
+  subjects,
+  topPriorityId,
+  value,
+  onChange,
+}: SubjectPickerProps): ReactNode {
   const { t } = useTranslation('sessions');
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleSubjects = subjects.filter(
@@ -53,4 +58,4 @@ export function SubjectPicker({ subjects, topPriorityId, value, onChange }: Subj
       </View>
     </Field>
   );
-}
+});

@@ -1,0 +1,17 @@
+import { useSuspenseQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+import { useAccount } from '@/contexts/AccountContext';
+import type { StudySession } from '@/domain/records';
+
+/** The study sessions, in no guaranteed order. A launch skips them, so the first use suspends. */
+export function useSessionHistory(): StudySession[] {
+  const { store } = useAccount();
+  useSuspenseQuery({
+    queryKey: ['records', 'session'],
+    queryFn: () => store.loadHistory().then(() => true),
+    initialData: store.isLoaded('session') || undefined,
+    staleTime: 'static',
+  });
+  return useSyncExternalStore(store.subscribe, () => store.list('session'));
+}
