@@ -2,10 +2,18 @@ import { reportResult } from '../../benchmarks/measure';
 import { createSampleHistory } from '../../dev/sampleHistory';
 import { expect, test } from '../e2e/support/fixtures';
 import { createAtRiskYears } from '../fixtures/paths';
-import { createProfile, createSubject, createTodo, DEFAULT_NOW, toTypedEntities } from '../support/factories';
+import {
+  createLetter,
+  createProfile,
+  createSubject,
+  createTodo,
+  DEFAULT_NOW,
+  toTypedEntities,
+} from '../support/factories';
 
 const SETTLE_MS = 600;
 const REPEAT_COUNT = 5;
+const FRAME_BUDGET_MS = 16;
 
 function createRecords({ subjectCount, sessionCount }) {
   const years = createAtRiskYears();
@@ -21,23 +29,45 @@ function createRecords({ subjectCount, sessionCount }) {
   });
 }
 
-/** Returns a function that taps a control and resolves to the milliseconds of JavaScript that follow. */
-async function createTapTimer(page) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Performance.enable');
-  async function readScriptMs() {
-    const { metrics } = await session.send('Performance.getMetrics');
-    return 1000 * metrics.find(({ name }) => name === 'ScriptDuration').value;
-  }
-  return async (control) => {
-    await control.scrollIntoViewIfNeeded();
-    const { x, y, width, height } = await control.boundingBox();
-    await page.waitForTimeout(SETTLE_MS);
-    const scriptMsBefore = await readScriptMs();
-    await page.mouse.click(x + width / 2, y + height / 2);
-    await page.waitForTimeout(SETTLE_MS);
-    return (await readScriptMs()) - scriptMsBefore;
-  };
+/**
+ * Resolves to the CPU time of the longest main-thread task that follows `interact`: JavaScript, or the
+ * browser's layout and paint. CPU time, unlike elapsed time, excludes the wait for a busy processor.
+ */
+async function measureLongestTaskMs(page, interact) {
+  const browser = page.context().browser();
+  await page.waitForTimeout(SETTLE_MS);
+  await browser.startTracing(page, { categories: ['disabled-by-default-devtools.timeline'] });
+  await interact();
+  await page.waitForTimeout(SETTLE_MS);
+  const { traceEvents } = JSON.parse(await browser.stopTracing());
+  const mainThreadIds = traceEvents
+    .filter(({ args }) => args?.name === 'CrRendererMain')
+    .map(({ tid }) => tid);
+  const tasks = traceEvents.filter(({ name, tid }) => name === 'RunTask' && mainThreadIds.includes(tid));
+  return Math.max(...tasks.map(({ tdur = 0 }) => tdur)) / 1000;
+}
+
+async function measureTapMs(page, control) {
+  await control.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await control.boundingBox();
+  return measureLongestTaskMs(page, () => page.mouse.click(x + width / 2, y + height / 2));
+}
+
+function reportLongestTask(name, durationMs) {
+  reportResult(`${name} (longest task)`, durationMs, 'ms', FRAME_BUDGET_MS);
+}
+
+async function reportMedian(name, measureMs) {
+  const durations = [];
+  for (let index = 0; index < REPEAT_COUNT; index++) durations.push(await measureMs(index));
+  reportLongestTask(name, durations.sort((first, second) => first - second)[Math.floor(REPEAT_COUNT / 2)]);
+}
+
+async function reportKeystroke(page, name) {
+  const input = page.getByRole('textbox').first();
+  await input.click();
+  await reportMedian(name, () => measureLongestTaskMs(page, () => page.keyboard.press('a')));
+  await expect(input).toHaveValue(new RegExp(`a{${REPEAT_COUNT}}`));
 }
 
 for (const size of [
@@ -46,23 +76,14 @@ for (const size of [
 ]) {
   test(`${size.subjectCount} subjects, ${size.sessionCount} sessions`, async ({ page, openApp, t }) => {
     await openApp({ records: createRecords(size) });
-    const timeTap = await createTapTimer(page);
     const findControl = (role, name) => page.getByRole(role, { name }).first();
     const findTab = (name) => findControl('tab', t(`tabs.${name}`));
 
     async function reportFirstTap(name, control) {
-      reportResult(name, await timeTap(control), 'ms');
+      reportLongestTask(name, await measureTapMs(page, control));
     }
-    async function reportRepeatedTap(name, ...controls) {
-      const durations = [];
-      for (let index = 0; index < REPEAT_COUNT; index++)
-        durations.push(await timeTap(controls[index % controls.length]));
-      reportResult(
-        name,
-        durations.sort((first, second) => first - second)[Math.floor(REPEAT_COUNT / 2)],
-        'ms',
-        16,
-      );
+    function reportRepeatedTap(name, ...controls) {
+      return reportMedian(name, (index) => measureTapMs(page, controls[index % controls.length]));
     }
 
     for (const name of ['Courses', 'Study', 'Library', 'Statistics'])
@@ -91,5 +112,21 @@ for (const size of [
     await reportFirstTap('First opening of What-if', findControl('button', /^What if/i));
     await reportRepeatedTap('What-if: change a grade', findControl('button', /^Increase/));
     await expect(page.getByRole('textbox').first()).not.toHaveValue('');
+  });
+}
+
+test('year editor', async ({ page, openApp }) => {
+  await openApp({ records: createRecords({ subjectCount: 8, sessionCount: 300 }), path: '/path/year' });
+  await reportKeystroke(page, 'Year editor: keystroke');
+});
+
+for (const characterCount of [2000, 19_000]) {
+  test(`letter of ${characterCount} characters`, async ({ page, openApp }) => {
+    const letter = createLetter({ body: ''.padEnd(characterCount, 'Je sollicite une dérogation. ') });
+    await openApp({
+      records: [...createRecords({ subjectCount: 8, sessionCount: 300 }), { type: 'letter', entity: letter }],
+      path: `/plan/letters/${letter.id}/text`,
+    });
+    await reportKeystroke(page, 'Letter editor: keystroke');
   });
 }
