@@ -20,8 +20,9 @@ function VerdictColumn({
 }): ReactNode {
   const { t } = useTranslation(['admin', 'verdict']);
   const standing = milestone && {
-    figures: `${milestone.creditsCounted} / ${milestone.creditsRequired}`,
-    unit: t(`verdict:unit.${milestone.scope}`, { count: milestone.creditsRequired }),
+    count: String(milestone.creditsCounted),
+    unit: t(`verdict:unit.${milestone.scope}`, { count: milestone.creditsCounted }),
+    required: t('announcement.required', { required: milestone.creditsRequired }),
     due: t('announcement.due', { year: milestone.dueYear }),
   };
   const summary = [t(`verdict:status.${status}`), ...Object.values(standing ?? {})].join(', ');
@@ -40,10 +41,13 @@ function VerdictColumn({
       {standing && (
         <View className="items-center">
           <Text variant="display" color={side === 'before' ? 'onSurfaceVariant' : 'onSurface'}>
-            {standing.figures}
+            {standing.count}
           </Text>
           <Text variant="caption" color="onSurfaceVariant" className="text-center">
             {standing.unit}
+          </Text>
+          <Text weight="semibold" className="pt-1 text-center">
+            {standing.required}
           </Text>
           <Text variant="caption" color="onSurfaceVariant" className="text-center">
             {standing.due}

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import type { RuleChange } from '@/domain/rules/announcement';
 import { useRuleChange } from '@/hooks/admin/useRuleChange';
 
 export function RuleChangeScreen(): ReactNode {
@@ -15,11 +16,18 @@ export function RuleChangeScreen(): ReactNode {
   const navigation = useNavigation();
   const { change: pendingChange, acknowledgeRules } = useRuleChange();
   // Acknowledging clears the pending change while the screen is still sliding out.
-  const [initialChange] = useState(pendingChange);
-  const change = pendingChange ?? initialChange;
+  const [acknowledgedChange, setAcknowledgedChange] = useState<RuleChange | null>(null);
+  const change = pendingChange ?? acknowledgedChange;
 
   // Only on leaving, so that an announcement that nobody saw returns at the next launch.
-  useEffect(() => navigation.addListener('beforeRemove', acknowledgeRules), [navigation, acknowledgeRules]);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        setAcknowledgedChange(pendingChange);
+        acknowledgeRules();
+      }),
+    [navigation, pendingChange, acknowledgeRules],
+  );
 
   const closeButton = <Button label={t('announcement.close')} onPress={() => navigation.goBack()} />;
   if (!change) {

@@ -45,8 +45,8 @@ test('a publication is announced on any screen, with before, after and its note'
   await publishThreshold(app, 45);
 
   expect(await screen.findByText(TITLE)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Before: Not eligible, 50 \/ 60/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Now: Eligible, 50 \/ 45/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Before: Not eligible, 50, block 1 credits, 60 required/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Now: Eligible, 50, block 1 credits, 45 required/)).toBeOnTheScreen();
   expect(screen.getByText(CHANGE_NOTE.en)).toBeOnTheScreen();
 });
 
@@ -63,6 +63,14 @@ test('an announcement that was not dismissed returns after a restart', async () 
   await publishThreshold(app, 45);
   await app.restart();
   expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+});
+
+test('an open announcement is withdrawn when a later version reverts the change', async () => {
+  const app = await renderStudent();
+  await publishThreshold(app, 45);
+  await screen.findByText(TITLE);
+  await publishThreshold(app, 60);
+  expect(screen.queryByLabelText(/^Now: Eligible/)).toBeNull();
 });
 
 test('an app that was offline announces the notes of every version that it skipped', async () => {

@@ -137,6 +137,7 @@ export const screens: typeof french = {
     figuresTitle: 'Your figures have changed',
     before: 'Before',
     after: 'Now',
+    required: '{{required}} required',
     due: 'end of {{year}}',
     notes: 'What changed',
     explain: 'See the calculation',

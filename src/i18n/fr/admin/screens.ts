@@ -136,6 +136,7 @@ export const screens = {
     figuresTitle: 'Ton calcul a changé',
     before: 'Avant',
     after: 'Maintenant',
+    required: '{{required}} requis',
     due: 'fin {{year}}',
     notes: 'Ce qui a changé',
     explain: 'Voir le calcul',
