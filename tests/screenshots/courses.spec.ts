@@ -84,6 +84,9 @@ test('the empty list, a new subject and a pasted list', async ({ page, openApp, 
   await pressButton(page, t('courses:add'));
   await pressButton(page, t('actions.save'));
   await capture('courses-editor-invalid');
+  await pressButton(page, t('dateField.openCalendar', { label: t('courses:editor.examDate') }));
+  await capture('courses-editor-calendar');
+  await pressButton(page, t('actions.close'));
   await pressButton(page, t('actions.close'));
   await pressButton(page, t('courses:paste'));
   await capture('courses-import-empty');

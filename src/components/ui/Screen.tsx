@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,17 +31,22 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   // A tab bar already covers the bottom inset.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  // Without a footer, the content scrolls under the home indicator and ends above it.
+  const contentInset = isScrollable && !footer ? bottomInset : 0;
   const topInset = Math.max(insets.top, MIN_TOP_INSET);
 
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: topInset, paddingBottom: bottomInset }}>
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: topInset, paddingBottom: bottomInset - contentInset }}
+    >
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + 2 * SCREEN_MARGIN}
           keyboardShouldPersistTaps="handled"
           onScroll={onScroll}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={{ flexGrow: 1, paddingBottom: contentInset }}
         >
           <View className="grow gap-3 px-4 pb-4">{children}</View>
         </KeyboardAwareScrollView>
@@ -61,5 +66,3 @@ export function Screen({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

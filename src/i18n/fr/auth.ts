@@ -20,7 +20,7 @@ export const auth = {
   email: {
     title: 'Connecte-toi',
     message:
-      'Pas de mot de passe : tu reçois un code par e-mail. Si c’est ta première fois, ton compte se crée tout seul.',
+      'Un code par e-mail, pas de mot de passe. Si c’est ta première fois, ton compte se crée tout seul.',
     label: 'Adresse e-mail',
     placeholder: 'prenom@exemple.be',
     submit: 'Recevoir mon code',

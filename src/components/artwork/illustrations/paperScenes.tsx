@@ -34,10 +34,16 @@ export function DecreeScene(): ReactElement {
       <Path d="M71 72a9 7 0 0 0 18 0zM111 72a9 7 0 0 0 18 0z" fill={palette.yellowShade} />
       <Rect x={62} y={109} width={58} height={12} rx={4} fill={palette.yellow} opacity={0.6} />
       <TextLines d="M67 102h66M67 115h48M67 128h44M67 141h30" />
-      <Path d="M131 148l-7 30l11-5l7 9l5-30zM157 148l7 30l-11-5l-7 9l-5-30z" fill={palette.coral} />
-      <Circle cx={144} cy={138} r={22} fill={palette.tealShade} />
-      <Circle cx={144} cy={138} r={17} fill={palette.teal} />
-      <CheckMark x={144} y={138} color={palette.white} scale={1.3} />
+      <Path d="M154 148l18 20" stroke={palette.coral} strokeWidth={10} strokeLinecap="round" />
+      <Circle
+        cx={140}
+        cy={132}
+        r={20}
+        fill={palette.white}
+        fillOpacity={0.55}
+        stroke={palette.teal}
+        strokeWidth={6}
+      />
     </>
   );
 }
