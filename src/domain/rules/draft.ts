@@ -51,7 +51,8 @@ export function mergeEntry(
 
 /** Carries the draft's changes over to the `active` version, and keeps that version's own changes. */
 export function rebaseDraft(draft: RuleDraft, active: RuleSetContent): RuleDraft {
-  if (draft.base.version === active.version) return draft;
+  // Not by version alone: a restored database can reuse a version number.
+  if (areValuesEqual(draft.base, active)) return draft;
 
   const conflicts = [...draft.conflicts];
   let content = active;

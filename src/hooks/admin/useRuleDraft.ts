@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { listDifferences, type EntryDifference } from '@/domain/rules/differences';
 import { createDraft, rebaseDraft, type RuleDraft } from '@/domain/rules/draft';
 import { toContent, type RuleSetContent } from '@/domain/rules/sections';
+import { useReportFailure } from '@/hooks/app/useAction';
 import { useLocalValue } from '@/hooks/records/useLocalValue';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
 
@@ -21,10 +22,16 @@ function resolveDraft(storedDraft: RuleDraft | null, active: RuleSetContent): Ru
 /** The maintainer's draft. It is kept on the device, and always based on the active version. */
 export function useRuleDraft(): RuleDraftState {
   const ruleSet = useRuleSet();
+  const active = useMemo(() => toContent(ruleSet), [ruleSet]);
+  const reportFailure = useReportFailure();
   const [storedDraft, setStoredDraft] = useLocalValue<RuleDraft | null>('ruleDraft', null);
 
+  // Without this write, a change that is now published would return once a later version reverted it.
+  useEffect(() => {
+    setStoredDraft((current) => current && rebaseDraft(current, active)).catch(reportFailure);
+  }, [active, setStoredDraft, reportFailure]);
+
   return useMemo(() => {
-    const active = toContent(ruleSet);
     const draft = resolveDraft(storedDraft, active);
     return {
       draft,
@@ -36,5 +43,5 @@ export function useRuleDraft(): RuleDraftState {
         }),
       resetDraft: (content) => setStoredDraft(content ? createDraft(active, content) : null),
     };
-  }, [ruleSet, storedDraft, setStoredDraft]);
+  }, [active, storedDraft, setStoredDraft]);
 }

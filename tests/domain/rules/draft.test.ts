@@ -48,6 +48,12 @@ describe('listDifferences', () => {
 });
 
 describe('rebaseDraft', () => {
+  test('keeps the changes of another version that has the same number', () => {
+    const draft = createDraft(BASE, editBlockOne({ minCumulativeCredits: 45 }));
+    const { content } = rebaseDraft(draft, editBlockOne({ afterEnrolments: 3 }));
+    expect(findBlockOneMilestone(content)).toMatchObject({ afterEnrolments: 3, minCumulativeCredits: 45 });
+  });
+
   test('keeps the changes that both sides made to different fields', () => {
     const draft = rebase(editBlockOne({ minCumulativeCredits: 45 }), editBlockOne({ afterEnrolments: 3 }));
     expect(findBlockOneMilestone(draft.content)).toMatchObject({

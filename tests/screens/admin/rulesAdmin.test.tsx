@@ -142,6 +142,18 @@ test('a publication whose response is lost leaves nothing to publish twice', asy
   expect(await screen.findByText('The draft is the same as version 2.')).toBeOnTheScreen();
 });
 
+test('a draft that was published with a lost response does not return after a later version', async () => {
+  const app = await renderEditedDraft();
+  await fillChangeNote(app);
+  app.server.setFault('lostResponse', 'POST /rulesets');
+  await pressButtons(app, 'Publish now');
+  await screen.findByText('The draft is the same as version 2.');
+  await act(async () =>
+    app.server.publishRuleSet({ milestones: editBlockOneMilestone({ minCumulativeCredits: 60 }) }),
+  );
+  expect(await screen.findByText('The draft is the same as version 3.')).toBeOnTheScreen();
+});
+
 test('after a 409 the draft is rebased and reviewed again', async () => {
   const app = await renderEditedDraft();
   await fillChangeNote(app);
