@@ -7,6 +7,7 @@ import { useSessionRunner } from '@/contexts/RunningSessionContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { toPlainDate } from '@/domain/calendar/plainDate';
+import { useRuleDraft } from '@/hooks/admin/useRuleDraft';
 import { useAction } from '@/hooks/app/useAction';
 import { unwrapResponse } from '@/services/api/client';
 import { listUnsentReports } from '@/services/reports/reportQueue';
@@ -19,6 +20,7 @@ export function useSignOut(): Action {
   const { store, localValues, syncClient } = useAccount();
   const { signOut } = useAuth();
   const runner = useSessionRunner();
+  const { differences: draftChanges } = useRuleDraft();
   const confirm = useConfirm();
 
   return useAction(async () => {
@@ -26,7 +28,8 @@ export function useSignOut(): Action {
     const refusedRecords = store.listFlaggedRecords().filter(({ rejection }) => rejection.entity);
     const unsentRecords = new Set([...store.listPendingRecords(), ...refusedRecords]);
     const unsavedSessionCount = runner.state.get().isSaveDeferred ? 1 : 0;
-    const count = unsentRecords.size + unsavedSessionCount + listUnsentReports(localValues).length;
+    const count =
+      unsentRecords.size + unsavedSessionCount + listUnsentReports(localValues).length + draftChanges.length;
     const isConfirmed = await confirm(
       count === 0
         ? { title: t('signOut.title'), message: t('signOut.message'), confirmLabel: t('signOut.confirm') }

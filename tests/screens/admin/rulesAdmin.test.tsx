@@ -154,6 +154,13 @@ test('a draft that was published with a lost response does not return after a la
   expect(await screen.findByText('The draft is the same as version 3.')).toBeOnTheScreen();
 });
 
+test('signing out warns that the draft would be lost', async () => {
+  const app = await renderEditedDraft();
+  await app.restart({ path: 'settings' });
+  await pressButtons(app, 'Sign out');
+  expect(await screen.findByText('1 change has not been sent')).toBeOnTheScreen();
+});
+
 test('after a 409 the draft is rebased and reviewed again', async () => {
   const app = await renderEditedDraft();
   await fillChangeNote(app);
