@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { playTapHaptic } from '@/services/device/haptics';
 
+const MIN_BOTTOM_PADDING = 6;
 const TAB_ICONS = {
   Home: 'home',
   Courses: 'book',
@@ -22,7 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <View
       role="tablist"
       className="flex-row border-t border-surface bg-background px-1"
-      style={{ paddingBottom: insets.bottom }}
+      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
       {state.routes.map((route, index) => {
