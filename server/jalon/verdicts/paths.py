@@ -39,8 +39,12 @@ def get_student_date(instant_ms: int) -> date:
 
 
 def match_any(user_ids: Sequence[UUID]) -> ColumnElement[Any]:
-    """One array parameter, where `in_` would render and bind a parameter for each id."""
-    return any_(literal(user_ids, ARRAY(Uuid)))
+    """One array parameter, where `in_` would render and bind a parameter for each id.
+
+    The subquery hides the array's length from the planner, which would otherwise scan the whole
+    table for each batch instead of using its index.
+    """
+    return any_(cast(select(literal(user_ids, ARRAY(Uuid))).scalar_subquery(), ARRAY(Uuid)))
 
 
 def _build_json_object(values: dict[str, Any]) -> ColumnElement[Any]:
