@@ -3,6 +3,7 @@
 import asyncio
 import json
 import logging
+import os
 import subprocess
 from collections.abc import Sequence
 from datetime import date
@@ -44,6 +45,8 @@ async def run_engine(
         [*NODE_COMMAND, str(ENGINE_PATH)],
         input="\n".join([header, *paths]).encode(),
         stdout=subprocess.PIPE,
+        # The engine needs none of the server's secrets, and NODE_* variables can slow its start.
+        env={"PATH": os.environ["PATH"]},
         timeout=ENGINE_TIMEOUT_SECONDS,
         check=True,
     )
