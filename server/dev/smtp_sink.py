@@ -12,6 +12,7 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 
 @dataclass(frozen=True)
 class ReceivedMail:
+    message_id: str
     recipient: str
     subject: str
     text: str
@@ -28,7 +29,10 @@ class SinkHandler:
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
-        self._on_mail(ReceivedMail(envelope.rcpt_tos[0], message["Subject"], message.get_content()))
+        mail = ReceivedMail(
+            message["Message-ID"], envelope.rcpt_tos[0], message["Subject"], message.get_content()
+        )
+        self._on_mail(mail)
         return "250 OK"
 
 

@@ -1,7 +1,9 @@
 import asyncio
 import logging
+from email.headerregistry import Address
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.utils import formatdate
+from uuid import UUID, uuid4
 
 import aiosmtplib
 
@@ -20,14 +22,16 @@ class Mailer:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
 
-    async def send(self, to: str, subject: str, text: str) -> None:
+    async def send(self, to: str, subject: str, text: str, message_id: UUID | None = None) -> None:
+        """`message_id` lets the recipient's mail system recognise a repeated send."""
         settings = self._settings
+        sender = Address(settings.mail_from.name, addr_spec=settings.mail_from.email)
         message = EmailMessage()
-        message["From"] = settings.mail_from
+        message["From"] = sender
         message["To"] = to
         message["Subject"] = subject
         message["Date"] = formatdate()
-        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+        message["Message-ID"] = f"<{message_id or uuid4()}@{sender.domain}>"
         message.set_content(text, cte="quoted-printable")
         password = settings.smtp_password
         try:
@@ -44,5 +48,6 @@ class Mailer:
                 )
         except (aiosmtplib.SMTPException, OSError) as error:
             # Only the class is logged: a server's reply can quote the message.
-            logger.error("SMTP send failed: %s", type(error).__name__)
-            raise MailError(type(error).__name__) from None
+            cause_name = type(error.__cause__ or error).__name__
+            logger.error("SMTP send failed: %s", cause_name)
+            raise MailError(cause_name) from None

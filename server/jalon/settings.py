@@ -1,8 +1,8 @@
 """Settings, read from environment variables of the same names."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, Field, NameEmail, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -14,7 +14,7 @@ def _select_psycopg_driver(url: str) -> str:
 
 
 class DatabaseSettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: Annotated[str, AfterValidator(_select_psycopg_driver)]
     database_pool_size: Annotated[int, Field(ge=1)] = 10
@@ -29,4 +29,12 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    mail_from: str
+    mail_from: NameEmail
+
+    @model_validator(mode="after")
+    def check_smtp_credentials(self) -> Self:
+        if (self.smtp_username is None) != (self.smtp_password is None):
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
+        if self.smtp_password and self.smtp_security == "none":
+            raise ValueError("SMTP_SECURITY=none would send SMTP_PASSWORD unencrypted")
+        return self

@@ -1,6 +1,7 @@
-"""Sends the outbox of status e-mails."""
+"""Sends the outbox of status e-mails. Delivery is at least once."""
 
 import logging
+from uuid import uuid5
 
 from sqlalchemy import delete, exists, func, select
 from sqlalchemy.orm import aliased
@@ -60,8 +61,9 @@ async def _send_next_email(resources: Resources) -> bool:
         row.attempt_count += 1
         await session.commit()
 
+        message_id = uuid5(row.user_id, f"status-email:{row.rule_set_version}")
         try:
-            await resources.mailer.send(address, SUBJECTS[language], body)
+            await resources.mailer.send(address, SUBJECTS[language], body, message_id)
         except MailError:
             logger.warning(
                 "Status e-mail to user %s: attempt %d failed", row.user_id, row.attempt_count

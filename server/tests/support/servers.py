@@ -26,10 +26,12 @@ def run_api_thread(settings):
 
 
 @contextmanager
-def run_smtp_sink(port):
+def run_smtp_sink(port, **controller_options):
     """Yields the list of received mails."""
     mails = []
-    controller = Controller(SinkHandler(mails.append), "127.0.0.1", port, ready_timeout=60)
+    controller = Controller(
+        SinkHandler(mails.append), "127.0.0.1", port, ready_timeout=60, **controller_options
+    )
     controller.start()
     try:
         yield mails

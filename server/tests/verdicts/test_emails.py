@@ -73,6 +73,37 @@ def test_failed_email_is_sent_by_a_later_sweep(
     assert len(outbox) == 1
 
 
+def test_email_repeated_after_a_killed_worker_keeps_its_message_id(
+    path, maintainer, outbox, run_jobs, run_sweep, set_time, monkeypatch
+):
+    send = Mailer.send
+
+    async def send_and_exit(*arguments):
+        await send(*arguments)
+        raise SystemExit
+
+    publish_draft(maintainer, create_draft(40))
+    with monkeypatch.context() as patch, pytest.raises(SystemExit):
+        patch.setattr(Mailer, "send", send_and_exit)
+        run_jobs()
+    set_time("2027-01-10T12:20+01:00")
+    run_sweep()
+
+    first_mail, repeated_mail = outbox
+    assert repeated_mail.message_id == first_mail.message_id
+
+
+def test_message_id_differs_between_students_and_versions(
+    path, other_student, maintainer, outbox, run_jobs
+):
+    other_student.push(*create_path(45))
+    run_jobs()
+    for draft in (create_draft(40), create_draft(60, base_version=2)):
+        publish_draft(maintainer, draft)
+        run_jobs()
+    assert len({mail.message_id for mail in outbox}) == 4
+
+
 def test_retried_email_does_not_follow_that_of_a_later_version(
     path, maintainer, outbox, run_jobs, run_sweep, set_time, monkeypatch
 ):
