@@ -1,11 +1,13 @@
 """The Celery application: `celery -A jalon.worker worker` and `celery -A jalon.worker beat`."""
 
 import asyncio
+import gc
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
 from typing import TypeVar
 
 from celery import Celery
+from celery.signals import worker_init
 
 from jalon.jobs import build_celery_config
 from jalon.resources import Resources, open_resources
@@ -29,6 +31,12 @@ app.add_defaults(
         "broker_connection_max_retries": None,
     }
 )
+
+
+@worker_init.connect
+def freeze_imported_objects(**_: object) -> None:
+    """A batch causes full garbage collections, which would otherwise traverse every module."""
+    gc.freeze()
 
 
 def run_with_resources(function: Callable[[Resources], Awaitable[Result]]) -> Result:

@@ -33,7 +33,7 @@ class StatusEmailRow(Base):
     previous_rule_set_version: Mapped[int]
     previous_status: Mapped[str]
     status: Mapped[str]
-    attempt_count: Mapped[int] = mapped_column(default=0)
+    attempt_count: Mapped[int]
     next_attempt_at: Mapped[BigInt] = mapped_column(index=True)
 
 

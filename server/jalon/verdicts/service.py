@@ -4,20 +4,10 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import (
-    ScalarSelect,
-    Select,
-    delete,
-    func,
-    insert,
-    literal,
-    or_,
-    select,
-    true,
-    update,
-)
+from sqlalchemy import ScalarSelect, Select, func, or_, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jalon.accounts.models import User
@@ -27,6 +17,7 @@ from jalon.rulesets.models import RuleSetRow
 from jalon.rulesets.service import get_active_version, get_rule_set_row
 from jalon.sync.records.verdict import VerdictResult, VerdictRow
 from jalon.sync.records.year import AcademicYearRow
+from jalon.sync.storage import upsert_rows
 from jalon.verdicts.engine import run_engine
 from jalon.verdicts.models import StatusEmailRow, VerdictCheckRow
 from jalon.verdicts.paths import BATCH_SIZE, get_student_date, load_paths, match_any
@@ -100,34 +91,38 @@ async def _evaluate_users(
 
 async def _load_stored_results(
     session: AsyncSession, user_ids: Sequence[UUID]
-) -> dict[UUID, VerdictResult]:
+) -> dict[UUID, dict[str, Any]]:
+    """Returns the VerdictResult fields of each user's latest verdict."""
+    field_names = list(VerdictResult.model_fields)
     latest_verdict = (
-        select(VerdictRow)
+        select(*(getattr(VerdictRow, name) for name in field_names))
         .where(VerdictRow.user_id == User.id)
         .order_by(VerdictRow.server_version.desc())
         .limit(1)
         .lateral()
     )
     rows = await session.execute(
-        select(latest_verdict)
-        .select_from(User)
-        .join(latest_verdict, true())
+        select(User.id, latest_verdict)
+        .join_from(User, latest_verdict, true())
         .where(User.id == match_any(user_ids))
     )
-    return {row.user_id: VerdictResult.model_validate(row, from_attributes=True) for row in rows}
+    return {user_id: dict(zip(field_names, values, strict=True)) for user_id, *values in rows}
 
 
 async def _store_changed_verdicts(
     session: AsyncSession, evaluations: list[Evaluation], active_version: int, now_ms: int
 ) -> list[UUID]:
     """Returns the users who got a new verdict. A history does not begin with `incomplete`."""
-    results = {evaluation.user_id: evaluation.result for evaluation in evaluations}
+    results = {
+        evaluation.user_id: evaluation.result.model_dump(by_alias=False)
+        for evaluation in evaluations
+    }
     stored_results = await _load_stored_results(session, list(results))
     user_ids = [
         user_id
         for user_id, result in results.items()
         if result != stored_results.get(user_id)
-        and (user_id in stored_results or result.status != "incomplete")
+        and (user_id in stored_results or result["status"] != "incomplete")
     ]
     if not user_ids:
         return []
@@ -137,6 +132,7 @@ async def _store_changed_verdicts(
         .where(User.id == match_any(user_ids))
         .values(sync_cursor=User.sync_cursor + 1)
         .returning(User.id, User.sync_cursor)
+        .execution_options(synchronize_session=False)
     )
     shared_values = {
         "rule_set_version": active_version,
@@ -152,10 +148,10 @@ async def _store_changed_verdicts(
         {"user_id": user_id, "id": uuid4(), "server_version": cursor}
         | {"previous_rule_set_version": previous_versions.get(user_id)}
         | shared_values
-        | results[user_id].model_dump(by_alias=False)
+        | results[user_id]
         for user_id, cursor in cursors
     ]
-    await session.execute(insert(VerdictRow).execution_options(render_nulls=True), rows)
+    await upsert_rows(session, VerdictRow, rows)
     return user_ids
 
 
@@ -170,13 +166,14 @@ async def _queue_status_emails(
             "previous_rule_set_version": evaluation.previous_version,
             "previous_status": evaluation.previous_result.status,
             "status": evaluation.result.status,
+            "attempt_count": 0,
             "next_attempt_at": now_ms,
         }
         for evaluation in evaluations
         if evaluation.previous_result.status != evaluation.result.status
     ]
     if rows:
-        await session.execute(insert(StatusEmailRow), rows)
+        await upsert_rows(session, StatusEmailRow, rows)
     return len(rows)
 
 
@@ -188,17 +185,11 @@ async def _mark_checked(
         .where(User.id == match_any(user_ids), User.verdict_stale)
         .values(verdict_stale=False)
     )
-    await session.execute(
-        delete(VerdictCheckRow).where(VerdictCheckRow.user_id == match_any(user_ids))
-    )
-    await session.execute(
-        insert(VerdictCheckRow).from_select(
-            ["user_id", "rule_set_version", "checked_on"],
-            select(User.id, literal(active_version), literal(today)).where(
-                User.id == match_any(user_ids)
-            ),
-        )
-    )
+    rows = [
+        {"user_id": user_id, "rule_set_version": active_version, "checked_on": today}
+        for user_id in user_ids
+    ]
+    await upsert_rows(session, VerdictCheckRow, rows)
 
 
 async def recompute_users(resources: Resources, user_ids: Sequence[UUID]) -> None:
