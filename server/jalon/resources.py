@@ -7,7 +7,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from jalon.database import create_database_engine
 from jalon.jobs import JobQueue
@@ -20,6 +20,8 @@ from jalon.settings import Settings
 class Resources:
     settings: Settings
     session_factory: async_sessionmaker[AsyncSession]
+    # The same pool without BEGIN and ROLLBACK, which also discards psycopg's prepared statements.
+    autocommit_engine: AsyncEngine
     mailer: Mailer
     signals: SignalBus
     jobs: JobQueue
@@ -34,8 +36,14 @@ async def open_resources(settings: Settings, *, is_pooled: bool) -> AsyncIterato
         stack.push_async_callback(signals.close)
         jobs = JobQueue(settings)
         stack.callback(jobs.close)
-        session_factory = async_sessionmaker(engine, expire_on_commit=False)
-        yield Resources(settings, session_factory, Mailer(settings), signals, jobs)
+        yield Resources(
+            settings=settings,
+            session_factory=async_sessionmaker(engine, expire_on_commit=False),
+            autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
+            mailer=Mailer(settings),
+            signals=signals,
+            jobs=jobs,
+        )
 
 
 async def get_resources(connection: HTTPConnection) -> Resources:

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from jalon.accounts.models import DeletedAccount, User
 from jalon.auth.models import SignInCode, SignInEvent
@@ -10,13 +10,15 @@ from jalon.enums import Role
 from jalon.errors import ApiError
 
 
-async def is_account_deleted(session: AsyncSession, user_id: UUID) -> bool:
-    return await session.get(DeletedAccount, user_id) is not None
+async def is_account_deleted(database: AsyncSession | AsyncConnection, user_id: UUID) -> bool:
+    return await database.scalar(select(DeletedAccount.id).filter_by(id=user_id)) is not None
 
 
-async def build_authentication_error(session: AsyncSession, user_id: UUID) -> ApiError:
+async def build_authentication_error(
+    database: AsyncSession | AsyncConnection, user_id: UUID
+) -> ApiError:
     """A user who is merely unknown, as after a restore, must not make a device erase its data."""
-    if await is_account_deleted(session, user_id):
+    if await is_account_deleted(database, user_id):
         return ApiError("account_deleted", "the account was deleted")
     return ApiError("unauthorized", "the sign-in has expired or was revoked")
 

@@ -5,20 +5,17 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from jalon.auth.tokens import AuthenticatedUser, authenticate_token
 from jalon.errors import ApiError
-from jalon.resources import SessionDep, get_resources
+from jalon.resources import get_resources
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
 
 
-async def require_user(
-    credentials: BearerCredentials, session: SessionDep, request: Request
-) -> AuthenticatedUser:
+async def require_user(credentials: BearerCredentials, request: Request) -> AuthenticatedUser:
     if credentials is None:
         raise ApiError("unauthorized", "the Authorization header holds no bearer token")
-    resources = await get_resources(request)
-    return await authenticate_token(session, resources.settings, credentials.credentials)
+    return await authenticate_token(await get_resources(request), credentials.credentials)
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(require_user)]

@@ -15,6 +15,7 @@ from jalon.accounts.service import build_authentication_error
 from jalon.auth.models import AuthSession
 from jalon.enums import Role
 from jalon.errors import ApiError
+from jalon.resources import Resources
 from jalon.rulesets.models import RuleSetRow
 from jalon.settings import Settings
 
@@ -70,23 +71,21 @@ def _decode_token(secret_key: SecretStr, token: str) -> tuple[UUID, UUID]:
     return UUID(claims["sub"]), UUID(claims["sid"])
 
 
-async def authenticate_token(
-    session: AsyncSession, settings: Settings, token: str
-) -> AuthenticatedUser:
-    user_id, auth_session_id = _decode_token(settings.secret_key, token)
-    result = await session.execute(
-        _SELECT_USER, {"auth_session_id": auth_session_id, "user_id": user_id}
-    )
-    row = result.first()
-    if row is None or row.idle_duration > SESSION_IDLE_LIFETIME:
-        raise await build_authentication_error(session, user_id)
-    if row.idle_duration > LAST_USE_PRECISION:
-        await session.execute(
-            update(AuthSession)
-            .where(AuthSession.id == auth_session_id)
-            .values(last_used_at=func.now())
+async def authenticate_token(resources: Resources, token: str) -> AuthenticatedUser:
+    user_id, auth_session_id = _decode_token(resources.settings.secret_key, token)
+    async with resources.autocommit_engine.connect() as connection:
+        result = await connection.execute(
+            _SELECT_USER, {"auth_session_id": auth_session_id, "user_id": user_id}
         )
-        await session.commit()
+        row = result.first()
+        if row is None or row.idle_duration > SESSION_IDLE_LIFETIME:
+            raise await build_authentication_error(connection, user_id)
+        if row.idle_duration > LAST_USE_PRECISION:
+            await connection.execute(
+                update(AuthSession)
+                .where(AuthSession.id == auth_session_id)
+                .values(last_used_at=func.now())
+            )
     return AuthenticatedUser(
         id=user_id,
         email=row.email,

@@ -5,7 +5,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
-from jalon.auth.tokens import AuthenticatedUser, authenticate_token
+from jalon.auth.tokens import authenticate_token
 from jalon.errors import ApiError, ErrorResponse
 from jalon.realtime.schemas import LiveAuthentication, LiveSignal
 from jalon.realtime.signals import SignalQueue
@@ -49,7 +49,7 @@ async def stream_signals(websocket: WebSocket, resources: ResourcesDep) -> None:
 async def _serve_socket(websocket: WebSocket, resources: Resources) -> None:
     async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
         token = LiveAuthentication.model_validate_json(await _receive_text(websocket)).token
-    user = await _authenticate(resources, token)
+    user = await authenticate_token(resources, token)
     with resources.signals.subscribe(user.id) as queue:
         await websocket.send_text(LiveSignal(type="ready").model_dump_json())
         async with asyncio.TaskGroup() as task_group:
@@ -64,7 +64,7 @@ async def _forward_signals(
     while True:
         await websocket.send_text(LiveSignal(type=await queue.get()).model_dump_json())
         # Checked after the send, so that a deleted account's devices pull and learn of it.
-        await _authenticate(resources, token)
+        await authenticate_token(resources, token)
 
 
 async def _receive_text(websocket: WebSocket) -> str:
@@ -72,8 +72,3 @@ async def _receive_text(websocket: WebSocket) -> str:
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect(message["code"])
     return message.get("text") or ""
-
-
-async def _authenticate(resources: Resources, token: str) -> AuthenticatedUser:
-    async with resources.session_factory() as session:
-        return await authenticate_token(session, resources.settings, token)
