@@ -49,7 +49,9 @@ export function listDuplicateYears(years: readonly AcademicYear[]): AcademicYear
   const groups = new Map<string, AcademicYear[]>();
   for (const year of years) {
     const key = year.label + year.cycle;
-    groups.set(key, [...(groups.get(key) ?? []), year]);
+    const group = groups.get(key);
+    if (group) group.push(year);
+    else groups.set(key, [year]);
   }
   return [...groups.values()].filter((group) => group.length > 1).map(sortYears);
 }

@@ -32,20 +32,28 @@ function findRestartYear(
   return restartYear;
 }
 
+/** By the name key of a programme, the start of the latest year in which it supplied credits to a degree. */
+function indexRecognitionYears(cycleYears: YearSummary[]): Map<string, number> {
+  const recognitionYears = new Map<string, number>();
+  for (const { year, startYear, programme } of cycleYears) {
+    if (programme.hasDegree && year.recognitionSourceProgramme !== null) {
+      recognitionYears.set(toProgrammeKey(year.recognitionSourceProgramme), startYear);
+    }
+  }
+  return recognitionYears;
+}
+
 /** Art. 5 §4: a year whose programme later supplied credits to a degree also led to that degree. */
-function isRecognisedInDegree(summary: YearSummary, cycleYears: YearSummary[]): boolean {
-  return cycleYears.some(
-    ({ year, startYear, programme }) =>
-      programme.hasDegree &&
-      startYear > summary.startYear &&
-      year.recognitionSourceProgramme !== null &&
-      toProgrammeKey(year.recognitionSourceProgramme) === summary.programme.nameKey,
-  );
+function isRecognisedInDegree(
+  { programme, startYear }: YearSummary,
+  recognitionYears: Map<string, number>,
+): boolean {
+  return startYear < (recognitionYears.get(programme.nameKey) ?? -Infinity);
 }
 
 function findExclusion(
   summary: YearSummary,
-  cycleYears: YearSummary[],
+  recognitionYears: Map<string, number>,
   restartYear: number,
   rules: EligibilityRules,
 ): YearExclusion | undefined {
@@ -54,7 +62,7 @@ function findExclusion(
   const situation = summary.year.situations.find((code) => !getAdjustment(rules, code).isCounted);
   if (situation) return situation;
   if (summary.programme.hasDegree) return 'prior_degree';
-  return isRecognisedInDegree(summary, cycleYears) ? 'recognised_in_degree' : undefined;
+  return isRecognisedInDegree(summary, recognitionYears) ? 'recognised_in_degree' : undefined;
 }
 
 /** Art. 5 §5 al. 2: flagged, or in another programme than the previous counted year. */
@@ -76,14 +84,12 @@ function listExtraEnrolments(
   targetStartYear: number,
   rules: EligibilityRules,
 ): ExtraEnrolment[] {
-  const extras: ExtraEnrolment[] = [];
+  const extras = new Map<string, ExtraEnrolment>();
   const grantExtra = (situation: Situation, yearLabel: string): void => {
     const { extraEnrolmentCount, isOncePerCycle, articleRef, sourceId } = getAdjustment(rules, situation);
-    const isUsed = extras.some(
-      (extra) => extra.situation === situation && (isOncePerCycle || extra.yearLabel === yearLabel),
-    );
-    if (extraEnrolmentCount === 0 || isUsed) return;
-    extras.push({ situation, yearLabel, count: extraEnrolmentCount, articleRef, sourceId });
+    const key = isOncePerCycle ? situation : situation + yearLabel;
+    if (extraEnrolmentCount === 0 || extras.has(key)) return;
+    extras.set(key, { situation, yearLabel, count: extraEnrolmentCount, articleRef, sourceId });
   };
 
   countedYears.forEach((summary, index) => {
@@ -98,7 +104,7 @@ function listExtraEnrolments(
   if (latestYear && latestYear.programme !== target.programme && !target.programme.hasDegree) {
     grantExtra('reorientation', formatAcademicYear(targetStartYear));
   }
-  return extras;
+  return [...extras.values()];
 }
 
 export function countEnrolments(
@@ -108,10 +114,11 @@ export function countEnrolments(
 ): Enrolments {
   const { cycleYears } = target;
   const restartYear = findRestartYear(cycleYears, targetStartYear, rules);
+  const recognitionYears = indexRecognitionYears(cycleYears);
   const exclusions = new Map<YearSummary, YearExclusion>();
   const countedYears: YearSummary[] = [];
   for (const summary of cycleYears) {
-    const exclusion = findExclusion(summary, cycleYears, restartYear, rules);
+    const exclusion = findExclusion(summary, recognitionYears, restartYear, rules);
     if (exclusion) exclusions.set(summary, exclusion);
     else countedYears.push(summary);
   }

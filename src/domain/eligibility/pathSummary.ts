@@ -3,7 +3,12 @@ import type { AcademicYear } from '@/domain/records';
 import { getCurrentStartYear, getStartYear } from './academicYear';
 import { findExternalSituation, getProgrammeSizes, isSameProgramme, toProgrammeKey } from './programmes';
 import { getParameter } from './rules';
-import { createEmptyCredits, sumSubjectCredits, type SubjectCredits } from './subjectCredits';
+import {
+  createEmptyCredits,
+  createEmptySubjectCredits,
+  sumSubjectCreditsByYear,
+  type SubjectCredits,
+} from './subjectCredits';
 import type { Credits, EligibilityRules, PathInput, Programme, YearSummary } from './types';
 
 const CYCLE_ORDER = { bachelor: 0, master: 1, agregation: 2 };
@@ -15,6 +20,12 @@ interface YearEntry {
   programme: Programme;
   subjectCredits: SubjectCredits;
   creditsEarned: number;
+}
+
+interface ProgrammeState {
+  programme: Programme;
+  heldCredits: number;
+  isFlaggedDegree: boolean;
 }
 
 /** Oldest first. The id breaks ties, so that the order of the input never matters. */
@@ -29,23 +40,28 @@ export function sortYears(years: readonly AcademicYear[]): AcademicYear[] {
 
 /** Attaches each year to its programme, whose size and degree follow from its latest year. */
 function listYearEntries({ years, subjects }: PathInput): YearEntry[] {
-  const states: { programme: Programme; heldCredits: number; isFlaggedDegree: boolean }[] = [];
+  const subjectCreditsByYearId = sumSubjectCreditsByYear(subjects);
+  const nameKeysByName = new Map<string, string>();
+  const statesByNameKey = new Map<string, ProgrammeState[]>();
   return sortYears(years).map((year) => {
+    const nameKey = nameKeysByName.get(year.programme) ?? toProgrammeKey(year.programme);
+    nameKeysByName.set(year.programme, nameKey);
     const candidate: Programme = {
       name: year.programme,
-      nameKey: toProgrammeKey(year.programme),
+      nameKey,
       cycle: year.cycle,
       programmeCredits: year.programmeCredits,
       bridgingCreditsRequired: 0,
       externalSituation: findExternalSituation(year),
       hasDegree: false,
     };
+    const states = statesByNameKey.get(nameKey) ?? [];
     let state = states.find(({ programme }) => isSameProgramme(programme, candidate));
     if (!state) {
       state = { programme: candidate, heldCredits: 0, isFlaggedDegree: false };
-      states.unshift(state);
+      statesByNameKey.set(nameKey, [state, ...states]);
     }
-    const subjectCredits = sumSubjectCredits(subjects, year.id);
+    const subjectCredits = subjectCreditsByYearId.get(year.id) ?? createEmptySubjectCredits();
     const creditsEarned = Math.min(year.creditsEarned + subjectCredits.passed.total, year.creditsEnrolled);
     const { programme } = state;
     state.heldCredits += creditsEarned + year.creditsRecognised;
@@ -85,12 +101,12 @@ function computeOpenCredits(entry: YearEntry, held: Credits, sizes: Credits): Cr
 function summarizeYear(
   entry: YearEntry,
   heldBefore: Credits,
+  sizes: Credits,
   currentStartYear: number,
   rules: EligibilityRules,
 ): YearSummary {
   const { year, programme, creditsEarned } = entry;
   const { passed, lost } = entry.subjectCredits;
-  const sizes = getProgrammeSizes(programme, rules);
   const gainedCredits = creditsEarned + year.creditsRecognised;
   const storedCredits = year.creditsEarned + year.creditsRecognised;
   const isDerivable = isBlockOneFirst(entry, heldBefore, rules);
@@ -129,11 +145,15 @@ function summarizeYear(
 /** Returns one summary per year, oldest first. */
 export function summarizePath(input: PathInput, rules: EligibilityRules): YearSummary[] {
   const currentStartYear = getCurrentStartYear(input.currentDate, rules);
-  const heldByProgramme = new Map<Programme, Credits>();
+  const standings = new Map<Programme, { held: Credits; sizes: Credits }>();
   return listYearEntries(input).map((entry) => {
-    const heldBefore = heldByProgramme.get(entry.programme) ?? createEmptyCredits();
-    const summary = summarizeYear(entry, heldBefore, currentStartYear, rules);
-    heldByProgramme.set(entry.programme, summary.held);
+    const { programme } = entry;
+    const { held, sizes } = standings.get(programme) ?? {
+      held: createEmptyCredits(),
+      sizes: getProgrammeSizes(programme, rules),
+    };
+    const summary = summarizeYear(entry, held, sizes, currentStartYear, rules);
+    standings.set(programme, { held: summary.held, sizes });
     return summary;
   });
 }

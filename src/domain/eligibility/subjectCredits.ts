@@ -27,21 +27,30 @@ export function getSubjectOutcome(subject: SubjectResult): keyof SubjectCredits 
   return subject.status === 'failed' && !subject.hasResit ? 'lost' : 'open';
 }
 
-export function sumSubjectCredits(subjects: readonly SubjectResult[], yearId: string): SubjectCredits {
-  const sums = {
-    passed: createEmptyCredits(),
-    open: createEmptyCredits(),
-    lost: createEmptyCredits(),
-  };
-  for (const subject of subjects) {
-    if (subject.yearId !== yearId) continue;
-    const credits = sums[getSubjectOutcome(subject)];
-    credits.total += subject.credits;
-    if (subject.curriculumBlock !== 'after_block_1') {
-      credits[subject.curriculumBlock] += subject.credits;
+export function createEmptySubjectCredits(): SubjectCredits {
+  return { passed: createEmptyCredits(), open: createEmptyCredits(), lost: createEmptyCredits() };
+}
+
+/** The keys are year ids. A year without subjects has no entry. */
+export function sumSubjectCreditsByYear(subjects: readonly SubjectResult[]): Map<string, SubjectCredits> {
+  const sumsByYearId = new Map<string, SubjectCredits>();
+  subjects.forEach((subject) => {
+    const { yearId, credits, curriculumBlock } = subject;
+    let sums = sumsByYearId.get(yearId);
+    if (!sums) {
+      sums = createEmptySubjectCredits();
+      sumsByYearId.set(yearId, sums);
     }
-  }
-  return sums;
+    const sum = sums[getSubjectOutcome(subject)];
+    sum.total += credits;
+    if (curriculumBlock !== 'after_block_1') sum[curriculumBlock] += credits;
+  });
+  return sumsByYearId;
+}
+
+export function sumSubjectCredits(subjects: readonly SubjectResult[], yearId: string): SubjectCredits {
+  const yearSubjects = subjects.filter((subject) => subject.yearId === yearId);
+  return sumSubjectCreditsByYear(yearSubjects).get(yearId) ?? createEmptySubjectCredits();
 }
 
 /** Adds `sign` × the passed subjects of `year` to its figures, keeping each within its bounds. */

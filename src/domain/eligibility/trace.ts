@@ -16,10 +16,13 @@ function getYearCitation(
 }
 
 export function traceYears({ path, enrolments, rules }: EvaluationContext): YearTrace[] {
+  let countedYearCount = 0;
   return path.map((summary) => {
     const { year } = summary;
-    const index = enrolments.countedYears.indexOf(summary);
-    const exclusion = index === -1 ? (enrolments.exclusions.get(summary) ?? 'other_cycle') : null;
+    // `countedYears` is a subsequence of `path`.
+    const isCounted = summary === enrolments.countedYears[countedYearCount];
+    if (isCounted) countedYearCount += 1;
+    const exclusion = isCounted ? null : (enrolments.exclusions.get(summary) ?? 'other_cycle');
     const { articleRef, sourceId } = getYearCitation(summary, exclusion, rules);
     return {
       yearId: year.id,
@@ -29,7 +32,7 @@ export function traceYears({ path, enrolments, rules }: EvaluationContext): Year
       creditsEarned: summary.creditsEarned,
       creditsRecognised: year.creditsRecognised,
       openCredits: summary.open.total,
-      enrolmentNumber: exclusion ? null : index + 1,
+      enrolmentNumber: isCounted ? countedYearCount : null,
       exclusion,
       articleRef,
       sourceId,
