@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
@@ -21,9 +21,14 @@ export function addPlainDays(date: PlainDate, dayCount: number): PlainDate {
   return toPlainDate(addDays(parsePlainDate(date), dayCount));
 }
 
+/** The number of days from 1970-01-01 to `date`. */
+export function toEpochDay(date: PlainDate): number {
+  return Date.parse(`${date}T00:00:00Z`) / millisecondsInDay;
+}
+
 /** The result is negative when `to` precedes `from`. */
 export function countDaysBetween(from: PlainDate, to: PlainDate): number {
-  return differenceInCalendarDays(parsePlainDate(to), parsePlainDate(from));
+  return toEpochDay(to) - toEpochDay(from);
 }
 
 export function isPlainDate(text: string): boolean {

@@ -1,6 +1,6 @@
-import type { PlainDate } from '../calendar/plainDate';
+import { toEpochDay, type PlainDate } from '../calendar/plainDate';
 import type { StudySession } from '../records';
-import { fromEpochDay, getStartEpochDay, toEpochDay } from '../statistics/localTime';
+import { fromEpochDay, getStartEpochDay } from '../statistics/localTime';
 import { getPeriod } from '../statistics/period';
 
 interface SessionGroup {

@@ -59,10 +59,15 @@ function findLowestTotal(tables: SelectionTables, isEligible: SplitPredicate): n
   return lowest?.totalCredits ?? null;
 }
 
-/** Named subjects are more useful to the student than unlisted credits. */
-function selectPreferredSplit(splits: Split[]): Split | undefined {
+/** Named subjects are more useful to the student than unlisted credits. The first of `splits` is eligible. */
+function selectPreferredSplit(splits: Split[], isEligible: SplitPredicate): Split | undefined {
   const countUnlisted = ({ block, other }: Split): number => block.unlistedCredits + other.unlistedCredits;
-  return [...splits].sort((first, second) => countUnlisted(first) - countUnlisted(second))[0];
+  const [firstSplit] = splits;
+  if (!firstSplit) return undefined;
+  const betterSplits = splits.filter((split) => countUnlisted(split) < countUnlisted(firstSplit));
+  const eligibleCount = findFirstIndex(betterSplits, (split) => !isEligible(split));
+  const eligibleSplits = [firstSplit, ...betterSplits.slice(0, eligibleCount)];
+  return eligibleSplits.sort((first, second) => countUnlisted(first) - countUnlisted(second))[0];
 }
 
 function findYearMinimum(
@@ -86,9 +91,7 @@ function findYearMinimum(
 
   const totalCredits = findLowestTotal(tables, isEligible);
   if (totalCredits === null) return null;
-  const splits = listSplits(tables, totalCredits);
-  const eligibleCount = findFirstIndex(splits, (split) => !isEligible(split));
-  const split = selectPreferredSplit(splits.slice(0, eligibleCount));
+  const split = selectPreferredSplit(listSplits(tables, totalCredits), isEligible);
   if (!split) return null;
   const selectedUnits = [...split.block.units, ...split.other.units];
   return units.flatMap(({ key }) => selectedUnits.find((unit) => unit.key === key) ?? []);

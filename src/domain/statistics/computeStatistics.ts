@@ -1,10 +1,10 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import type { PlainDate } from '../calendar/plainDate';
+import { toEpochDay, type PlainDate } from '../calendar/plainDate';
 import { foldText } from '../input/text';
 import type { StudySession, Subject } from '../records';
 import { getSessionSubjectName } from '../sessions/subjectName';
-import { fromEpochDay, getStartEpochDay, toEpochDay, toWallClockMs } from './localTime';
+import { fromEpochDay, getStartEpochDay, toWallClockMs } from './localTime';
 import type { DateRange, Period } from './period';
 
 const HOURS_IN_DAY = 24;
@@ -88,19 +88,19 @@ function mergeTalliesByName(tallies: SubjectTally[], subjects: readonly Subject[
   return [...tallyByName.values()];
 }
 
-/** Groups consecutive days; a bucket begins at each date that satisfies `isBucketStart`. */
-function listBuckets(
-  dates: PlainDate[],
-  tallies: SubjectTally[],
-  isBucketStart: (date: PlainDate) => boolean,
-): Bucket[] {
-  const starts = dates.map((date, index) => ({ date, index })).filter(({ date }) => isBucketStart(date));
-  return starts.map(({ date, index }, bucketIndex) => {
-    const subjectMs = tallies.map(({ dayMs }) =>
-      sumValues(dayMs.slice(index, starts[bucketIndex + 1]?.index)),
-    );
-    return { date, minuteCount: toMinutes(sumValues(subjectMs)), subjectMinutes: subjectMs.map(toMinutes) };
-  });
+function createBucket(date: PlainDate, subjectMs: number[]): Bucket {
+  return { date, minuteCount: toMinutes(sumValues(subjectMs)), subjectMinutes: subjectMs.map(toMinutes) };
+}
+
+function listMonthBuckets(dates: PlainDate[], tallies: SubjectTally[]): Bucket[] {
+  const firstDates = dates.filter((date) => date.endsWith('-01'));
+  const startIndexes = firstDates.map((date) => dates.indexOf(date));
+  return firstDates.map((date, month) =>
+    createBucket(
+      date,
+      tallies.map(({ dayMs }) => sumValues(dayMs.slice(startIndexes[month], startIndexes[month + 1]))),
+    ),
+  );
 }
 
 /** Minutes belong to the local day and hour in which they passed; a session's status, to the day it started. */
@@ -124,12 +124,12 @@ export function computeStatistics(
     const startDay = getStartEpochDay(session);
     if (startDay >= firstDay && startDay <= lastDay) statusCounts[session.status] += 1;
 
-    const tally = tallyBySubjectId.get(session.subjectId) ?? {
-      latestSession: session,
-      dayMs: dates.map(() => 0),
-    };
+    let tally = tallyBySubjectId.get(session.subjectId);
+    if (!tally) {
+      tally = { latestSession: session, dayMs: new Array<number>(dates.length).fill(0) };
+      tallyBySubjectId.set(session.subjectId, tally);
+    }
     if (session.startedAt > tally.latestSession.startedAt) tally.latestSession = session;
-    tallyBySubjectId.set(session.subjectId, tally);
     addFocusTime(session, firstDay * millisecondsInDay, tally.dayMs, hourMs);
   }
 
@@ -137,7 +137,12 @@ export function computeStatistics(
     .map((tally) => ({ ...tally, totalMs: sumValues(tally.dayMs) }))
     .filter(({ totalMs }) => totalMs > 0)
     .sort((a, b) => b.totalMs - a.totalMs || a.latestSession.startedAt - b.latestSession.startedAt);
-  const days = listBuckets(dates, tallies, () => true);
+  const days = dates.map((date, index) =>
+    createBucket(
+      date,
+      tallies.map(({ dayMs }) => dayMs[index]!),
+    ),
+  );
   const sessionCount = statusCounts.completed + statusCounts.abandoned;
   return {
     minuteCount: toMinutes(sumValues(hourMs)),
@@ -152,7 +157,7 @@ export function computeStatistics(
       minuteCount: toMinutes(totalMs),
     })),
     days,
-    bars: period.kind === 'year' ? listBuckets(dates, tallies, (date) => date.endsWith('-01')) : days,
+    bars: period.kind === 'year' ? listMonthBuckets(dates, tallies) : days,
   };
 }
 

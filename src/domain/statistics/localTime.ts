@@ -15,10 +15,6 @@ export function getStartEpochDay({ startedAt, utcOffsetMin }: StudySession): num
   return Math.floor(toWallClockMs(startedAt, utcOffsetMin) / millisecondsInDay);
 }
 
-export function toEpochDay(date: PlainDate): number {
-  return Date.parse(`${date}T00:00:00Z`) / millisecondsInDay;
-}
-
 /** Returns `YYYY-MM-DDTHH:mm`. */
 function formatWallClock(wallClockMs: number): string {
   return new Date(wallClockMs).toISOString().slice(0, 16);
