@@ -24,7 +24,7 @@ function renderValue(value: HtmlValue): string {
 
 /** A template tag that escapes every interpolated string. */
 export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Html {
-  return { markup: strings.map((text, index) => text + renderValue(values[index])).join('') };
+  return { markup: strings.reduce((markup, text, index) => markup + renderValue(values[index - 1]) + text) };
 }
 
 interface PrintDocument {

@@ -122,6 +122,7 @@ export function renderSubjectTables({ t, path, subjects }: RecordContext): (Html
     [t('document.columns.result'), 'result'],
   ];
   const statusLabels = t('document.subjectStatus', { returnObjects: true });
+  const unknownResultLabel = t('document.unknownResult');
   return path.map(({ year, hasExamsRemaining }) =>
     renderTable(
       `${t('document.subjects', { year: year.label })} · ${year.programme}`,
@@ -132,7 +133,7 @@ export function renderSubjectTables({ t, path, subjects }: RecordContext): (Html
         .map(({ name, credits, status }) => [
           name,
           credits,
-          status === 'planned' && !hasExamsRemaining ? t('document.unknownResult') : statusLabels[status],
+          status === 'planned' && !hasExamsRemaining ? unknownResultLabel : statusLabels[status],
         ]),
     ),
   );
