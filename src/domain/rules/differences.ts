@@ -16,6 +16,7 @@ export interface EntryDifference extends EntryReference {
 
 export function listDifferences(base: RuleSetContent, content: RuleSetContent): EntryDifference[] {
   return SECTION_NAMES.flatMap((section) => {
+    if (areValuesEqual(base[section], content[section])) return [];
     const baseEntries = indexEntries(base, section);
     const entries = indexEntries(content, section);
     return [...new Set([...baseEntries.keys(), ...entries.keys()])].flatMap((entryKey): EntryDifference[] => {

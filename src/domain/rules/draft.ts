@@ -1,5 +1,11 @@
 import { listDifferences } from './differences';
-import { indexEntries, setEntry, type EntryReference, type RuleSetContent } from './sections';
+import {
+  indexEntries,
+  setEntry,
+  type EntryReference,
+  type RuleSetContent,
+  type SectionName,
+} from './sections';
 import { areValuesEqual, isEntry, toEntry, type RuleEntry, type RuleValue } from './values';
 
 export interface RuleDraft {
@@ -55,9 +61,12 @@ export function rebaseDraft(draft: RuleDraft, active: RuleSetContent): RuleDraft
   if (areValuesEqual(draft.base, active)) return draft;
 
   const conflicts = [...draft.conflicts];
+  const publishedEntries = new Map<SectionName, Map<string, RuleEntry>>();
   let content = active;
   for (const { section, entryKey, before, after } of listDifferences(draft.base, draft.content)) {
-    const published = indexEntries(active, section).get(entryKey);
+    const entries = publishedEntries.get(section) ?? indexEntries(active, section);
+    publishedEntries.set(section, entries);
+    const published = entries.get(entryKey);
     const merged = mergeValues(before, after, published, () => conflicts.push({ section, entryKey }));
     content = setEntry(content, { section, entryKey }, isEntry(merged) ? merged : undefined);
   }

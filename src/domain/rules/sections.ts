@@ -47,7 +47,9 @@ function createSection(name: SectionName): Section {
 const sectionsByName = new Map<SectionName, Section>();
 
 export function getSection(name: SectionName): Section {
-  const section = sectionsByName.get(name) ?? createSection(name);
+  const cachedSection = sectionsByName.get(name);
+  if (cachedSection) return cachedSection;
+  const section = createSection(name);
   sectionsByName.set(name, section);
   return section;
 }

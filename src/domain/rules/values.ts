@@ -24,11 +24,14 @@ export function toText(value: RuleValue | undefined): string {
 
 /** Deep equality that ignores the order of keys, which PostgreSQL does not keep. */
 export function areValuesEqual(first: RuleValue | undefined, second: RuleValue | undefined): boolean {
+  if (first === second) return true;
   if (Array.isArray(first) && Array.isArray(second)) {
     return (
       first.length === second.length && first.every((item, index) => areValuesEqual(item, second[index]))
     );
   }
-  if (first === second || !isEntry(first) || !isEntry(second)) return first === second;
-  return Object.keys({ ...first, ...second }).every((name) => areValuesEqual(first[name], second[name]));
+  if (!isEntry(first) || !isEntry(second)) return false;
+  for (const name in first) if (!areValuesEqual(first[name], second[name])) return false;
+  for (const name in second) if (first[name] === undefined && second[name] !== undefined) return false;
+  return true;
 }
