@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
-import { useFlaggedRecords } from '@/hooks/settings/useFlaggedRecords';
+import { useFlaggedRecordCount } from '@/hooks/settings/useFlaggedRecords';
 import { isAppUpdateRequired } from '@/services/sync/ruleSet';
 
 import { UnreadableValuesNotice } from './UnreadableValuesNotice';
@@ -19,7 +19,7 @@ export function SyncNotices(): ReactNode {
   const isUpdateRequired = useSyncExternalStore(localValues.subscribe, () =>
     isAppUpdateRequired(localValues),
   );
-  const flaggedCount = useFlaggedRecords().length;
+  const flaggedCount = useFlaggedRecordCount();
 
   return (
     <>

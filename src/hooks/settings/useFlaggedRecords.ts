@@ -8,3 +8,9 @@ export function useFlaggedRecords(): FlaggedRecord[] {
   useSyncExternalStore(store.subscribe, store.revision.get);
   return store.listFlaggedRecords();
 }
+
+/** Unlike `useFlaggedRecords`, it causes no render when other records are written or loaded. */
+export function useFlaggedRecordCount(): number {
+  const { store } = useAccount();
+  return useSyncExternalStore(store.subscribe, () => store.listFlaggedRecords().length);
+}

@@ -3,6 +3,8 @@ import { useSyncExternalStore } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
 import type { SyncStatus } from '@/services/sync/syncClient';
 
+import { useFlaggedRecordCount } from './useFlaggedRecords';
+
 type SyncState = 'saved' | 'savedExceptFlagged' | 'waiting' | 'offline' | NonNullable<SyncStatus['failure']>;
 
 interface SyncSummary extends Pick<SyncStatus, 'isSyncing' | 'lastSyncedAt'> {
@@ -25,7 +27,7 @@ export function useSyncSummary(): SyncSummary {
   const { store, syncClient } = useAccount();
   const status = useSyncExternalStore(syncClient.status.subscribe, syncClient.status.get);
   const pendingCount = useSyncExternalStore(store.subscribe, () => store.listPendingRecords().length);
-  const flaggedCount = useSyncExternalStore(store.subscribe, () => store.listFlaggedRecords().length);
+  const flaggedCount = useFlaggedRecordCount();
   const { isSyncing, lastSyncedAt } = status;
   return { state: getSyncState(status, pendingCount, flaggedCount), pendingCount, isSyncing, lastSyncedAt };
 }

@@ -54,11 +54,11 @@ export class RecordStore {
     return this.storage.runExclusive(async () => {
       if (this.hasLoadedHistory) return;
       const loadedKeys = new Set(this.listStoredRecords().map(getRecordKey));
-      const keys = (await this.storage.listKeys()).filter(
-        (key) => key.startsWith(RECORD_KEY_PREFIX) && !loadedKeys.has(key),
-      );
-      // Parsing one chunk at a time leaves the JavaScript thread free between reads.
-      for (const chunk of splitKeys(keys)) await this.loadEntries(await this.storage.read(chunk), false);
+      // Filtering and parsing one chunk at a time leaves the JavaScript thread free between reads.
+      for (const chunk of splitKeys(await this.storage.listKeys())) {
+        const keys = chunk.filter((key) => key.startsWith(RECORD_KEY_PREFIX) && !loadedKeys.has(key));
+        if (keys.length > 0) await this.loadEntries(await this.storage.read(keys), false);
+      }
       this.hasLoadedHistory = true;
     });
   }
