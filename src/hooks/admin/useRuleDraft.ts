@@ -13,6 +13,8 @@ interface RuleDraftState {
   updateContent: (computeContent: (draft: RuleDraft) => RuleSetContent) => Promise<void>;
   /** Drops every change, and starts again from `content` or else from the active version. */
   resetDraft: (content?: RuleSetContent) => Promise<void>;
+  /** Drops the draft unless it differs from `submittedContent`. A rebase then leaves only the later edits. */
+  clearPublishedDraft: (submittedContent: RuleSetContent) => Promise<void>;
 }
 
 function resolveDraft(storedDraft: RuleDraft | null, active: RuleSetContent): RuleDraft {
@@ -42,6 +44,10 @@ export function useRuleDraft(): RuleDraftState {
           return { ...currentDraft, content: computeContent(currentDraft) };
         }),
       resetDraft: (content) => setStoredDraft(content ? createDraft(active, content) : null),
+      clearPublishedDraft: (submittedContent) =>
+        setStoredDraft((current) =>
+          current && listDifferences(submittedContent, current.content).length > 0 ? current : null,
+        ),
     };
   }, [active, storedDraft, setStoredDraft]);
 }

@@ -112,6 +112,66 @@ test('publishing activates the version and ends the draft', async () => {
   expect(screen.queryByRole('button', { name: 'Review and publish' })).toBeNull();
 });
 
+describe('while a publication is in flight', () => {
+  const RESPONSE_DELAY_MS = 8000;
+
+  async function startPublication() {
+    const app = await renderEditedDraft();
+    await fillChangeNote(app);
+    app.server.delayMs = RESPONSE_DELAY_MS;
+    await pressButtons(app, 'Publish now');
+    app.server.delayMs = 0;
+    return app;
+  }
+
+  async function editMilestoneAgain(app) {
+    await pressButtons(app, 'Close', 'Back', /^Milestones/, /45 block 1 credits/);
+    await fillFields({ 'Credits required': '50' });
+  }
+
+  async function finishPublication(app) {
+    expect(app.server.state.ruleSet.version).toBe(1);
+    await advanceTime(RESPONSE_DELAY_MS);
+    expect(app.server.state.ruleSet.version).toBe(2);
+  }
+
+  test('a saved edit stays in the draft', async () => {
+    const app = await startPublication();
+    await editMilestoneAgain(app);
+    await pressButtons(app, 'Save to the draft');
+    await finishPublication(app);
+    await app.restart({ path: 'rules/review' });
+
+    expect(await screen.findByLabelText('Before: 45')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Now: 50')).toBeOnTheScreen();
+  });
+
+  test('an open form stays open and can be saved', async () => {
+    const app = await startPublication();
+    await editMilestoneAgain(app);
+    await finishPublication(app);
+    expect(screen.queryByText(/^Discard/)).toBeNull();
+    await pressButtons(app, 'Save to the draft');
+    await app.restart({ path: 'rules/review' });
+
+    expect(await screen.findByLabelText('Now: 50')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['an edited note is kept', 'A later change', 'A later change'],
+    ['an unchanged note is cleared', CHANGE_NOTE.en, ''],
+  ])('%s', async (_, typedText, expectedText) => {
+    const app = await startPublication();
+    await fillFields({ 'What changes, in English': typedText });
+    await finishPublication(app);
+    await pressButtons(app, /^Milestones/, /45 block 1 credits/);
+    await fillFields({ 'Credits required': '50' });
+    await pressButtons(app, 'Save to the draft', 'Back', 'Review and publish', 'Publish version 3');
+
+    expect(screen.getByLabelText('What changes, in English')).toHaveDisplayValue(expectedText);
+  });
+});
+
 test('publishing requires the note in both languages', async () => {
   const app = await renderEditedDraft();
   await fillChangeNote(app);

@@ -36,7 +36,8 @@ export function DraftReviewContent(): ReactNode {
   const publication = usePublishDraft((ruleSet) => {
     playSuccessHaptic();
     showToast({ message: t('publish.done', { version: ruleSet.version }) });
-    navigation.navigate('RulesAdmin', undefined, { pop: true });
+    // The maintainer may have left for an entry form during the request.
+    if (navigation.isFocused()) navigation.navigate('RulesAdmin', undefined, { pop: true });
   });
   const restore = useAction((difference: EntryDifference) =>
     updateContent(({ content }) => setEntry(content, difference, difference.after)),
