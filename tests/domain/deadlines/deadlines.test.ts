@@ -45,7 +45,13 @@ test('a not_enrolled deadline applies without a row for the current year', () =>
   expect(findDeadline('late_enrolment', { years }).isApplicable).toBe(true);
 });
 
+test('the tuition balance applies to a student who has not entered the current year yet', () => {
+  const years = [createAcademicYear({ label: '2025-2026' })];
+  expect(findDeadline('tuition_balance', { years }).isApplicable).toBe(true);
+});
+
 test.each([
+  ['tuition_balance', false],
   ['reorientation', false],
   ['late_enrolment', true],
   ['enrolment', true],
