@@ -7,6 +7,7 @@ from typing import Literal
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
@@ -110,6 +111,13 @@ def register_error_handlers(app: FastAPI) -> None:
         reason = details[0]["msg"].encode(errors="replace").decode()
         message = f"{fields[0].path or 'request'}: {reason}"
         return ApiError("validation_failed", message, fields=fields).to_response()
+
+    @app.exception_handler(ValidationError)
+    async def handle_invalid_stored_data(request: Request, error: ValidationError) -> JSONResponse:
+        # No message and no traceback: both quote the invalid value, which may be a letter's text.
+        failures = [(item["loc"], item["type"]) for item in error.errors()]
+        logger.error("Invalid stored data in %s %s: %s", request.method, request.url.path, failures)
+        return ApiError("service_unavailable", "stored data failed validation").to_response()
 
     @app.exception_handler(DBAPIError)
     @app.exception_handler(PoolTimeoutError)

@@ -2,6 +2,8 @@ import re
 
 from dev.sample_changes import create_change, edit_change
 from dev.stack import run_api_process
+from jalon.schemas import MAX_TEXT_LENGTH
+from tests.support.clients import get_error
 from tests.support.sign_in import request_code, verify_code
 
 LETTER_TEXT = "Hospitalisation en mars"
@@ -30,3 +32,14 @@ def test_log_holds_no_code_token_or_letter_text(create_client, outbox, run_sql, 
     assert not re.search(rf"\b{outbox[0].code}\b(?!\])", log)
     assert device.token not in log
     assert LETTER_TEXT not in log
+
+
+def test_log_holds_no_text_of_a_stored_letter_that_is_invalid(student, run_sql, caplog):
+    student.push(create_change("letter", body=LETTER_TEXT))
+    run_sql("UPDATE letters SET body = rpad(body, :length)", length=MAX_TEXT_LENGTH + 1)
+
+    response = student.get("/sync")
+
+    assert get_error(response) == (503, "service_unavailable")
+    assert "string_too_long" in caplog.text
+    assert LETTER_TEXT not in caplog.text
