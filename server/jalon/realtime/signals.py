@@ -1,4 +1,4 @@
-"""Carries signals between processes on one Redis channel, and on to this process's sockets."""
+"""Publishes signals on one Redis channel, and dispatches them to this process's WebSockets."""
 
 import asyncio
 import logging
@@ -7,7 +7,7 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager, suppress
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, ValidationError
 from redis.asyncio import BlockingConnectionPool, Redis
 from redis.exceptions import RedisError
 
@@ -32,7 +32,7 @@ class Envelope(BaseModel):
 
 
 class SignalBus:
-    """Publishing never raises: a signal only hastens a pull that would happen anyway."""
+    """Publishing never raises: a lost signal only delays a pull until the next sync cycle."""
 
     def __init__(self, settings: Settings) -> None:
         self._channel = f"{settings.redis_namespace}:signals"
@@ -49,10 +49,10 @@ class SignalBus:
         )
 
     async def notify_users(self, user_ids: Iterable[UUID], signal_type: SignalType) -> None:
-        await self._publish(Envelope(type=signal_type, user_ids=list(user_ids)))
+        await self._publish_signal(Envelope(type=signal_type, user_ids=list(user_ids)))
 
     async def notify_all(self, signal_type: SignalType) -> None:
-        await self._publish(Envelope(type=signal_type, user_ids=None))
+        await self._publish_signal(Envelope(type=signal_type, user_ids=None))
 
     @contextmanager
     def subscribe(self, user_id: UUID) -> Iterator[SignalQueue]:
@@ -74,15 +74,15 @@ class SignalBus:
                 async with self._redis.pubsub() as pubsub:
                     await pubsub.subscribe(self._channel)
                     if is_outage_logged:
-                        # Signals published during the outage are gone.
-                        self._deliver(Envelope(type="records_changed", user_ids=None))
+                        # Signals published during the outage were dropped.
+                        self._deliver_signal(Envelope(type="records_changed", user_ids=None))
                         is_outage_logged = False
                     while True:
                         message = await pubsub.get_message(
                             ignore_subscribe_messages=True, timeout=HEALTH_CHECK_INTERVAL_SECONDS
                         )
                         if message:
-                            self._deliver(Envelope.model_validate_json(message["data"]))
+                            self._handle_message(message["data"])
             except RedisError as error:
                 if not is_outage_logged:
                     logger.warning("Live updates are suspended: %r", error)
@@ -92,13 +92,22 @@ class SignalBus:
     async def close(self) -> None:
         await self._redis.aclose()
 
-    async def _publish(self, envelope: Envelope) -> None:
+    async def _publish_signal(self, envelope: Envelope) -> None:
         try:
             await self._redis.publish(self._channel, envelope.model_dump_json())
         except RedisError as error:
             logger.warning("Signal %s was not published: %r", envelope.type, error)
 
-    def _deliver(self, envelope: Envelope) -> None:
+    def _handle_message(self, data: bytes) -> None:
+        try:
+            envelope = Envelope.model_validate_json(data)
+        except ValidationError:
+            # During a release, a newer process may publish a type that this one does not know.
+            logger.warning("Ignored an invalid signal: %.100r", data)
+        else:
+            self._deliver_signal(envelope)
+
+    def _deliver_signal(self, envelope: Envelope) -> None:
         user_ids = self._queues_by_user_id if envelope.user_ids is None else envelope.user_ids
         for user_id in user_ids:
             for queue in self._queues_by_user_id.get(user_id, ()):

@@ -1,6 +1,7 @@
 from contextlib import ExitStack
 
 import pytest
+from redis import Redis
 from websockets.exceptions import ConnectionClosed
 
 from dev.sample_changes import create_change
@@ -10,7 +11,7 @@ from jalon.worker import run_with_resources
 from tests.support.clients import receive_signal
 
 
-def announce_rule_set():
+def publish_rule_set_signal():
     run_with_resources(lambda resources: resources.signals.notify_all("rule_set_published"))
 
 
@@ -33,16 +34,24 @@ def test_push_does_not_signal_another_user(student, other_student):
     with student.open_live_socket() as own_socket, other_student.open_live_socket() as other_socket:
         student.push(create_change("year"))
         receive_signal(own_socket)
-        announce_rule_set()
+        publish_rule_set_signal()
 
         assert receive_signal(other_socket) == "rule_set_published"
 
 
 def test_new_rule_set_signals_every_user(student, other_student):
     with student.open_live_socket() as first, other_student.open_live_socket() as second:
-        announce_rule_set()
+        publish_rule_set_signal()
 
         assert [receive_signal(first), receive_signal(second)] == ["rule_set_published"] * 2
+
+
+def test_signal_of_a_newer_release_does_not_stop_live_updates(student, settings):
+    with student.open_live_socket() as websocket, Redis.from_url(settings.redis_url) as redis:
+        redis.publish(f"{settings.redis_namespace}:signals", '{"type": "new", "user_ids": null}')
+        publish_rule_set_signal()
+
+        assert receive_signal(websocket) == "rule_set_published"
 
 
 @pytest.mark.parametrize("message", ['{"token": "x"}', "{}", "text", b"\x00"])
