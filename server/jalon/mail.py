@@ -6,6 +6,7 @@ from email.utils import formatdate
 from uuid import UUID, uuid4
 
 import aiosmtplib
+from email_validator import validate_email
 
 from jalon.settings import Settings
 
@@ -28,7 +29,8 @@ class Mailer:
         sender = Address(settings.mail_from.name, addr_spec=settings.mail_from.email)
         message = EmailMessage()
         message["From"] = sender
-        message["To"] = to
+        # An international domain is encoded in ASCII, so that the relay needs no SMTPUTF8.
+        message["To"] = validate_email(to, check_deliverability=False).ascii_email or to
         message["Subject"] = subject
         message["Date"] = formatdate()
         message["Message-ID"] = f"<{message_id or uuid4()}@{sender.domain}>"
