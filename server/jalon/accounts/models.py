@@ -28,7 +28,7 @@ class User(Base):
 
 
 class DeletedAccount(Base):
-    """All that remains of an account: its random id, which tells its devices to erase."""
+    """The tombstone of an account. A device that holds this id erases its local data."""
 
     __tablename__ = "deleted_accounts"
 

@@ -1,4 +1,4 @@
-"""Making, hashing and wording the six-digit code."""
+"""Generation, hashing and e-mail text of the six-digit sign-in code."""
 
 import hmac
 import secrets
@@ -40,7 +40,7 @@ def format_mail_text(code: str, language: Language) -> str:
 
 
 def _compute_keyed_digest(settings: Settings, email: str, code: str) -> str:
-    """A million codes are quickly tried against a leaked hash, unless the key is needed too."""
+    """Without SECRET_KEY, a leaked hash cannot be brute-forced over the million codes."""
     key = settings.secret_key.get_secret_value().encode()
     return hmac.new(key, f"sign-in-code:{email}:{code}".encode(), "sha256").hexdigest()
 

@@ -1,4 +1,4 @@
-"""Sliding-window limits on sign-in. They live in PostgreSQL, so that they hold without Redis."""
+"""Sliding-window limits on sign-in. They are stored in PostgreSQL, and need no Redis."""
 
 import math
 from dataclasses import dataclass
@@ -27,11 +27,11 @@ RATE_LIMITS: dict[SignInEventKind, list[RateLimit]] = {
     "code_sent": [
         RateLimit(1, RESEND_DELAY, is_per_email=True),
         RateLimit(5, HOUR, is_per_email=True),
-        # Loose, because a campus shares one address.
+        # High, because a campus shares one IP address.
         RateLimit(1_000, HOUR, is_per_ip_address=True),
     ],
     "failure": [
-        # A stranger on one network exhausts this budget, not the student's own.
+        # Failures from one IP address reach this limit before the limit of the e-mail address.
         RateLimit(10, LONGEST_WINDOW, is_per_email=True, is_per_ip_address=True),
         RateLimit(50, LONGEST_WINDOW, is_per_email=True),
     ],
@@ -41,7 +41,7 @@ RATE_LIMITS: dict[SignInEventKind, list[RateLimit]] = {
 async def enforce_rate_limits(
     session: AsyncSession, kind: SignInEventKind, email: str, ip_address: str
 ) -> None:
-    """Locks the address until the transaction ends, then raises `rate_limited` at any limit."""
+    """Locks `email` until the transaction ends, then raises `rate_limited` at any limit."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
     delays = [
         await _get_remaining_delay(session, limit, kind, email, ip_address)
@@ -91,7 +91,7 @@ async def refund_event(session: AsyncSession, event_id: int) -> None:
 
 
 async def refund_sent_codes(session: AsyncSession, email: str) -> None:
-    """Whoever has just proved to own an address may sign in on another device at once."""
+    """Resets the `code_sent` limits of `email`, so that a second device can sign in at once."""
     await session.execute(
         delete(SignInEvent).where(SignInEvent.email == email, SignInEvent.kind == "code_sent")
     )

@@ -16,21 +16,21 @@ MAX_CURSOR = 2**53
 router = APIRouter(prefix="/reports", tags=["reports"])
 
 
-class ReportAnnouncer:
-    """Signals a written report to the open apps that show it, once the response is sent."""
+class ReportNotifier:
+    """Sends `reports_changed` to a report's author and the maintainers, after the response."""
 
     def __init__(self, session: SessionDep, resources: ResourcesDep, background: BackgroundTasks):
         self._session = session
         self._signals = resources.signals
         self._background = background
 
-    async def announce(self, row: ReportRow) -> Report:
+    async def notify_users(self, row: ReportRow) -> Report:
         user_ids = await service.list_interested_user_ids(self._session, row)
         self._background.add_task(self._signals.notify_users, user_ids, "reports_changed")
-        return service.to_report(row)
+        return service.build_report(row)
 
 
-Announcer = Annotated[ReportAnnouncer, Depends()]
+Notifier = Annotated[ReportNotifier, Depends()]
 
 
 @router.post("")
@@ -38,10 +38,12 @@ async def submit_report(
     body: Annotated[ReportSubmission, Form(media_type="multipart/form-data")],
     user: CurrentUser,
     session: SessionDep,
-    announcer: Announcer,
+    notifier: Notifier,
 ) -> Report:
     screenshot = await read_screenshot(body.screenshot) if body.screenshot else None
-    return await announcer.announce(await service.create_report(session, user.id, body, screenshot))
+    return await notifier.notify_users(
+        await service.create_report(session, user.id, body, screenshot)
+    )
 
 
 @router.get("/mine")
@@ -62,19 +64,17 @@ async def list_reports(
 
 @router.post("/{id}/answer")
 async def answer_report(
-    id: UUID, body: ReportAnswer, _: Maintainer, session: SessionDep, announcer: Announcer
+    id: UUID, body: ReportAnswer, _: Maintainer, session: SessionDep, notifier: Notifier
 ) -> Report:
     row = await service.update_report(
         session, id, status="answered", answer=body.answer, answered_at=get_current_ms()
     )
-    return await announcer.announce(row)
+    return await notifier.notify_users(row)
 
 
 @router.post("/{id}/close")
-async def close_report(
-    id: UUID, _: Maintainer, session: SessionDep, announcer: Announcer
-) -> Report:
-    return await announcer.announce(await service.update_report(session, id, status="closed"))
+async def close_report(id: UUID, _: Maintainer, session: SessionDep, notifier: Notifier) -> Report:
+    return await notifier.notify_users(await service.update_report(session, id, status="closed"))
 
 
 @router.get(

@@ -19,7 +19,7 @@ MAX_LISTED_OWN_REPORT_COUNT = 200
 DAY_MS = 24 * 60 * 60 * 1000
 
 
-def to_report(row: ReportRow) -> Report:
+def build_report(row: ReportRow) -> Report:
     return Report.model_validate(row, from_attributes=True)
 
 
@@ -79,7 +79,7 @@ async def load_own_reports(session: AsyncSession, user_id: UUID) -> list[Report]
         .order_by(ReportRow.sequence_number.desc())
         .limit(MAX_LISTED_OWN_REPORT_COUNT)
     )
-    return [to_report(row) for row in rows]
+    return [build_report(row) for row in rows]
 
 
 async def load_report_page(
@@ -94,7 +94,7 @@ async def load_report_page(
         select(ReportRow.status, func.count()).group_by(ReportRow.status)
     )
     return ReportPage(
-        reports=[to_report(row) for row in rows[:PAGE_SIZE]],
+        reports=[build_report(row) for row in rows[:PAGE_SIZE]],
         next_cursor=rows[PAGE_SIZE - 1].sequence_number if len(rows) > PAGE_SIZE else None,
         counts=ReportCounts(**dict.fromkeys(ReportCounts.model_fields, 0) | dict(count_rows.all())),
     )

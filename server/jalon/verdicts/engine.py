@@ -18,7 +18,7 @@ logger = logging.getLogger(__name__)
 
 ENGINE_PATH = Path(__file__).parents[2] / "engine" / "dist" / "engine.cjs"
 ENGINE_TIMEOUT_SECONDS = 30
-# The process is too short-lived to repay the optimising compiler, which doubles its CPU time.
+# In a process this short-lived, the optimising compiler doubles the CPU time.
 NODE_COMMAND = ["node", "--no-opt"]
 
 _RESULTS_ADAPTER = TypeAdapter(list[VerdictResult])

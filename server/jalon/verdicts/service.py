@@ -1,4 +1,4 @@
-"""Keeps the stored verdicts in step with paths, rule sets and the date."""
+"""Recomputes stored verdicts after a change of path, rule set or date."""
 
 from collections import defaultdict
 from collections.abc import Sequence
