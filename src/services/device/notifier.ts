@@ -59,10 +59,16 @@ export function createNotifier(): Notifier {
         shouldSetBadge: false,
       }),
   });
+  let lastScheduling = Promise.resolve();
   return {
-    schedule: scheduleReminder,
+    schedule(reminder) {
+      const scheduling = lastScheduling.then(() => scheduleReminder(reminder));
+      lastScheduling = scheduling.catch(() => undefined);
+      return scheduling;
+    },
     cancel: Notifications.cancelScheduledNotificationAsync,
     async cancelAll() {
+      await lastScheduling;
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();
     },

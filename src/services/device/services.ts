@@ -43,7 +43,7 @@ export interface Notifier {
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   listScheduledIds(): Promise<string[]>;
-  /** Also removes the delivered notifications, which can name a subject or a refusal. */
+  /** Waits for each `schedule` in flight. Also removes the delivered notifications, which can name a subject. */
   cancelAll(): Promise<void>;
   /** Reports the path of each tapped reminder, including the one that launched the app. */
   subscribeToOpen(listener: (path: string) => void): Unsubscribe;

@@ -19,8 +19,8 @@ function listSessionReminders(session: RunningSession): Reminder[] {
   });
 }
 
-/** Returns a function that makes the scheduled notifications match a session. */
-export function createAlertScheduler(notifier: Notifier): (session: RunningSession) => void {
+/** Returns a function that makes the scheduled notifications match a session. Its result stops it early. */
+export function createAlertScheduler(notifier: Notifier): (session: RunningSession) => () => void {
   const replaceReminders = createReminderScheduler(notifier, (id) => id.startsWith(SESSION_REMINDER_PREFIX));
   return (session) => replaceReminders(listSessionReminders(session));
 }

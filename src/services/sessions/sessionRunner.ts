@@ -26,7 +26,8 @@ interface RunnerDependencies extends Pick<Services, 'clock' | 'appState' | 'crea
   storedSession: RunningSession | null;
   persistSession: (session: RunningSession | null) => Promise<void>;
   saveRecord: (record: StudySession) => Promise<void>;
-  scheduleAlerts: (session: RunningSession) => void;
+  /** Returns a function that stops the scheduling early. */
+  scheduleAlerts: (session: RunningSession) => () => void;
 }
 
 const IDLE_STATE: RunnerState = {
@@ -43,6 +44,7 @@ const IDLE_STATE: RunnerState = {
 export class SessionRunner {
   readonly state: Observable<RunnerState>;
   private tickTimeout: ReturnType<typeof setTimeout> | undefined;
+  private stopScheduling: (() => void) | undefined;
   private checkpointAt = 0;
   private isFinalizing = false;
 
@@ -59,6 +61,8 @@ export class SessionRunner {
     return () => {
       unsubscribe();
       clearTimeout(this.tickTimeout);
+      // No alert may be scheduled after the account is erased.
+      this.stopScheduling?.();
     };
   }
 
@@ -68,7 +72,7 @@ export class SessionRunner {
     const { createId, clock, scheduleAlerts } = this.dependencies;
     const session = createRunningSession(createId(), plan, clock.now());
     this.setSession(session);
-    scheduleAlerts(session);
+    this.stopScheduling = scheduleAlerts(session);
     void this.save();
   }
 
@@ -80,7 +84,7 @@ export class SessionRunner {
 
     // What a tick causes is already scheduled, and rescheduling could cancel the notification that is due now.
     const hasScheduleChanged = event.type !== 'tick' || session.clockOffsetMs !== previous.clockOffsetMs;
-    if (hasScheduleChanged) this.dependencies.scheduleAlerts(session);
+    if (hasScheduleChanged) this.stopScheduling = this.dependencies.scheduleAlerts(session);
 
     const hasTransitioned =
       session.end !== null ||

@@ -16,8 +16,10 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
 }));
 
+const REMINDER = { id: 'id', title: 'Title', body: 'Body', path: '/', fireAt: 0 };
+
 async function getScheduledTrigger(fireAt) {
-  await createNotifier().schedule({ id: 'id', title: 'Title', body: 'Body', path: '/', fireAt });
+  await createNotifier().schedule({ ...REMINDER, fireAt });
   return Notifications.scheduleNotificationAsync.mock.lastCall[0].trigger;
 }
 
@@ -33,6 +35,26 @@ test('schedule uses an immediate trigger for a reminder that is due', async () =
 test('cancelAll removes the delivered notifications', async () => {
   await createNotifier().cancelAll();
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+test('cancelAll also cancels a reminder whose scheduling is in flight', async () => {
+  const scheduledIds = new Set();
+  Notifications.scheduleNotificationAsync.mockImplementationOnce(({ identifier }) =>
+    scheduledIds.add(identifier),
+  );
+  Notifications.cancelAllScheduledNotificationsAsync.mockImplementationOnce(() => scheduledIds.clear());
+  const notifier = createNotifier();
+
+  await Promise.all([notifier.schedule(REMINDER), notifier.cancelAll()]);
+
+  expect([...scheduledIds]).toEqual([]);
+});
+
+test('cancelAll resolves after a failed schedule', async () => {
+  Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('scheduling failed'));
+  const notifier = createNotifier();
+  await expect(notifier.schedule(REMINDER)).rejects.toThrow('scheduling failed');
+  await expect(notifier.cancelAll()).resolves.toBeUndefined();
 });
 
 test('permission is undetermined while the system can still prompt', async () => {

@@ -171,3 +171,12 @@ test('a backward clock change reschedules the alerts', async () => {
   await jest.advanceTimersByTimeAsync(5 * SECOND);
   expect(scheduleAlerts).toHaveBeenCalledTimes(2);
 });
+
+test('a disconnection stops the scheduling of alerts', () => {
+  const { runner, scheduleAlerts, kill } = createDevice().launch();
+  const stopScheduling = jest.fn();
+  scheduleAlerts.mockReturnValue(stopScheduling);
+  runner.start(createPlan());
+  kill();
+  expect(stopScheduling).toHaveBeenCalledTimes(1);
+});
