@@ -20,6 +20,8 @@ export function createAcademicYear(fields: Partial<AcademicYear> = {}): Academic
     reducedLoadBasis: null,
     hasExamsRemaining: true,
     situations: [],
+    figuresId: null,
+    excludedSubjectIds: [],
     ...fields,
   };
 }
@@ -36,6 +38,8 @@ export function createSubject(fields: Partial<Subject> = {}): Subject {
     hasResit: true,
     colorIndex: 0,
     priorStudyHours: 0,
+    figuresId: null,
+    deduction: null,
     ...fields,
   };
 }

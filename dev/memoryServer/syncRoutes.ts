@@ -23,9 +23,21 @@ function findParentReference(change: Change): RecordReference | null {
   return entity && getParentReference(toTypedEntity(change.type, entity));
 }
 
+/** Whether the pushing device lacks the stored version of a record. */
+type UnseenPredicate = (row: { change: Change; version: number }) => boolean;
+
+function hasUnseenDescendant(account: Account, parent: Change, isUnseen: UnseenPredicate): boolean {
+  return [...account.rows.values()].some(
+    (row) =>
+      findParentReference(row.change)?.id === parent.id &&
+      (isUnseen(row) || hasUnseenDescendant(account, row.change, isUnseen)),
+  );
+}
+
 function decideOutcome(
   account: Account,
   change: Change,
+  isUnseen: UnseenPredicate,
   now: number,
 ): [PushResult['outcome'], PushResult['reason']] {
   if (change.type === 'verdict') return ['rejected', 'forbidden'];
@@ -33,6 +45,9 @@ function decideOutcome(
   if (change.updatedAt > now + MAX_CLOCK_LEAD_MS) return ['deferred', 'clock_ahead'];
   const stored = findChange(account, change);
   if (stored && stored.updatedAt >= change.updatedAt) return ['superseded', null];
+  if (!change.data && hasUnseenDescendant(account, change, isUnseen)) {
+    return ['deferred', 'descendant_changed'];
+  }
 
   const parentReference = findParentReference(change);
   if (!parentReference) return ['applied', null];
@@ -50,9 +65,17 @@ function deleteDescendants(account: Account, parent: Change): void {
   }
 }
 
-function applyChanges(account: Account, changes: Change[], now: number): PushResult[] {
+function applyChanges(
+  account: Account,
+  { changes, cursor }: Schemas['PushRequest'],
+  now: number,
+): PushResult[] {
+  const supersededIds = new Set<string>();
+  const isUnseen: UnseenPredicate = ({ change, version }) =>
+    typeof cursor === 'number' && (version > cursor || supersededIds.has(change.id));
   const decisions = changes.map((change) => {
-    const [outcome, reason] = decideOutcome(account, change, now);
+    const [outcome, reason] = decideOutcome(account, change, isUnseen, now);
+    if (outcome === 'superseded') supersededIds.add(change.id);
     if (outcome === 'applied') storeChange(account, change);
     if (outcome === 'applied' && change.data === null) deleteDescendants(account, change);
     return { type: change.type, id: change.id, outcome, reason };
@@ -103,11 +126,11 @@ export function createSyncRoutes(state: ServerState): Route[] {
       path: '/sync',
       access: 'user',
       async handle({ account, request }) {
-        const { changes }: Schemas['PushRequest'] = await request.json();
-        if (changes.length > MAX_BATCH_SIZE) return createErrorResponse(422, 'validation_failed');
+        const body: Schemas['PushRequest'] = await request.json();
+        if (body.changes.length > MAX_BATCH_SIZE) return createErrorResponse(422, 'validation_failed');
 
         const draft = { ...account, rows: new Map(account.rows) };
-        const results = applyChanges(draft, changes, state.now());
+        const results = applyChanges(draft, body, state.now());
         if (draft.rows.size > state.maxRecordCount) return createLimitResponse(account, results);
         Object.assign(account, draft);
         if (results.some(({ outcome }) => outcome === 'applied')) {

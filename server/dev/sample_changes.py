@@ -35,6 +35,8 @@ SAMPLE_DATA: dict[str, dict[str, Any]] = {
         "reducedLoadBasis": None,
         "hasExamsRemaining": True,
         "situations": ["allegement"],
+        "figuresId": None,
+        "excludedSubjectIds": [SAMPLE_ID],
     },
     "subject": {
         "yearId": SAMPLE_ID,
@@ -46,6 +48,8 @@ SAMPLE_DATA: dict[str, dict[str, Any]] = {
         "hasResit": True,
         "colorIndex": 0,
         "priorStudyHours": 1.5,
+        "figuresId": None,
+        "deduction": None,
     },
     "todo": {
         "subjectId": SAMPLE_ID,

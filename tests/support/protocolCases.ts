@@ -42,6 +42,8 @@ export function createProtocolClient({ apiUrl, fetch }, token) {
     send,
     pull,
     push: async (...changes) => (await send('POST', '/sync', { changes })).body.results,
+    pushWithCursor: async (cursor, ...changes) =>
+      (await send('POST', '/sync', { changes, cursor })).body.results,
     findChange: async ({ id }) => (await pull()).changes.find((change) => change.id === id),
   };
 }
@@ -61,6 +63,25 @@ export const PROTOCOL_CASES = {
     const { year } = createTree();
     assertResult((await client.push(year))[0], year, 'applied');
     assert.deepEqual(await client.findChange(year), year);
+  },
+  async 'the fields of a credit deduction are pulled back unchanged'(client) {
+    const { year, subject } = createTree();
+    const figuresId = randomUUID();
+    const changes = [
+      editChange(year, { figuresId, excludedSubjectIds: [subject.id] }),
+      editChange(subject, { figuresId, deduction: { credits: 5, curriculumBlock: 'block_1' } }),
+    ];
+    await client.push(...changes);
+    assert.deepEqual(await Promise.all(changes.map(client.findChange)), changes);
+  },
+  async 'the fields of a credit deduction are optional'(client) {
+    const { year, subject } = createTree();
+    const results = await client.push(
+      editChange(year, { figuresId: undefined, excludedSubjectIds: undefined }),
+      editChange(subject, { figuresId: undefined, deduction: undefined }),
+    );
+    assertResult(results[0], year, 'applied');
+    assertResult(results[1], subject, 'applied');
   },
   async 'a pull from a cursor returns only later changes'(client) {
     const { year, subject } = createTree();
@@ -125,6 +146,46 @@ export const PROTOCOL_CASES = {
     await client.push(year, editChange(subject, {}, PAST + 20));
     const [result] = await client.push(createDeletion(subject), createDeletion(year));
     assertResult(result, subject, 'superseded', { record: createDeletion(subject, PAST + 21) });
+  },
+  async 'a deletion is deferred for each ancestor of a record written after the cursor'(client) {
+    const { year, subject, todo } = createTree();
+    await client.push(year, subject);
+    const { cursor } = await client.pull();
+    await client.push(todo);
+    const results = await client.pushWithCursor(cursor, createDeletion(subject), createDeletion(year));
+    assertResult(results[0], subject, 'deferred', { reason: 'descendant_changed', record: subject });
+    assertResult(results[1], year, 'deferred', { reason: 'descendant_changed', record: year });
+    assert.deepEqual(await client.findChange(todo), todo);
+  },
+  async "a deletion is deferred when a descendant's deletion is superseded"(client) {
+    const { year, subject } = createTree();
+    const edit = editChange(subject, {}, PAST + 20);
+    await client.push(year, edit);
+    const { cursor } = await client.pull();
+    const results = await client.pushWithCursor(cursor, createDeletion(subject), createDeletion(year));
+    assertResult(results[0], subject, 'superseded', { record: edit });
+    assertResult(results[1], year, 'deferred', { reason: 'descendant_changed', record: year });
+  },
+  async 'a deferred deletion blocks no other deletion'(client) {
+    const { year, subject, todo } = createTree();
+    await client.push(year, subject, todo);
+    const { cursor } = await client.pull();
+    await client.push(createUpsert('subject', createSubject({ yearId: year.id })));
+    const results = await client.pushWithCursor(cursor, createDeletion(subject), createDeletion(year));
+    assertResult(results[0], subject, 'applied');
+    assert.deepEqual(await client.findChange(todo), createDeletion(todo));
+  },
+  async 'a deletion is applied when the cursor covers every descendant'(client) {
+    const { year, subject, todo } = createTree();
+    await client.push(year, subject, todo);
+    const { cursor } = await client.pull();
+    assertResult((await client.pushWithCursor(cursor, createDeletion(year)))[0], year, 'applied');
+  },
+  async 'a deletion is applied when its batch also deletes the changed descendant'(client) {
+    const { year, subject } = createTree();
+    await client.push(year, subject);
+    const results = await client.pushWithCursor(0, createDeletion(subject), createDeletion(year));
+    assertResult(results[1], year, 'applied');
   },
   async 'a session outlives its subject'(client) {
     const { year, subject } = createTree();

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from jalon.sync.records import RECORD_TYPES
 from jalon.sync.records.base import BaseChange
 from jalon.sync.schemas import InvalidChange, Outcome, Reason
-from jalon.sync.storage import RecordKey, RecordState
+from jalon.sync.storage import Descendant, RecordKey, RecordState
 
 MAX_CLOCK_LEAD_MS = 5 * 60 * 1000
 
@@ -22,6 +22,10 @@ class PushPlan:
     # Parents before children.
     upserts: dict[RecordKey, BaseChange]
     deletion_stamps: dict[RecordKey, int]
+
+    @property
+    def written_keys(self) -> set[RecordKey]:
+        return self.upserts.keys() | self.deletion_stamps.keys()
 
 
 def get_parent_key(change: BaseChange | InvalidChange) -> RecordKey | None:
@@ -53,6 +57,40 @@ def plan_push(
         else:
             plan.upserts[key] = change
     return plan
+
+
+def defer_deletions(
+    plan: PushPlan,
+    keys: Sequence[RecordKey],
+    descendants: Mapping[RecordKey, Descendant],
+    cursor: int,
+) -> PushPlan:
+    """Defers each deletion that would cascade to a version that the device does not hold: one
+    written after `cursor`, or one that supersedes a change of this push."""
+    outcomes = {key: outcome for key, (outcome, _) in zip(keys, plan.decisions, strict=True)}
+    ancestor_keys = set()
+    for key, descendant in reversed(list(descendants.items())):
+        is_unseen = descendant.server_version > cursor or outcomes.get(key) == "superseded"
+        if key in ancestor_keys or (is_unseen and key not in plan.deletion_stamps):
+            ancestor_keys.add(descendant.parent_key)
+    deferred_keys = ancestor_keys & plan.deletion_stamps.keys()
+    decisions: list[Decision] = [
+        ("deferred", "descendant_changed") if key in deferred_keys else decision
+        for key, decision in zip(keys, plan.decisions, strict=True)
+    ]
+    stamps = {key: stamp for key, stamp in plan.deletion_stamps.items() if key not in deferred_keys}
+    return PushPlan(decisions, plan.upserts, stamps)
+
+
+def add_descendant_stamps(
+    deletion_stamps: Mapping[RecordKey, int], descendants: Mapping[RecordKey, Descendant]
+) -> dict[RecordKey, int]:
+    stamps = dict(deletion_stamps)
+    for key, (parent_key, updated_at, _) in descendants.items():
+        if parent_key in stamps:
+            # Later than the record itself, even if it was edited after its parent's deletion.
+            stamps.setdefault(key, max(stamps[parent_key], updated_at + 1))
+    return stamps
 
 
 def _rank_change(change: BaseChange | InvalidChange) -> tuple[bool, int]:

@@ -11,11 +11,17 @@ from jalon.clock import get_current_ms
 from jalon.errors import ApiError, FieldError
 from jalon.sync import storage
 from jalon.sync.models import Tombstone
-from jalon.sync.plan import PushPlan, get_parent_key, plan_push
+from jalon.sync.plan import (
+    PushPlan,
+    add_descendant_stamps,
+    defer_deletions,
+    get_parent_key,
+    plan_push,
+)
 from jalon.sync.records import RECORD_TYPES, Change
 from jalon.sync.records.base import BaseChange
 from jalon.sync.schemas import InvalidChange, PushResponse, PushResult
-from jalon.sync.storage import RecordKey, RecordState
+from jalon.sync.storage import Descendant, RecordKey, RecordState
 
 MAX_RECORD_COUNT = 200_000
 
@@ -28,7 +34,10 @@ class CompletedPush:
 
 
 async def apply_changes(
-    session: AsyncSession, user_id: UUID, changes: Sequence[BaseChange | InvalidChange]
+    session: AsyncSession,
+    user_id: UUID,
+    changes: Sequence[BaseChange | InvalidChange],
+    cursor: int | None,
 ) -> CompletedPush:
     """One transaction under the user's lock, which makes version order the commit order."""
     user = await lock_user(session, user_id)
@@ -38,10 +47,13 @@ async def apply_changes(
     stored_states = await storage.load_states(session, user_id, {*keys, *parent_keys})
     plan = plan_push(changes, stored_states, server_time)
 
-    written_keys = plan.upserts.keys() | plan.deletion_stamps.keys()
-    _count_new_records(user, keys, written_keys - stored_states.keys())
+    _count_new_records(user, keys, plan.written_keys - stored_states.keys())
     await _write_upserts(session, user, plan, stored_states)
-    await _write_deletions(session, user, plan.deletion_stamps)
+    descendants = await storage.load_descendants(session, user_id, plan.deletion_stamps)
+    if cursor is not None:
+        plan = defer_deletions(plan, keys, descendants, cursor)
+    await _write_deletions(session, user, plan.deletion_stamps, descendants)
+    written_keys = plan.written_keys
     affects_verdict = any(RECORD_TYPES[key.type].affects_verdict for key in written_keys)
     user.verdict_stale |= affects_verdict
 
@@ -115,11 +127,14 @@ async def _write_upserts(
 
 
 async def _write_deletions(
-    session: AsyncSession, user: User, deletion_stamps: Mapping[RecordKey, int]
+    session: AsyncSession,
+    user: User,
+    deletion_stamps: Mapping[RecordKey, int],
+    descendants: Mapping[RecordKey, Descendant],
 ) -> None:
     if not deletion_stamps:
         return
-    stamps = await _add_descendant_stamps(session, user.id, deletion_stamps)
+    stamps = add_descendant_stamps(deletion_stamps, descendants)
     versions = _allocate_versions(user, len(stamps))
     tombstones = [
         {**key._asdict(), "user_id": user.id, "updated_at": stamp, "server_version": version}
@@ -128,24 +143,6 @@ async def _write_deletions(
     await storage.upsert_rows(session, Tombstone, tombstones)
     # The descendants' rows go through the foreign keys' cascade.
     await storage.delete_rows(session, user.id, deletion_stamps)
-
-
-async def _add_descendant_stamps(
-    session: AsyncSession, user_id: UUID, deletion_stamps: Mapping[RecordKey, int]
-) -> dict[RecordKey, int]:
-    stamps = dict(deletion_stamps)
-    for record_type in RECORD_TYPES.values():
-        parent = record_type.parent
-        parent_ids = parent and storage.group_ids_by_type(stamps).get(parent.type_name)
-        if not parent or not parent_ids:
-            continue
-        for record_id, parent_id, updated_at in await storage.load_child_stamps(
-            session, user_id, record_type, parent.field_name, parent_ids
-        ):
-            # Later than the record itself, even if it was edited after its parent's deletion.
-            stamp = max(stamps[RecordKey(parent.type_name, parent_id)], updated_at + 1)
-            stamps.setdefault(RecordKey(record_type.name, record_id), stamp)
-    return stamps
 
 
 async def _load_copies(

@@ -28,7 +28,7 @@ async def push(
     background: BackgroundTasks,
 ) -> PushResponse:
     """Applies a batch in one transaction, with an outcome for each change."""
-    completed_push = await apply_changes(session, user.id, body.changes)
+    completed_push = await apply_changes(session, user.id, body.changes, body.cursor)
     if completed_push.has_written:
         background.add_task(resources.signals.notify_users, [user.id], "records_changed")
     if completed_push.affects_verdict:

@@ -17,7 +17,9 @@ MAX_BATCH_SIZE = 500
 
 RecordTypeName = Annotated[str, Field(json_schema_extra={"enum": list(RECORD_TYPES)})]
 Outcome = Literal["applied", "superseded", "deferred", "rejected"]
-Reason = Literal["parent_missing", "clock_ahead", "forbidden", "invalid", "parent_deleted"]
+Reason = Literal[
+    "parent_missing", "clock_ahead", "descendant_changed", "forbidden", "invalid", "parent_deleted"
+]
 
 
 class InvalidChange(Schema):
@@ -45,6 +47,11 @@ class PushRequest(Schema):
         list[Annotated[Change, WrapValidator(_isolate_invalid_change)]],
         Field(max_length=MAX_BATCH_SIZE),
     ]
+    cursor: Annotated[int, Field(ge=0)] | None = Field(
+        default=None,
+        description="The cursor of the device's last pull. With it, a deletion is deferred "
+        "if it would cascade to a version that the device does not hold",
+    )
 
 
 class PushResult(Schema):

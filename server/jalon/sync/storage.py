@@ -32,7 +32,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from jalon.models import Base
 from jalon.sync.models import Tombstone
 from jalon.sync.records import RECORD_TYPES, Change
-from jalon.sync.records.base import RecordType
 
 _CHANGE_ADAPTER: TypeAdapter[Change] = TypeAdapter(Change)
 
@@ -45,6 +44,12 @@ class RecordKey(NamedTuple):
 class RecordState(NamedTuple):
     updated_at: int
     is_deleted: bool
+
+
+class Descendant(NamedTuple):
+    parent_key: RecordKey
+    updated_at: int
+    server_version: int
 
 
 def _is_among(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
@@ -82,22 +87,28 @@ async def load_states(
     }
 
 
-async def load_child_stamps(
-    session: AsyncSession,
-    user_id: UUID,
-    record_type: RecordType,
-    parent_field_name: str,
-    parent_ids: Iterable[UUID],
-) -> list[tuple[UUID, UUID, int]]:
-    """Returns (id, parent id, updated_at) for each record under one of `parent_ids`."""
-    row_class = record_type.row_class
-    parent_column = row_class.__table__.c[parent_field_name]
-    result = await session.execute(
-        select(row_class.id, parent_column, row_class.updated_at).where(
-            row_class.user_id == user_id, _is_among(parent_column, parent_ids)
+async def load_descendants(
+    session: AsyncSession, user_id: UUID, keys: Collection[RecordKey]
+) -> dict[RecordKey, Descendant]:
+    """Loads the records under `keys` that are not deleted, parents before children."""
+    descendants: dict[RecordKey, Descendant] = {}
+    for record_type in RECORD_TYPES.values():
+        parent = record_type.parent
+        parent_ids = parent and group_ids_by_type({*keys, *descendants}).get(parent.type_name)
+        if not parent or not parent_ids:
+            continue
+        row_class = record_type.row_class
+        parent_column = row_class.__table__.c[parent.field_name]
+        result = await session.execute(
+            select(
+                row_class.id, parent_column, row_class.updated_at, row_class.server_version
+            ).where(row_class.user_id == user_id, _is_among(parent_column, parent_ids))
         )
-    )
-    return [(record_id, parent_id, updated_at) for record_id, parent_id, updated_at in result]
+        for record_id, parent_id, updated_at, server_version in result:
+            descendants[RecordKey(record_type.name, record_id)] = Descendant(
+                RecordKey(parent.type_name, parent_id), updated_at, server_version
+            )
+    return descendants
 
 
 async def load_changes(

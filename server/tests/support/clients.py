@@ -25,9 +25,10 @@ class ApiClient(httpx.Client):
             path, content=json.dumps(body), headers={"Content-Type": "application/json"}
         )
 
-    def push(self, *changes):
+    def push(self, *changes, **fields):
         """Returns the results."""
-        return self.post_json("/sync", {"changes": changes}).raise_for_status().json()["results"]
+        body = {"changes": changes, **fields}
+        return self.post_json("/sync", body).raise_for_status().json()["results"]
 
     def pull(self, since=0):
         return self.get("/sync", params={"since": since}).raise_for_status().json()

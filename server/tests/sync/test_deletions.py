@@ -108,3 +108,27 @@ def test_record_created_and_deleted_in_one_batch_is_a_tombstone(student):
     student.push(delete_change(year), year)
 
     assert student.pull_all() == [delete_change(year)]
+
+
+def test_deletion_is_deferred_for_a_descendant_written_after_the_cursor(student, family):
+    year, _, todo = family
+    cursor = student.pull()["cursor"]
+    edited_todo = edit_change(todo, text="Relire le chapitre 4")
+    student.push(edited_todo)
+
+    results = student.push(delete_change(year), cursor=cursor)
+
+    assert list_decisions(results) == [("deferred", "descendant_changed")]
+    assert student.pull_all(cursor) == [edited_todo]
+
+
+def test_subject_moved_out_after_the_cursor_defers_no_deletion(student, family):
+    year, subject, _ = family
+    new_year = create_change("year")
+    cursor = student.pull()["cursor"]
+
+    results = student.push(
+        delete_change(year), new_year, edit_change(subject, yearId=new_year["id"]), cursor=cursor
+    )
+
+    assert list_decisions(results) == [("applied", None)] * 3

@@ -1,5 +1,6 @@
 // The server deletes a record with all its descendants, including those that another device has added since
 // the student confirmed the deletion. This device flags them with their content when their tombstones arrive.
+// The server defers the deletion until the device has pulled them all.
 import type { Change } from '@/domain/records';
 import { INTERNAL_KEY_PREFIX, type LocalValueStore } from '@/services/storage/localValueStore';
 import type { StoredRecord } from '@/services/storage/storedRecord';

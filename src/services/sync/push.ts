@@ -6,6 +6,7 @@ import { createRefetchPlaceholder, getRecordKey, type StoredRecord } from '@/ser
 import { splitIntoBatches } from './batches';
 import { trackUnseenDescendants } from './cascade';
 import { toChange, type SyncDependencies } from './changes';
+import { readCheckpoint } from './checkpoint';
 import { applyOutcome, findUneditedRecord, type Receipt } from './outcomes';
 
 interface PushSummary {
@@ -15,10 +16,14 @@ interface PushSummary {
 }
 
 /** Returns the receipts of the deferred records. */
-async function pushBatch({ api, store }: SyncDependencies, batch: StoredRecord[]): Promise<Receipt[]> {
+async function pushBatch(
+  { api, store, localValues }: SyncDependencies,
+  batch: StoredRecord[],
+): Promise<Receipt[]> {
+  const body = { changes: batch.map(toChange), cursor: readCheckpoint(localValues).cursor };
   let response: PushResponse;
   try {
-    response = await unwrapResponse(api.POST('/sync', { body: { changes: batch.map(toChange) } }));
+    response = await unwrapResponse(api.POST('/sync', { body }));
   } catch (error) {
     if (!hasErrorCode(error, 'forbidden')) throw error;
     await store.writeRecords(() =>
@@ -55,6 +60,8 @@ async function pushRecords(
   summary: PushSummary,
 ): Promise<void> {
   for (const batch of splitIntoBatches(records)) {
+    // A superseded change of the previous batch may have put its record back under a deleted parent.
+    await trackUnseenDescendants(dependencies);
     const deferrals = await pushBatch(dependencies, batch).catch((error: unknown) => {
       if (!hasErrorCode(error, 'limit_exceeded')) throw error;
       summary.limitError = error;
@@ -74,10 +81,7 @@ export async function pushPendingChanges(dependencies: SyncDependencies): Promis
   const deletions = records.filter((record) => record.entity === null).reverse();
 
   const summary: PushSummary = { deferrals: [], limitError: null };
-  await trackUnseenDescendants(dependencies);
   await pushRecords(dependencies, upserts, summary);
-  // A move that was superseded has put its record back under its old parent.
-  await trackUnseenDescendants(dependencies);
   // A deferred edit may move a record out of a parent whose deletion would otherwise remove it.
   const hasDeferredEdit = summary.deferrals.some(({ result }) => result.record?.data);
   if (!hasDeferredEdit) await pushRecords(dependencies, deletions, summary);

@@ -26,6 +26,10 @@ function sortById(entities) {
   return [...entities].sort((left, right) => left.id.localeCompare(right.id));
 }
 
+function syncDevice(device) {
+  return device.sync().catch((error) => expect(error.name).toBe('ApiError'));
+}
+
 /** Runs the steps, lets the network recover, and returns the devices and each text saved, by record id. */
 async function runScenario(steps) {
   let now = DEFAULT_NOW;
@@ -65,7 +69,12 @@ async function runScenario(steps) {
     if (action === 'restart') devices[deviceIndex] = await devices[deviceIndex].restart();
     if (action === 'sync') {
       account.server.setFault(step.fault, 'POST /sync');
-      await devices[deviceIndex].sync().catch((error) => expect(error.name).toBe('ApiError'));
+      await syncDevice(devices[deviceIndex]);
+    }
+    if (action === 'overlappingSync') {
+      account.server.setFault(step.fault, 'POST /sync');
+      const rotatedDevices = devices.map((_, index) => devices[(deviceIndex + index) % DEVICE_COUNT]);
+      await Promise.all(rotatedDevices.map(syncDevice));
     }
   }
 
@@ -86,7 +95,8 @@ function assertForAllScenarios(actions, checkResult) {
   );
 }
 
-const EDIT_ACTIONS = ['create', 'create', 'edit', 'edit', 'move', 'sync', 'sync', 'sync', 'restart'];
+const SYNC_ACTIONS = ['sync', 'sync', 'overlappingSync'];
+const EDIT_ACTIONS = ['create', 'create', 'edit', 'edit', 'move', 'restart', ...SYNC_ACTIONS];
 
 test('three devices converge with the server under clock skew, lost responses and restarts', () =>
   assertForAllScenarios([...EDIT_ACTIONS, 'delete', 'skew'], ({ account, devices }) => {

@@ -33,6 +33,18 @@ function runDuringNextPush(device, action) {
   };
 }
 
+/** Runs `action` once, after the device's pull and before the server has its next push. */
+function runBeforeNextPush(device, action) {
+  const { fetch } = device.services;
+  device.services.fetch = async (request) => {
+    if (request.method === 'POST') {
+      device.services.fetch = fetch;
+      await action();
+    }
+    return fetch(request);
+  };
+}
+
 beforeEach(async () => {
   now = DEFAULT_NOW;
   account = createTestAccount(() => ++now);
@@ -166,12 +178,24 @@ describe('a deletion that takes records from another device', () => {
     ]);
   });
 
-  test("it is flagged when its subject's deletion loses but its year's wins", async () => {
+  test.each([
+    ['subject', subject],
+    ['year', year],
+  ])('it is flagged if it arrives between the pull and the deletion of its %s', async (type, { id }) => {
+    await phone.store.deleteRecord(type, id);
+    runBeforeNextPush(phone, addTodoOnTablet);
+    await phone.sync();
+    expect(account.listServerRecords('todo')).toEqual([]);
+    expect(listFlaggedEntities(phone)).toEqual([newTodo]);
+  });
+
+  test("it is flagged, with its subject's later edit, when only its year's deletion wins", async () => {
+    const edit = { ...subject, name: 'Later' };
     await phone.store.deleteRecord('year', year.id);
-    await tablet.store.saveRecord('subject', { ...subject, name: 'Later' });
+    await tablet.store.saveRecord('subject', edit);
     await addTodoOnTablet();
     await phone.sync();
-    expect(listFlaggedEntities(phone)).toEqual([newTodo]);
+    expect(listFlaggedEntities(phone)).toEqual([edit, newTodo]);
   });
 
   test('it is flagged even if the response to the deletion is lost', async () => {

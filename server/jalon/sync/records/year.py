@@ -1,4 +1,5 @@
 from typing import Annotated, Literal, Self
+from uuid import UUID
 
 from pydantic import Field, model_validator
 from sqlalchemy.dialects.postgresql import JSONB
@@ -28,6 +29,14 @@ class AcademicYear(Schema):
     reduced_load_basis: Literal["article_150", "article_151"] | None
     has_exams_remaining: bool
     situations: Annotated[list[Situation], Field(max_length=20)]
+    figures_id: UUID | None = Field(
+        default=None, description="Changes each time that the student states the earned total anew"
+    )
+    excluded_subject_ids: list[UUID] = Field(
+        default_factory=list,
+        max_length=1000,
+        description="The subjects whose credits are already out of the earned figures",
+    )
 
     @model_validator(mode="after")
     def check_credits_earned(self) -> Self:
@@ -62,6 +71,8 @@ class AcademicYearRow(RecordRow):
     reduced_load_basis: Mapped[str | None]
     has_exams_remaining: Mapped[bool]
     situations: Mapped[list[str]] = mapped_column(JSONB)
+    figures_id: Mapped[UUID | None]
+    excluded_subject_ids: Mapped[list[str]] = mapped_column(JSONB, server_default="[]")
 
 
 YEAR_TYPE = RecordType("year", AcademicYearRow, affects_verdict=True)
