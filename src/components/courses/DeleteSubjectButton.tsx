@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { toStoredYear } from '@/domain/planning/storedCredits';
+import { useServices } from '@/contexts/ServicesContext';
+import { restateFigures } from '@/domain/planning/deductions';
+import { listDeductedYears, toStoredYear } from '@/domain/planning/storedCredits';
 import { isPassedSubject } from '@/domain/planning/subjects';
 import type { Subject, TypedEntity } from '@/domain/records';
 import { useDeleteWithUndo } from '@/hooks/courses/useDeleteWithUndo';
@@ -14,6 +16,7 @@ import { useRecords } from '@/hooks/records/useRecords';
 export function DeleteSubjectButton({ subject }: { subject: Subject }): ReactNode {
   const { t } = useTranslation('courses');
   const navigation = useNavigation();
+  const { createId } = useServices();
   const deleteWithUndo = useDeleteWithUndo();
   const summary = usePathSummary().find(({ year }) => year.id === subject.yearId);
   const otherSubjects = useRecords('subject').filter(({ id }) => id !== subject.id);
@@ -27,10 +30,12 @@ export function DeleteSubjectButton({ subject }: { subject: Subject }): ReactNod
     deleteWithUndo({
       record: { type: 'subject', entity: subject },
       message: t('subject.deleted'),
-      updatedRecords: changedYears.map((entry) => ({
-        type: 'year',
-        entity: toStoredYear(entry, otherSubjects),
-      })),
+      updatedRecords: keepsCredits
+        ? changedYears.map((entry) => ({
+            type: 'year',
+            entity: restateFigures(toStoredYear(entry, otherSubjects), otherSubjects, createId()),
+          }))
+        : listDeductedYears(subject, summary ? [summary.year] : []),
       restoredRecords: [
         ...changedYears.map(({ year }): TypedEntity => ({ type: 'year', entity: year })),
         ...todos.map((entity): TypedEntity => ({ type: 'todo', entity })),

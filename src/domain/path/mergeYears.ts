@@ -1,11 +1,18 @@
-import { toStoredFigures } from '@/domain/eligibility';
 import { foldText } from '@/domain/input/text';
+import { addDeduction, keepDeduction } from '@/domain/planning/deductions';
+import { isPassedSubject } from '@/domain/planning/subjects';
 import type { AcademicYear, Simulation, Subject, Todo, TypedEntity } from '@/domain/records';
 
 interface YearDependents {
   subjects: Subject[];
   todos: Todo[];
   simulations: Simulation[];
+}
+
+/** The figures of `keptYear` are taken to include a passed `subject`. */
+function moveSubject(subject: Subject, keptYear: AcademicYear): Subject {
+  const moved = { ...subject, yearId: keptYear.id };
+  return isPassedSubject(moved) ? addDeduction(moved, keptYear) : keepDeduction(moved, subject, keptYear);
 }
 
 /**
@@ -28,7 +35,7 @@ export function listMergedRecords(
     for (const subject of subjects.filter((candidate) => candidate.yearId === discardedId)) {
       const subjectId = idsByName.get(foldText(subject.name));
       if (subjectId === undefined) {
-        movedSubjects.push({ ...subject, yearId });
+        movedSubjects.push(moveSubject(subject, keptYear));
       } else {
         const subjectTodos = todos.filter((todo) => todo.subjectId === subject.id);
         movedTodos.push(...subjectTodos.map((todo) => ({ ...todo, subjectId })));
@@ -36,7 +43,6 @@ export function listMergedRecords(
     }
   }
   return [
-    { type: 'year', entity: toStoredFigures(keptYear, movedSubjects) },
     ...movedSubjects.map((entity) => ({ type: 'subject' as const, entity })),
     ...movedTodos.map((entity) => ({ type: 'todo' as const, entity })),
     ...simulations

@@ -3,13 +3,13 @@ import {
   getCurrentStartYear,
   isExternalYear,
   summarizePath,
-  toStoredFigures,
   type EligibilityRules,
   type YearSummary,
 } from '@/domain/eligibility';
 import { foldText } from '@/domain/input/text';
 import type { AcademicYear, Subject, TypedEntity } from '@/domain/records';
 
+import { addDeduction, applyDeductions, findDeduction, keepDeduction, restateFigures } from './deductions';
 import { listYearOpenUnits, toFinalResult, type OpenUnit } from './projection';
 import { toStoredYear } from './storedCredits';
 import { isPassedSubject, listYearSubjects, type PlanningInput } from './subjects';
@@ -56,15 +56,12 @@ export function deductStoredOverlap(
   units: readonly OpenUnit[],
   earnedCredits: EarnedCredits,
 ): PlanningInput {
-  const results = units
-    .filter(({ key, subject }) => subject && earnedCredits[key])
-    .map((unit) => toFinalResult(unit, true));
-  const years = input.years.map((year) =>
-    year.creditsEarned > 0 && results.some(({ yearId }) => yearId === year.id)
-      ? toStoredFigures(year, results)
-      : year,
-  );
-  return { ...input, years };
+  const subjects = input.subjects.map((subject) => {
+    const year = input.years.find(({ id }) => id === subject.yearId);
+    const isPassed = units.some(({ key }) => key === subject.id) && earnedCredits[subject.id];
+    return year && isPassed && !findDeduction(subject, year) ? addDeduction(subject, year) : subject;
+  });
+  return { ...input, years: applyDeductions(input.years, subjects), subjects };
 }
 
 /** `input` with a final result for each of `units`. Unchanged records keep their identity. */
@@ -75,8 +72,10 @@ export function enterFinalResults(
   rules: EligibilityRules,
 ): PlanningInput {
   const subjects = input.subjects.map((subject): Subject => {
-    if (!units.some(({ key }) => key === subject.id)) return subject;
-    return { ...subject, status: earnedCredits[subject.id] ? 'passed' : 'failed', hasResit: false };
+    const year = input.years.find(({ id }) => id === subject.yearId);
+    if (!year || !units.some(({ key }) => key === subject.id)) return subject;
+    const status = earnedCredits[subject.id] ? 'passed' : 'failed';
+    return keepDeduction({ ...subject, status, hasResit: false }, subject, year);
   });
   const unlistedResults = units
     .filter(({ subject }) => subject === null)
@@ -88,6 +87,18 @@ export function enterFinalResults(
       : summary.year,
   );
   return { ...input, years, subjects };
+}
+
+/** Final results state the total of each year of `units` anew. */
+export function restateClosedYears(
+  input: PlanningInput,
+  units: readonly OpenUnit[],
+  createId: () => string,
+): PlanningInput {
+  const years = input.years.map((year) =>
+    units.some(({ yearId }) => yearId === year.id) ? restateFigures(year, input.subjects, createId()) : year,
+  );
+  return { ...input, years };
 }
 
 export interface Continuation {
@@ -134,6 +145,8 @@ function createFollowingYear(
     recognitionSourceProgramme: null,
     blockOneCreditsEarned: null,
     bridgingCreditsEarned: null,
+    figuresId: null,
+    excludedSubjectIds: [],
     reducedLoadBasis: null,
     hasExamsRemaining: true,
     situations: pastYear.situations.filter(
@@ -144,7 +157,17 @@ function createFollowingYear(
 
 /** A copy, since the failure stays part of the past year. */
 function carrySubject(subject: Subject, yearId: string, id: string): Subject {
-  return { ...subject, id, yearId, status: 'planned', hasResit: false, examDate: null, priorStudyHours: 0 };
+  return {
+    ...subject,
+    id,
+    yearId,
+    status: 'planned',
+    hasResit: false,
+    examDate: null,
+    priorStudyHours: 0,
+    figuresId: null,
+    deduction: null,
+  };
 }
 
 interface ContinuationOptions {

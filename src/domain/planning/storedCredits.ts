@@ -3,7 +3,10 @@ import { toStoredFigures, type YearSummary } from '@/domain/eligibility';
 import { clampNumber } from '@/domain/input/number';
 import type { AcademicYear, Subject, TypedEntity } from '@/domain/records';
 
-import { sumCredits } from './subjects';
+import { addDeduction, keepDeduction, restateFigures } from './deductions';
+import { sumCredits, type PlanningInput } from './subjects';
+
+type YearsAndSubjects = Pick<PlanningInput, 'years' | 'subjects'>;
 
 /**
  * The credits that the stored figure of `year` must share with its `subjects`, because together they
@@ -24,11 +27,37 @@ export function mayBeStored(subject: Subject, year: AcademicYear, subjects: read
   return year.creditsEarned >= subject.credits || isOverlapLikely(year, subjects);
 }
 
-/** The records that itemise a passed `subject` whose credits the stored figures of `year` include. */
-export function itemisePassedSubject(subject: Subject, year: AcademicYear): TypedEntity[] {
-  const subjectRecord: TypedEntity = { type: 'subject', entity: subject };
-  if (year.creditsEarned === 0) return [subjectRecord];
-  return [{ type: 'year', entity: toStoredFigures(year, [subject]) }, subjectRecord];
+/** The years to save when `subject` leaves its year, whose record would otherwise regain its deduction. */
+export function listDeductedYears(subject: Subject, years: readonly AcademicYear[]): TypedEntity[] {
+  return years
+    .filter(({ id, excludedSubjectIds }) => id === subject.yearId && excludedSubjectIds?.includes(subject.id))
+    .map((entity) => ({ type: 'year', entity }));
+}
+
+/** The records that save `subject`. `isIncluded` says that the stored figures of its year include its credits. */
+export function listSubjectRecords(
+  subject: Subject,
+  isIncluded: boolean,
+  { years, subjects }: YearsAndSubjects,
+): TypedEntity[] {
+  const year = years.find(({ id }) => id === subject.yearId);
+  if (!year) return [{ type: 'subject', entity: subject }];
+  const previous = subjects.find(({ id }) => id === subject.id);
+  const entity = isIncluded ? addDeduction(subject, year) : keepDeduction(subject, previous, year);
+  const previousYears = previous && previous.yearId !== year.id ? listDeductedYears(previous, years) : [];
+  return [...previousYears, { type: 'subject', entity }];
+}
+
+/** The record for a `year` from the editor. Its figures get `newFiguresId` only if the earned total has changed. */
+export function toEditedYear(
+  year: AcademicYear,
+  { years, subjects }: YearsAndSubjects,
+  newFiguresId: string,
+): AcademicYear {
+  const previous = years.find(({ id }) => id === year.id);
+  return previous?.creditsEarned === year.creditsEarned
+    ? { ...previous, ...year }
+    : restateFigures(year, subjects, newFiguresId);
 }
 
 /** The row that holds the credits of `summary`, in total and by block, when only `subjects` are listed. */

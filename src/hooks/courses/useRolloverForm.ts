@@ -8,6 +8,7 @@ import {
   enterFinalResults,
   listChangedRecords,
   listContinuations,
+  restateClosedYears,
   type Continuation,
   type EarnedCredits,
   type Rollover,
@@ -73,8 +74,9 @@ export function useRolloverForm(rollover: Rollover): RolloverForm {
 
   async function saveAnswers(): Promise<void> {
     const options = { label: rollover.currentLabel, enrolledCredits, carriesSubjects, createId };
+    const restatedInput = restateClosedYears(closedInput, rollover.units, createId);
     const finalInput =
-      plan === 'same' ? continueProgrammes(closedInput, continuations, options) : closedInput;
+      plan === 'same' ? continueProgrammes(restatedInput, continuations, options) : restatedInput;
     await saveRecords(listChangedRecords(input, finalInput));
     if (plan === 'none') await setUnenrolledLabel(rollover.currentLabel);
   }

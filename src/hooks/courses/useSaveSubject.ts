@@ -1,24 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/contexts/ConfirmContext';
-import { itemisePassedSubject, mayBeStored } from '@/domain/planning/storedCredits';
+import { findDeduction } from '@/domain/planning/deductions';
+import { listSubjectRecords, mayBeStored } from '@/domain/planning/storedCredits';
 import { isPassedSubject } from '@/domain/planning/subjects';
 import type { AcademicYear, Subject } from '@/domain/records';
 import { useRecordActions } from '@/hooks/records/useRecordActions';
-import { useRecords } from '@/hooks/records/useRecords';
+
+import { usePlanningInput } from './usePlanningInput';
 
 /** Saves a subject so that its credits are stored once: in it, or in the figures of its year. */
 export function useSaveSubject(): (subject: Subject) => Promise<void> {
   const { t } = useTranslation(['courses', 'common']);
-  const { saveRecord, saveRecords } = useRecordActions();
+  const { saveRecords } = useRecordActions();
   const confirm = useConfirm();
-  const years = useRecords('year');
-  const subjects = useRecords('subject');
+  const { years, subjects } = usePlanningInput();
 
   async function isInStoredFigures(subject: Subject, year: AcademicYear): Promise<boolean> {
     const previous = subjects.find(({ id }) => id === subject.id);
     if (!previous) return true;
-    if (isPassedSubject(previous) || !mayBeStored(subject, year, subjects)) return false;
+    const isAccountedFor = isPassedSubject(previous) || findDeduction(previous, year) !== null;
+    if (isAccountedFor || !mayBeStored(subject, year, subjects)) return false;
     // Dismissing the question takes the answer that cannot inflate the verdict.
     const isAdditional = await confirm({
       title: t('overlap.title'),
@@ -34,9 +36,7 @@ export function useSaveSubject(): (subject: Subject) => Promise<void> {
 
   return async (subject) => {
     const year = years.find(({ id }) => id === subject.yearId);
-    if (year && isPassedSubject(subject) && (await isInStoredFigures(subject, year))) {
-      return saveRecords(itemisePassedSubject(subject, year));
-    }
-    return saveRecord('subject', subject);
+    const isIncluded = !!year && isPassedSubject(subject) && (await isInStoredFigures(subject, year));
+    return saveRecords(listSubjectRecords(subject, isIncluded, { years, subjects }));
   };
 }

@@ -10,9 +10,10 @@ import {
   toYearFormValues,
   type YearFormValues,
 } from '@/domain/path/yearFormValues';
+import { toEditedYear } from '@/domain/planning/storedCredits';
 import type { AcademicYear } from '@/domain/records';
+import { usePlanningInput } from '@/hooks/courses/usePlanningInput';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
-import { useVerdictInput } from '@/hooks/verdict/useVerdictInput';
 
 export interface YearForm
   extends YearFormResult, Pick<UseFormReturn<YearFormValues>, 'control' | 'handleSubmit'> {
@@ -28,9 +29,10 @@ export interface YearForm
 export function useYearForm(existingYear: AcademicYear | undefined, startYear: number | undefined): YearForm {
   const { t } = useTranslation('path');
   const { createId } = useServices();
-  const path = useVerdictInput();
+  const path = usePlanningInput();
   const rules = useRuleSet();
   const [yearId] = useState(() => existingYear?.id ?? createId());
+  const [newFiguresId] = useState(createId);
   const [defaultValues] = useState(() =>
     existingYear
       ? toYearFormValues(existingYear, path)
@@ -58,6 +60,7 @@ export function useYearForm(existingYear: AcademicYear | undefined, startYear: n
 
   return {
     ...result,
+    year: toEditedYear(result.year, path, newFiguresId),
     values,
     control: form.control,
     handleSubmit: form.handleSubmit,

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { YearEditorForm } from '@/components/path/YearEditorForm';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useRecords } from '@/hooks/records/useRecords';
+import { useVerdictInput } from '@/hooks/verdict/useVerdictInput';
 
 type YearEditorScreenProps = StaticScreenProps<{ yearId?: string; startYear?: number } | undefined>;
 
 export function YearEditorScreen({ route }: YearEditorScreenProps): ReactNode {
   const { t } = useTranslation('path');
   const { yearId, startYear } = route.params ?? {};
-  const years = useRecords('year');
+  const { years } = useVerdictInput();
   // Read once, so that a sync or a deletion never replaces a form that is being edited.
   const [existingYear] = useState(() => years.find(({ id }) => id === yearId));
 

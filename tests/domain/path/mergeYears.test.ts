@@ -1,4 +1,5 @@
 import { listMergedRecords } from '@/domain/path/mergeYears';
+import { applyDeductions } from '@/domain/planning/deductions';
 
 import { createAcademicYear, createSimulation, createSubject, createTodo } from '../../support/factories';
 
@@ -18,8 +19,15 @@ function listMerged(type, records) {
 
 test('a moved subject that is passed leaves the total of the kept year unchanged', () => {
   const subjects = [createSubject({ yearId: discardedYear.id, credits: 8, status: 'passed' })];
-  expect(listMerged('subject', { subjects })).toMatchObject([{ yearId: keptYear.id }]);
-  expect(listMerged('year', { subjects })).toMatchObject([{ creditsEarned: 12 }]);
+  const movedSubjects = listMerged('subject', { subjects });
+  expect(movedSubjects).toMatchObject([{ yearId: keptYear.id }]);
+  expect(applyDeductions([keptYear], movedSubjects)).toMatchObject([{ creditsEarned: 12 }]);
+});
+
+test('a moved subject that is not passed brings no deduction from the discarded year', () => {
+  const deduction = { credits: 5, curriculumBlock: 'block_1' };
+  const subjects = [createSubject({ yearId: discardedYear.id, status: 'failed', deduction })];
+  expect(listMerged('subject', { subjects })).toMatchObject([{ deduction: null }]);
 });
 
 test('a subject that both years list is not moved, and its to-dos are', () => {

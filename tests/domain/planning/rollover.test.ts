@@ -1,9 +1,11 @@
 import { computeVerdict } from '@/domain/eligibility';
+import { addDeduction, applyDeductions } from '@/domain/planning/deductions';
 import {
   deductStoredOverlap,
   enterFinalResults,
   findRollover,
   listContinuations,
+  restateClosedYears,
 } from '@/domain/planning/rollover';
 
 import { createAcademicYear, createSubject } from '../../support/factories';
@@ -73,6 +75,29 @@ test('deductStoredOverlap takes every passed subject out of the stored figure', 
   const { years } = deductStoredOverlap(input, units, { [subjects[0].id]: 20 });
 
   expect(years[0].creditsEarned).toBe(0);
+});
+
+test('deductStoredOverlap does not repeat the deduction of a subject that was itemised earlier', () => {
+  const year = createAcademicYear({ creditsEarned: 20 });
+  const subjects = [addDeduction(createSubject({ yearId: year.id, credits: 5 }), year)];
+  const input = createInput(applyDeductions([year], subjects), subjects, YEAR_START);
+  const { units } = findRollover(input, rules);
+
+  const { years } = deductStoredOverlap(input, units, { [subjects[0].id]: 5 });
+
+  expect(years[0].creditsEarned).toBe(15);
+});
+
+test('restateClosedYears makes the final results include a subject passed on another device', () => {
+  const year = createAcademicYear();
+  const input = createInput([year], [], YEAR_START);
+  const { units } = findRollover(input, rules);
+  const closed = enterFinalResults(input, units, { [units[0].key]: 40 }, rules);
+
+  const { years } = restateClosedYears(closed, units, () => 'figures-id');
+
+  const subject = createSubject({ yearId: year.id, credits: 5, status: 'passed' });
+  expect(applyDeductions(years, [subject])).toMatchObject([{ creditsEarned: 35 }]);
 });
 
 describe('listContinuations', () => {

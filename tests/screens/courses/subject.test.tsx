@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { applyDeductions } from '@/domain/planning/deductions';
+
 import { createAcademicYear, createSubject, createTodo } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 
@@ -16,6 +18,10 @@ async function openSubject({ yearFields, subjectFields, todoFields } = {}) {
   });
   await screen.findByText('To do');
   return { ...app, year, subject };
+}
+
+async function listServerYears(app) {
+  return applyDeductions(await app.listServerRecords('year'), await app.listServerRecords('subject'));
 }
 
 describe('result', () => {
@@ -45,6 +51,15 @@ describe('result', () => {
 
     await app.user.press(getRadio('Passed'));
     await app.user.press(await screen.findByRole('button', { name: 'No, they are already counted' }));
+
+    expect(await screen.findByText('20 credits earned this year')).toBeOnTheScreen();
+  });
+
+  test('passing a subject that was already taken out of the stored figure asks nothing', async () => {
+    const deduction = { credits: 8, curriculumBlock: 'block_1' };
+    const app = await openSubject({ yearFields: { creditsEarned: 20 }, subjectFields: { deduction } });
+
+    await app.user.press(getRadio('Passed'));
 
     expect(await screen.findByText('20 credits earned this year')).toBeOnTheScreen();
   });
@@ -128,6 +143,31 @@ describe('deletion', () => {
 
     expect(await app.listServerRecords('year')).toMatchObject([{ creditsEarned }]);
   });
+
+  describe.each([
+    ['Delete it and keep its credits', 20],
+    ['Delete it and remove its credits', 12],
+  ])('"%s" on an itemised subject', (answer, creditsEarned) => {
+    async function deleteItemisedSubject() {
+      const app = await openSubject({
+        yearFields: { creditsEarned: 20 },
+        subjectFields: { status: 'passed', deduction: { credits: 8, curriculumBlock: 'block_1' } },
+      });
+      await app.user.press(getButton('Delete this subject'));
+      await app.user.press(getButton(answer));
+      return app;
+    }
+
+    test(`leaves ${creditsEarned} credits in the year`, async () => {
+      expect(await listServerYears(await deleteItemisedSubject())).toMatchObject([{ creditsEarned }]);
+    });
+
+    test('is undone without a second deduction', async () => {
+      const app = await deleteItemisedSubject();
+      await app.user.press(getButton('Undo'));
+      expect(await listServerYears(app)).toMatchObject([{ creditsEarned: 12 }]);
+    });
+  });
 });
 
 describe('editor', () => {
@@ -176,7 +216,7 @@ describe('editor', () => {
     await app.user.press(getRadio('Passed'));
     await app.user.press(getButton('Save'));
 
-    expect(await app.listServerRecords('year')).toMatchObject([{ creditsEarned: 15 }]);
+    expect(await listServerYears(app)).toMatchObject([{ creditsEarned: 15 }]);
   });
 
   test('asks before discarding a changed colour', async () => {
