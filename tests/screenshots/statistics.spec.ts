@@ -1,3 +1,5 @@
+import { countCompletedSessions, getUnlockId, listMissingUnlocks } from '@/domain/sessions/unlocks';
+
 import { createSampleHistory } from '../../dev/sampleHistory';
 import {
   createAcademicYear,
@@ -23,11 +25,18 @@ function createRecords(subjectCount, history) {
   const subjects = SUBJECT_NAMES.slice(0, subjectCount).map((name, colorIndex) =>
     createSubject({ yearId: year.id, name, colorIndex }),
   );
+  const session = createSampleHistory({ now: DEFAULT_NOW, subjects, ...history });
+  const unlock = listMissingUnlocks(countCompletedSessions(session), []).map((item) => ({
+    ...item,
+    id: getUnlockId(item),
+    unlockedAt: DEFAULT_NOW,
+  }));
   return toTypedEntities({
+    unlock,
     profile: [createProfile({ weeklyTargetHours: 20 })],
     year: [year],
     subject: subjects,
-    session: createSampleHistory({ now: DEFAULT_NOW, subjects, ...history }),
+    session,
   });
 }
 
@@ -80,6 +89,13 @@ test('a long history', async ({ page, openApp, capture, t }) => {
   await capture('statistics-year-detail');
   await pressTab('tabs.Library');
   await capture('library-long');
+});
+
+test('an unlock reached across two devices', async ({ page, openApp, capture, t }) => {
+  const records = createRecords(3, { sessionCount: 5, dayCount: 6 }).filter(({ type }) => type !== 'unlock');
+  await openApp({ path: '/library', records });
+  await expect(page.getByText(t('sessions:summary.unlockTitle'))).toBeVisible();
+  await capture('library-unlock');
 });
 
 test('session detail', async ({ page, openApp, capture, t }) => {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { SessionGrid } from '@/components/library/SessionGrid';
 import { StyleGrid } from '@/components/library/StyleGrid';
 import { UnlockProgressCard } from '@/components/library/UnlockProgressCard';
+import { UnlockCard } from '@/components/sessions/summary/UnlockCard';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { countCompletedSessions } from '@/domain/sessions/unlocks';
@@ -22,10 +23,11 @@ export function LibraryScreen({ route }: LibraryScreenProps): ReactNode {
   const sessions = useSessionHistory();
   const completedCount = countCompletedSessions(sessions);
   const tab = route.params?.tab === 'styles' ? 'styles' : 'sessions';
-  useUnlockRecording(completedCount);
+  const unlockedItems = useUnlockRecording(completedCount);
 
   const header = (
     <View className="gap-3 pb-1">
+      {unlockedItems.length > 0 && <UnlockCard items={unlockedItems} completedCount={completedCount} />}
       <UnlockProgressCard completedCount={completedCount} />
       <SegmentedTabs
         label={t('title')}

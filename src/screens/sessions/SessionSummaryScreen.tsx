@@ -27,10 +27,11 @@ export function SessionSummaryScreen({
   const isCompleted = session?.status === 'completed';
   // Read once, so that a session arriving from another device does not remove the unlock from the screen.
   const [completedCount] = useState(() => countCompletedSessions(sessions));
-  const unlockedItems = isCompleted ? listItemsUnlockedAt(completedCount) : [];
+  const earnedItems = isCompleted ? listItemsUnlockedAt(completedCount) : [];
+  const recordedItems = useUnlockRecording(completedCount);
+  const unlockedItems = earnedItems.length > 0 ? earnedItems : recordedItems;
   const hasUnlocked = unlockedItems.length > 0;
 
-  useUnlockRecording(completedCount);
   useEffect(() => {
     if (isCompleted) playSuccessHaptic();
   }, [isCompleted]);
