@@ -2,6 +2,7 @@ import { createStaticNavigation, type StaticParamList } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { RecordsProvider } from '@/contexts/RecordsContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { NAVIGATION_THEMES } from '@/theme/navigationTheme';
 
@@ -21,7 +22,11 @@ import { Tabs } from './Tabs';
 
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
-  screenLayout: ({ children }) => <ScreenLayout>{children}</ScreenLayout>,
+  screenLayout: ({ children }) => (
+    <RecordsProvider>
+      <ScreenLayout>{children}</ScreenLayout>
+    </RecordsProvider>
+  ),
   screens: {
     Tabs: { screen: Tabs },
     ...pathScreens,

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -16,8 +16,40 @@ const TAB_ICONS = {
   Library: 'cube',
 } as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+type TabName = keyof typeof TAB_ICONS;
+
+interface TabButtonProps {
+  name: TabName;
+  isSelected: boolean;
+  onSelect: (name: TabName) => void;
+}
+
+/** Memoised, since the bar renders on each navigation. */
+const TabButton = memo(function TabButton({ name, isSelected, onSelect }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
+  const label = t(`tabs.${name}`);
+  const color = isSelected ? 'link' : 'onSurfaceVariant';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => {
+        playTapHaptic();
+        onSelect(name);
+      }}
+      className="min-h-14 min-w-14 grow items-center justify-center gap-0.5 pt-2 active:opacity-60"
+    >
+      <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} color={color} />
+      {/* Five labels must fit side by side, so they keep their size, as in the system tab bars. */}
+      <Text variant="caption" weight="medium" color={color} allowFontScaling={false} testID="tab-label">
+        {label}
+      </Text>
+    </Pressable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
     <View
@@ -26,34 +58,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof typeof TAB_ICONS;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'link' : 'onSurfaceVariant';
-        return (
-          <Pressable
-            key={route.key}
-            role="tab"
-            aria-label={t(`tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={() => {
-              playTapHaptic();
-              navigation.navigate(name);
-            }}
-            className="min-h-14 min-w-14 grow items-center justify-center gap-0.5 pt-2 active:opacity-60"
-          >
-            <Icon
-              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-              size={24}
-              color={color}
-            />
-            {/* Five labels must fit side by side, so they keep their size, as in the system tab bars. */}
-            <Text variant="caption" weight="medium" color={color} allowFontScaling={false} testID="tab-label">
-              {t(`tabs.${name}`)}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          name={name as TabName}
+          isSelected={index === state.index}
+          onSelect={navigation.navigate}
+        />
+      ))}
     </View>
   );
 }

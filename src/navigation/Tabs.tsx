@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { Deferred } from '@/components/ui/Deferred';
 import { ScreenBoundary } from '@/components/ui/ScreenBoundary';
+import { RecordsProvider } from '@/contexts/RecordsContext';
 
 import { BackgroundTasks } from './BackgroundTasks';
 import { coursesTabs } from './screens/courses';
@@ -13,7 +15,13 @@ import { TabBar } from './TabBar';
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   tabBar: (props) => <TabBar {...props} />,
-  screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
+  screenLayout: ({ children }) => (
+    <Deferred>
+      <RecordsProvider>
+        <ScreenBoundary>{children}</ScreenBoundary>
+      </RecordsProvider>
+    </Deferred>
+  ),
   layout: ({ children }) => (
     <>
       {children}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -65,9 +65,11 @@ export function Sheet({
   ...panelProps
 }: PropsWithChildren<SheetPanelProps & { isOpen: boolean }>): ReactNode {
   const { colorVariables } = useTheme();
+  // It opens in an interruptible render, and closes at once, since a navigation may follow.
+  const hasOpened = useDeferredValue(isOpen, false);
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && hasOpened}
       onRequestClose={panelProps.onClose}
       aria-label={panelProps.title}
       animationType="fade"

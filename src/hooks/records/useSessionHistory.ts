@@ -1,7 +1,7 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
+import { useProvidedEntities } from '@/contexts/RecordsContext';
 import type { StudySession } from '@/domain/records';
 
 /** The study sessions, in no guaranteed order. A launch skips them, so the first use suspends. */
@@ -13,5 +13,5 @@ export function useSessionHistory(): StudySession[] {
     initialData: store.isLoaded('session') || undefined,
     staleTime: 'static',
   });
-  return useSyncExternalStore(store.subscribe, () => store.list('session'));
+  return useProvidedEntities('session');
 }
