@@ -88,11 +88,12 @@ export function BarsCard({ kind, bars, series, pace }: BarsCardProps): ReactNode
             height={CHART_HEIGHT}
             selectedIndex={selectedIndex}
             onSelect={setSelectedIndex}
-          />
-          <ColumnAxis
-            labels={bars.map(formatTick)}
-            activeIndex={selectedIndex ?? bars.findIndex(({ date }) => date === currentBarDate)}
-          />
+          >
+            <ColumnAxis
+              labels={bars.map(formatTick)}
+              activeIndex={selectedIndex ?? bars.findIndex(({ date }) => date === currentBarDate)}
+            />
+          </ColumnChart>
         </View>
       </View>
       {selectedBar && selectedIndex !== null ? (

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
@@ -26,14 +26,18 @@ interface ColumnChartProps {
   onSelect: (index: number | null) => void;
 }
 
-/** Stacked columns that grow when they mount. Horizontal positions are percentages, so nothing is measured. */
+/**
+ * Stacked columns that grow when they mount. Horizontal positions are percentages, so nothing is measured.
+ * The child is the axis, whose labels are part of the columns' targets.
+ */
 export function ColumnChart({
   columns,
   maximum,
   height,
   selectedIndex,
   onSelect,
-}: ColumnChartProps): ReactNode {
+  children,
+}: PropsWithChildren<ColumnChartProps>): ReactNode {
   const growth = useSharedValue(0);
   useEffect(() => {
     growth.set(withTiming(1, { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) }));
@@ -63,12 +67,13 @@ export function ColumnChart({
   );
 
   return (
-    <View style={{ height }}>
-      <Animated.View aria-hidden style={growthStyle}>
+    <View>
+      <Animated.View aria-hidden style={[{ height }, growthStyle]}>
         <Svg width="100%" height={height}>
           {bars}
         </Svg>
       </Animated.View>
+      {children}
       <View className="absolute inset-0 flex-row">
         {columns.map(({ label }, index) => (
           <Pressable

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -48,20 +47,19 @@ export function HoursCard({
   return (
     <Card>
       <Headline value={formatHourRange(focusHour)} unit={t('kpis.focusHour')} />
-      <View>
-        <ColumnChart
-          columns={columns}
-          maximum={1}
-          height={STRIP_HEIGHT}
-          selectedIndex={selectedHour}
-          onSelect={setSelectedHour}
-        />
+      <ColumnChart
+        columns={columns}
+        maximum={1}
+        height={STRIP_HEIGHT}
+        selectedIndex={selectedHour}
+        onSelect={setSelectedHour}
+      >
         <ColumnAxis
           labels={hourMinutes.map((_, hour) =>
             hour % TICK_INTERVAL_HOURS === 0 ? t('hour', { hour }) : null,
           )}
         />
-      </View>
+      </ColumnChart>
       {selectedHour === null ? (
         <Text variant="caption" color="onSurfaceVariant">
           {t('hours.best', { duration: formatDuration(hourMinutes[focusHour] ?? 0) })}

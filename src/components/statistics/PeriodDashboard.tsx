@@ -60,7 +60,9 @@ export const PeriodDashboard = memo(function PeriodDashboard({
         <Deferred>
           <SubjectSplitCard statistics={statistics} series={series} />
           {period.kind !== 'week' && <HeatmapCard kind={period.kind} days={statistics.days} />}
-          <HoursCard hourMinutes={statistics.hourMinutes} focusHour={focusHour} />
+          <Deferred>
+            <HoursCard hourMinutes={statistics.hourMinutes} focusHour={focusHour} />
+          </Deferred>
         </Deferred>
       )}
     </>

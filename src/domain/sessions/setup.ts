@@ -52,7 +52,10 @@ export function getSetupRhythm(setup: SessionSetup): Rhythm {
   return { mode, ...POMODORO_PRESETS[presetCode], cycles };
 }
 
-export function getSetupStyleCode(setup: SessionSetup, theme: SessionTheme): string | null {
+export function getSetupStyleCode(
+  setup: Pick<SessionSetup, 'styleCodes'>,
+  theme: SessionTheme,
+): string | null {
   const kind = UNLOCK_KIND_BY_THEME[theme];
   return kind && setup.styleCodes[kind];
 }

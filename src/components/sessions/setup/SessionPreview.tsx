@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { ArtworkThumbnail } from '@/components/artwork/ArtworkThumbnail';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { SESSION_THEMES, UNLOCK_KIND_BY_THEME } from '@/domain/sessions/catalogue';
+import { UNLOCK_KIND_BY_THEME } from '@/domain/sessions/catalogue';
 import { getPlannedTotalMin, getPlannedWorkMin } from '@/domain/sessions/rhythm';
 import { getSetupRhythm, getSetupStyleCode, type SessionSetup } from '@/domain/sessions/setup';
 import { useFormatters } from '@/hooks/app/useFormatters';
 
-import { OptionTile } from './OptionTile';
 import { StylePicker } from './StylePicker';
+import { ThemePicker } from './ThemePicker';
 
 interface SessionPreviewProps {
   setup: SessionSetup;
@@ -51,22 +51,7 @@ export const SessionPreview = memo(function SessionPreview({
           )}
         </View>
       </View>
-      <View role="radiogroup" aria-label={t('setup.theme')} className="flex-row flex-wrap gap-1.5">
-        {SESSION_THEMES.map((theme) => (
-          <OptionTile
-            key={theme}
-            label={t(`themes.${theme}`)}
-            isSelected={theme === setup.theme}
-            onPress={() => onChange({ theme })}
-            className="min-w-[17%] grow px-0.5"
-          >
-            <ArtworkThumbnail theme={theme} styleCode={getSetupStyleCode(setup, theme)} size={40} />
-            <Text variant="caption" color={theme === setup.theme ? 'onSurface' : 'onSurfaceVariant'}>
-              {t(`themes.${theme}`)}
-            </Text>
-          </OptionTile>
-        ))}
-      </View>
+      <ThemePicker value={setup.theme} styleCodes={setup.styleCodes} onChange={onChange} />
     </Card>
   );
 });
