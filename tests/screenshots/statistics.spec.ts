@@ -1,8 +1,7 @@
-import { countCompletedSessions, getUnlockId, listMissingUnlocks } from '@/domain/sessions/unlocks';
-
 import { createSampleHistory } from '../../dev/sampleHistory';
 import {
   createAcademicYear,
+  createEarnedUnlocks,
   createProfile,
   createSubject,
   DEFAULT_NOW,
@@ -26,13 +25,8 @@ function createRecords(subjectCount, history) {
     createSubject({ yearId: year.id, name, colorIndex }),
   );
   const session = createSampleHistory({ now: DEFAULT_NOW, subjects, ...history });
-  const unlock = listMissingUnlocks(countCompletedSessions(session), []).map((item) => ({
-    ...item,
-    id: getUnlockId(item),
-    unlockedAt: DEFAULT_NOW,
-  }));
   return toTypedEntities({
-    unlock,
+    unlock: createEarnedUnlocks(session),
     profile: [createProfile({ weeklyTargetHours: 20 })],
     year: [year],
     subject: subjects,

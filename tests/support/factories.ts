@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_PROFILE } from '@/domain/records';
+import { countCompletedSessions, getUnlockId, listMissingUnlocks } from '@/domain/sessions/unlocks';
 
 import { createAcademicYear, createSubject } from '../../dev/sampleRecords';
 
@@ -92,6 +93,15 @@ export function createRefusal(fields = {}) {
     createdAt: DEFAULT_NOW,
     ...fields,
   };
+}
+
+/** The unlocks that `sessions` have earned, as already announced. */
+export function createEarnedUnlocks(sessions) {
+  return listMissingUnlocks(countCompletedSessions(sessions), []).map((item) => ({
+    ...item,
+    id: getUnlockId(item),
+    unlockedAt: DEFAULT_NOW,
+  }));
 }
 
 /** Turns `{ year: [a, b], subject: [c] }` into a list of `{ type, entity }`. */

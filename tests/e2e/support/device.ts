@@ -27,6 +27,17 @@ async function createStoredEntries({ account, language, themeName }) {
   return [...values];
 }
 
+/** Shifts `Date.now` alone. Playwright's clock also replaces timers and `performance.now` with slower ones. */
+function shiftDate(page, now) {
+  return page.addInitScript(
+    (offsetMs) => {
+      const getRealTime = Date.now;
+      Date.now = () => getRealTime() + offsetMs;
+    },
+    Date.parse(now) - Date.now(),
+  );
+}
+
 /** Makes `page` a phone of `account` (signed out if absent), and opens `path` on it. */
 export async function launchApp(
   page,
@@ -38,6 +49,7 @@ export async function launchApp(
     language = 'en',
     themeName = 'dark',
     hasLargeText = false,
+    hasFakeTimers = true,
   },
 ) {
   const session = await page.context().newCDPSession(page);
@@ -45,7 +57,7 @@ export async function launchApp(
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   // A preview served by Metro would otherwise reload when a file changes during the test.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
-  await page.clock.install({ time: new Date(now) });
+  await (hasFakeTimers ? page.clock.install({ time: new Date(now) }) : shiftDate(page, now));
   await page.addInitScript(
     ({ apiUrl, entries, fontScale, css }) => {
       window.jalonApiUrl = apiUrl;
