@@ -1,9 +1,11 @@
 """Sends the outbox of status e-mails. Delivery is at least once."""
 
 import logging
+from typing import Literal
 from uuid import uuid5
 
 from sqlalchemy import delete, exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from jalon.accounts.models import User
@@ -29,8 +31,14 @@ _HAS_EARLIER_EMAIL = exists().where(
 )
 
 
-async def _send_next_email(resources: Resources) -> bool:
-    """Returns False if no e-mail is due."""
+async def _delete_email(session: AsyncSession, row: StatusEmailRow) -> None:
+    await session.execute(
+        delete(StatusEmailRow).filter_by(user_id=row.user_id, rule_set_version=row.rule_set_version)
+    )
+    await session.commit()
+
+
+async def _send_next_email(resources: Resources) -> Literal["sent", "failed", "none_due"]:
     async with resources.session_factory() as session:
         now_ms = get_current_ms()
         result = await session.execute(
@@ -44,7 +52,7 @@ async def _send_next_email(resources: Resources) -> bool:
         )
         due_email = result.first()
         if due_email is None:
-            return False
+            return "none_due"
         row, address, language = due_email
         notes = await session.scalars(
             select(RuleSetRow.change_note[language].astext)
@@ -68,20 +76,20 @@ async def _send_next_email(resources: Resources) -> bool:
             logger.warning(
                 "Status e-mail to user %s: attempt %d failed", row.user_id, row.attempt_count
             )
-            if row.attempt_count < MAX_ATTEMPT_COUNT:
-                return True
-        await session.execute(
-            delete(StatusEmailRow).filter_by(
-                user_id=row.user_id, rule_set_version=row.rule_set_version
-            )
-        )
-        await session.commit()
-        return True
+            if row.attempt_count >= MAX_ATTEMPT_COUNT:
+                await _delete_email(session, row)
+            return "failed"
+        await _delete_email(session, row)
+        return "sent"
 
 
 async def send_status_emails(resources: Resources) -> None:
-    """Yields the worker every EMAILS_PER_TASK e-mails, so that verdicts do not wait behind mail."""
+    """Continues in a new task after EMAILS_PER_TASK e-mails or one failure, which may have taken
+    SEND_TIMEOUT_SECONDS, so that other tasks run in between."""
     for _ in range(EMAILS_PER_TASK):
-        if not await _send_next_email(resources):
+        outcome = await _send_next_email(resources)
+        if outcome == "none_due":
             return
+        if outcome == "failed":
+            break
     await resources.jobs.enqueue("verdicts.send_status_emails")

@@ -3,7 +3,7 @@ import pytest
 from dev.sample_changes import create_change, edit_change
 from jalon.clock import get_current_ms
 from jalon.mail import Mailer, MailError
-from jalon.verdicts import emails
+from jalon.verdicts import emails, tasks
 from tests.support.rules import CHANGE_NOTE, create_draft, create_path, publish_draft
 
 
@@ -71,6 +71,22 @@ def test_failed_email_is_sent_by_a_later_sweep(
     set_time("2027-01-10T12:20+01:00")
     run_sweep()
     assert len(outbox) == 1
+
+
+def test_failed_send_ends_its_task_and_enqueues_another(
+    path, other_student, maintainer, enqueued_jobs, run_jobs, run_sql, monkeypatch
+):
+    other_student.push(*create_path(45))
+    run_jobs()
+    monkeypatch.setattr(Mailer, "send", refuse_mail)
+    publish_draft(maintainer, create_draft(40))
+    run_jobs()
+    run_sql("UPDATE status_emails SET attempt_count = 0, next_attempt_at = 0")
+
+    tasks.send_status_emails()
+
+    assert run_sql("SELECT attempt_count FROM status_emails ORDER BY 1") == [(0,), (1,)]
+    assert enqueued_jobs == [("verdicts.send_status_emails",)]
 
 
 def test_email_repeated_after_a_killed_worker_keeps_its_message_id(
