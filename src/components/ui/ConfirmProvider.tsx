@@ -80,7 +80,14 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      {/* Paper's modal hides the content behind it from VoiceOver only. */}
+      <View
+        collapsable={false}
+        importantForAccessibility={request ? 'no-hide-descendants' : 'auto'}
+        className="flex-1"
+      >
+        {children}
+      </View>
       {request && (
         <Portal>
           <ConfirmDialog request={request} onAnswer={answerRequest} />
