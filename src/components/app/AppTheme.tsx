@@ -1,5 +1,4 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { colorScheme } from 'nativewind';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
@@ -7,6 +6,8 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { COLORS } from '@/theme/tokens';
+
+import { SystemBars } from './SystemBars';
 
 // The splash screen stays until the fonts and the preferred theme are known.
 void SplashScreen.preventAutoHideAsync();
@@ -24,7 +25,7 @@ export function AppTheme({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ThemeScope name={themeName}>
-      <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+      <SystemBars />
       {children}
     </ThemeScope>
   );

@@ -1,6 +1,6 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
+import { SystemBars } from '@/components/app/SystemBars';
 import { RunView } from '@/components/sessions/run/RunView';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useSessionExit } from '@/hooks/sessions/useSessionExit';
@@ -11,7 +11,7 @@ export function SessionRunScreen(): ReactNode {
   const hasSession = useRunnerValue(({ session }) => session !== null);
   return (
     <ThemeScope name="dark">
-      <StatusBar style="light" />
+      <SystemBars />
       {hasSession && <RunView />}
     </ThemeScope>
   );
