@@ -8,9 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { Disclaimer } from '@/components/verdict/Disclaimer';
 import { STATUS_STYLES } from '@/components/verdict/statusStyles';
 import { useTheme } from '@/contexts/ThemeContext';
-import { getParameter, type Verdict } from '@/domain/eligibility';
+import type { Verdict } from '@/domain/eligibility';
 import { countGainedCredits } from '@/domain/planning/projection';
-import { useRuleSet } from '@/hooks/records/useRuleSet';
 
 import { StatusTransition } from './StatusTransition';
 
@@ -26,14 +25,14 @@ export function ProjectionCard({ current, projected, hasGrades }: ProjectionCard
   const { t: tVerdict } = useTranslation('verdict');
   const { t: tPath } = useTranslation('path');
   const { fills } = useTheme();
-  const passGrade = getParameter(useRuleSet(), 'passGrade');
   const { tone } = STATUS_STYLES[projected.status];
   const { milestone, programme, otherCycleVerdict } = projected;
   const scope = milestone?.scope ?? 'total';
   const gainedCredits = countGainedCredits(current, projected);
 
   function describeDifference(): string {
-    if (!hasGrades) return t('prompt', { passGrade });
+    if (!hasGrades) return t('prompt');
+    if (projected.reason === 'jury_decision') return tVerdict('home.juryLead');
     return gainedCredits > 0
       ? t('gained', { credits: tVerdict(`scope.${scope}`, { count: gainedCredits }) })
       : t('unchanged');

@@ -3,7 +3,7 @@ import type { whatIf as french } from '../fr/whatIf';
 export const whatIf: typeof french = {
   title: 'What if?',
   transition: 'Today: {{current}}. With these grades: {{projected}}.',
-  prompt: 'Grade your subjects. Under {{passGrade}}, a failure is final.',
+  prompt: 'Enter your final grades, resits included.',
   gained: '+{{credits}} compared with today',
   unchanged: 'No extra credits for this milestone',
   grade: 'Grade: {{name}}',

@@ -1,7 +1,7 @@
 export const whatIf = {
   title: 'Et si… ?',
   transition: 'Aujourd’hui : {{current}}. Avec ces notes : {{projected}}.',
-  prompt: 'Note tes cours. Sous {{passGrade}}, l’échec est définitif.',
+  prompt: 'Simule tes notes, seconde session comprise.',
   gained: '+{{credits}} par rapport à aujourd’hui',
   unchanged: 'Aucun crédit de plus pour cette balise',
   grade: 'Note : {{name}}',

@@ -27,6 +27,20 @@ describe('grades', () => {
     expect(screen.getByLabelText('Today: At risk. With these grades: Not eligible.')).toBeOnTheScreen();
   });
 
+  test('the prompt asks for the grade after resits', async () => {
+    await openWhatIf();
+
+    expect(screen.getByText('Enter your final grades, resits included.')).toBeOnTheScreen();
+  });
+
+  test('a narrowly missed block 1 names the jury’s exception', async () => {
+    const app = await openWhatIf();
+
+    await app.user.type(getGradeField('Économie politique'), '9');
+
+    expect(screen.getByText('Your jury may make an exception')).toBeOnTheScreen();
+  });
+
   test('a grade above 20 is named and cannot be saved', async () => {
     const app = await openWhatIf();
 
