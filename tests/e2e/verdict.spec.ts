@@ -1,19 +1,5 @@
-import { createEmail } from './support/accounts';
+import { fillField, pressButton, signUp } from './support/actions';
 import { expect, test } from './support/fixtures';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
-
-async function signUp(page, stack) {
-  const email = createEmail();
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'I understand');
-  await page.getByLabel('E-mail address').fill(email);
-  await pressButton(page, 'Send my code');
-  await page.getByLabel('6-digit code').fill(await stack.waitForCode(email));
-  await expect(page.getByText('It all starts with your path')).toBeVisible();
-}
 
 test('a new student signs in, enters a path and reads a cited verdict', async ({ page, stack, openApp }) => {
   await openApp({ isSignedIn: false });

@@ -24,6 +24,7 @@ export function RolloverPlan({ rollover, form }: { rollover: Rollover; form: Rol
     {
       value: 'same',
       label: t('rollover.same', { programme: pastYears.map(({ programme }) => programme).join(', ') }),
+      description: t('rollover.sameHint'),
     },
     { value: 'other', label: t('rollover.other') },
     { value: 'none', label: t('rollover.notEnrolled') },

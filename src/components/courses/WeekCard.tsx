@@ -29,6 +29,9 @@ export const WeekCard = memo(function WeekCard({ workloads, priorities }: WeekCa
   const requiredHours = sumWeeklyHours(workloads);
   const hasOverload = isOverloaded(requiredHours, weeklyTargetHours, useRuleSet());
   const undatedCount = workloads.filter(({ state }) => state === 'no_date').length;
+  const hasUnstudiedSubject = workloads.some(
+    ({ weeklyHours, studiedHours }) => weeklyHours > 0 && studiedHours === 0,
+  );
   const color = hasOverload ? 'notEligible' : 'link';
 
   return (
@@ -60,6 +63,11 @@ export const WeekCard = memo(function WeekCard({ workloads, priorities }: WeekCa
           </View>
         </Pressable>
       </View>
+      {hasOverload && hasUnstudiedSubject && (
+        <Text variant="caption" color="onSurfaceVariant">
+          {t('week.priorHoursHint')}
+        </Text>
+      )}
       {undatedCount > 0 && (
         <Text variant="caption" color="onSurfaceVariant">
           {t('week.undated', { count: undatedCount })}

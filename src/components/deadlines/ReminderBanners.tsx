@@ -7,11 +7,13 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowText } from '@/components/ui/RowText';
 import { useReportFailure } from '@/hooks/app/useAction';
-import { useReminderBanners } from '@/hooks/deadlines/useReminderBanners';
+import type { useReminderBanners } from '@/hooks/deadlines/useReminderBanners';
 
-export function ReminderBanners(): ReactNode {
+export function ReminderBanners({
+  banners,
+  dismissBanner,
+}: ReturnType<typeof useReminderBanners>): ReactNode {
   const { t } = useTranslation('deadlines');
-  const { banners, dismissBanner } = useReminderBanners();
   const linkTo = useLinkTo();
   const reportFailure = useReportFailure();
   return banners.map(({ id, title, body, path }) => (

@@ -29,6 +29,7 @@ export function ResultFields({ form }: { form: YearForm }): ReactNode {
         </View>
         <Text variant="caption" color="onSurfaceVariant" className="px-1">
           {t('editor.creditsHint')}
+          {!isPast && values.creditsEarned === '' && ` ${t('editor.noResultsHint')}`}
           {subjectCredits.total > 0 && ` ${t('editor.subjectCredits', { count: subjectCredits.total })}`}
         </Text>
       </View>

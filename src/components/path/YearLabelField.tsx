@@ -19,12 +19,17 @@ export function YearLabelField({ form }: { form: YearForm }): ReactNode {
   const currentStartYear = getCurrentStartYear(useToday(), ruleSet);
   const { startYear } = form.values;
   const isNeutralised = startYear === getParameter(ruleSet, 'neutralisedStartYear');
-  const firstYearHint = useRecords('year').length === 0 ? t('editor.firstYearHint') : undefined;
+  const years = useRecords('year');
+  const isUnsaved = !years.some(({ id }) => id === form.year.id);
+  const hints = [
+    years.length === 0 && t('editor.firstYearHint'),
+    isUnsaved && startYear >= currentStartYear && t('acceptedOnly', { year: formatAcademicYear(startYear) }),
+  ];
   return (
     <Field
       isLabelHidden
       label={t('editor.label')}
-      hint={isNeutralised ? t('editor.neutralised') : firstYearHint}
+      hint={isNeutralised ? t('editor.neutralised') : hints.find((hint) => hint !== false)}
       error={form.getErrorMessage('startYear')}
     >
       <Tile>

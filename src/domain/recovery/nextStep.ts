@@ -5,6 +5,7 @@ import type { RuleSet } from '@/domain/records';
 
 import type { PathFacts } from './pathFacts';
 import { isAwaitingReply, type TrackedRefusal } from './refusal';
+import { getRefusedStartYear } from './refusalYear';
 
 export type NextStepCode =
   | 'complete_path'
@@ -76,4 +77,19 @@ export function findUrgentRefusal(
   const { stage } = openRefusal;
   const closesFirst = stage.dueDate === null || step.dueDate < stage.dueDate;
   return isAwaitingReply(stage) && closesFirst ? undefined : openRefusal;
+}
+
+/** The internal appeal that obtained the enrolment for `verdict.targetYear`, which the path does not hold yet. */
+export function findAcceptedAppeal(
+  trackedRefusals: readonly TrackedRefusal[],
+  verdict: Verdict,
+  ruleSet: RuleSet,
+): TrackedRefusal | undefined {
+  if (verdict.status === 'incomplete') return undefined;
+  return trackedRefusals.find(
+    ({ refusal, remedy }) =>
+      refusal.outcome === 'accepted' &&
+      remedy?.isInternalAppeal &&
+      getRefusedStartYear(refusal.decisionDate, ruleSet) === getStartYear(verdict.targetYear),
+  );
 }

@@ -9,6 +9,8 @@ export const path: typeof french = {
   emptyMessage:
     'Start with your first enrolment in higher education, then add each year up to today. Your transcripts are all you need.',
   help: 'Enter every year, even a failed or abandoned one: a missing year makes the verdict wrong.',
+  acceptedOnly:
+    'Add {{year}} only if your enrolment is accepted. If it is refused or pending, your path ends before it.',
   seeVerdict: 'See my verdict',
   cycle: {
     bachelor: 'Bachelor’s',
@@ -66,6 +68,7 @@ export const path: typeof french = {
     creditsEnrolled: 'Credits enrolled',
     creditsEarned: 'Credits earned',
     creditsHint: 'For this year only: your annual programme, and what you passed of it.',
+    noResultsHint: 'No results yet? Enter 0.',
     subjectCredits_one: 'This includes {{count}} credit from your subjects marked as passed.',
     subjectCredits_other: 'This includes {{count}} credits from your subjects marked as passed.',
     hasExamsRemaining: 'I still have exams to sit',

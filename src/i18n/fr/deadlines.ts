@@ -5,9 +5,9 @@ export const deadlines = {
   applicable: 'Pour toi',
   others: 'Pour d’autres situations',
   empty: 'Aucune échéance publiée',
-  today: 'Aujourd’hui',
-  inDays_one: 'Demain',
-  inDays_other: 'Dans {{count}} jours',
+  today: 'Dernier jour aujourd’hui',
+  inDays_one: 'Dernier jour demain',
+  inDays_other: 'Dernier jour dans {{count}} jours',
   audience: {
     all: 'Pour tout le monde',
     first_year: 'Tant que le bloc 1 n’est pas acquis',

@@ -7,6 +7,8 @@ export const path = {
   emptyMessage:
     'Commence par ta première inscription dans le supérieur, puis ajoute chaque année jusqu’à aujourd’hui. Tes relevés de notes suffisent.',
   help: 'Indique chaque année, même ratée ou abandonnée : un oubli fausse le verdict.',
+  acceptedOnly:
+    'N’ajoute {{year}} que si ton inscription est acceptée. Si elle est refusée ou en attente, ton parcours s’arrête avant.',
   seeVerdict: 'Voir mon verdict',
   cycle: {
     bachelor: 'Bachelier',
@@ -64,6 +66,7 @@ export const path = {
     creditsEnrolled: 'Crédits au programme',
     creditsEarned: 'Crédits acquis',
     creditsHint: 'Pour cette année seulement : ton PAE, et ce que tu en as réussi.',
+    noResultsHint: 'Pas encore de résultat ? Indique 0.',
     subjectCredits_one: 'Dont {{count}} crédit de tes cours marqués comme réussis.',
     subjectCredits_other: 'Dont {{count}} crédits de tes cours marqués comme réussis.',
     hasExamsRemaining: 'Il me reste des examens',

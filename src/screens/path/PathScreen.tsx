@@ -10,7 +10,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { formatAcademicYear, listDuplicateYears } from '@/domain/eligibility';
+import { formatAcademicYear, getCurrentStartYear, listDuplicateYears } from '@/domain/eligibility';
 import { findNextStartYear } from '@/domain/path/yearFormValues';
 import { useProfile } from '@/hooks/records/useProfile';
 import { useRuleSet } from '@/hooks/records/useRuleSet';
@@ -21,7 +21,8 @@ export function PathScreen({ route }: StaticScreenProps<{ isSetup?: boolean } | 
   const navigation = useNavigation();
   const path = useVerdictInput();
   const { nationalityStatus, hasAnsweredEligibilityQuestions } = useProfile();
-  const nextStartYear = findNextStartYear(path, useRuleSet());
+  const ruleSet = useRuleSet();
+  const nextStartYear = findNextStartYear(path, ruleSet);
   const isSetup = route.params?.isSetup ?? false;
   const addYear = (): void => navigation.navigate('YearEditor');
   const openHome = (): void => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
@@ -72,6 +73,11 @@ export function PathScreen({ route }: StaticScreenProps<{ isSetup?: boolean } | 
         variant={nextStartYear ? 'primary' : 'secondary'}
         onPress={addYear}
       />
+      {nextStartYear === getCurrentStartYear(path.currentDate, ruleSet) && (
+        <Text variant="caption" color="onSurfaceVariant" className="px-1">
+          {t('acceptedOnly', { year: formatAcademicYear(nextStartYear) })}
+        </Text>
+      )}
       {hasAnsweredEligibilityQuestions && (
         <ListGroup>
           <ListRow

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EnrolmentCard } from '@/components/courses/EnrolmentCard';
 import { ListingWarnings } from '@/components/courses/ListingWarnings';
 import { YearRolloverCard } from '@/components/courses/YearRolloverCard';
-import { NextDeadlineRow } from '@/components/deadlines/NextDeadlineRow';
-import { ReminderBanners } from '@/components/deadlines/ReminderBanners';
 import { ReminderInvitation } from '@/components/deadlines/ReminderInvitation';
+import { UpcomingDates } from '@/components/deadlines/UpcomingDates';
+import { CurrentRefusalCard } from '@/components/recovery/refusal/CurrentRefusalCard';
 import { ReportAnswerNotice } from '@/components/reports/ReportAnswerNotice';
 import { SyncNotices } from '@/components/settings/SyncNotices';
 import { IconButton } from '@/components/ui/IconButton';
@@ -39,14 +40,15 @@ export function HomeScreen(): ReactNode {
       }
     >
       <SyncNotices />
+      <CurrentRefusalCard />
       <YearRolloverCard />
       <VerdictCard verdict={verdict} />
       {verdict.otherCycleVerdict && <OtherCycleCard verdict={verdict.otherCycleVerdict} />}
+      <EnrolmentCard />
       <ListingWarnings />
       <ReportAnswerNotice />
-      <ReminderBanners />
       {isComplete && <VerdictAssumptions verdict={verdict} />}
-      <NextDeadlineRow />
+      <UpcomingDates />
       {isComplete && <YearOverviewCard verdict={verdict} />}
       <ReminderInvitation />
       <HomeLinks />

@@ -147,3 +147,18 @@ describe('Pasted list', () => {
     expect(screen.getByDisplayValue('Droit romain;8')).toBeOnTheScreen();
   });
 });
+
+test.each([
+  [0, 1],
+  [10, 0],
+])(
+  'an overload with %d prior study hours shows %d hint to enter them',
+  async (priorStudyHours, hintCount) => {
+    const records = createRecords(10);
+    records.subject[0].priorStudyHours = priorStudyHours;
+
+    await renderApp({ records, path: 'courses' });
+
+    expect(screen.queryAllByText(/enter the hours that you have already studied/)).toHaveLength(hintCount);
+  },
+);

@@ -97,6 +97,19 @@ test('no banner appears when permission is granted', async () => {
   expect(screen.queryByText('Exam on Friday 22 January.')).toBeNull();
 });
 
+test.each(['denied', 'granted'])(
+  'Home names a close deadline once when permission is %s',
+  async (permission) => {
+    await renderWithPermission(permission, { subjects: [], now: '2027-01-28T12:00:00+01:00' });
+    expect(screen.getAllByText(/balance/)).toHaveLength(1);
+  },
+);
+
+test('a deadline row says that its date is the last day', async () => {
+  await renderWithPermission('granted');
+  expect(screen.getByText('Last day in 22 days')).toBeOnTheScreen();
+});
+
 test('a dismissed banner stays hidden after a restart', async () => {
   const app = await renderWithPermission('denied', { now: '2027-01-21T12:00:00+01:00' });
   await app.user.press(screen.getByRole('button', { name: 'Hide the reminder: Droit romain' }));

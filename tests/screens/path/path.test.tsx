@@ -8,6 +8,12 @@ import { renderApp } from '../../support/renderApp';
 const chooseOption = (app, name) => app.user.press(screen.getByRole('radio', { name }));
 
 describe('the year editor', () => {
+  test('says what to enter before the first results of the year', async () => {
+    await renderApp({ path: 'path/year?startYear=2026' });
+
+    expect(screen.getByText(/No results yet\? Enter 0\./)).toBeOnTheScreen();
+  });
+
   test('continues into the next year with the programme filled in', async () => {
     const app = await renderApp({ path: 'path/year?startYear=2025' });
     await fillFields({ Programme: 'Droit', 'Credits earned': '38' });

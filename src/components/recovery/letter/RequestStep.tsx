@@ -52,6 +52,9 @@ function ChallengeFields(props: LetterStepProps): ReactNode {
       {isContested && !isSupported && (
         <Notice tone="atRisk" icon="alert-circle-outline" message={t('unsupported')} />
       )}
+      {isContested && isSupported && (
+        <Notice tone="eligible" icon="checkmark-circle-outline" message={t('supported')} />
+      )}
       {isContested && <LetterTextField {...props} name="argument" />}
     </>
   );

@@ -1,8 +1,8 @@
-import { addPlainDays, type PlainDate } from '@/domain/calendar/plainDate';
-import { findDeadlineDate } from '@/domain/deadlines/deadlines';
-import { formatAcademicYear, getCurrentStartYear, getStartYear } from '@/domain/eligibility';
-import type { Letter, Refusal, RuleSet } from '@/domain/records';
+import type { PlainDate } from '@/domain/calendar/plainDate';
+import { formatAcademicYear, getStartYear } from '@/domain/eligibility';
+import type { Letter, Refusal } from '@/domain/records';
 
+import { getOpenStartYear, getRefusedStartYear } from '../refusalYear';
 import type { StudentRecord } from './context';
 import { copyKnownFields, type LetterFields, type LetterKind } from './fields';
 import { findSupportingVerdict } from './ownCount';
@@ -18,16 +18,6 @@ const CHANGE_KINDS: Record<string, string | undefined> = {
   second_term_reduction: 'lighten_term',
 };
 
-// An estimate of the time between an application and its refusal. It only selects a default.
-const APPLICATION_LEAD_DAYS = 30;
-
-/** The start year of the first academic year that still takes an application on `date`. */
-function getOpenStartYear(date: PlainDate, ruleSet: RuleSet): number {
-  const startYear = getCurrentStartYear(date, ruleSet);
-  const lastDate = findDeadlineDate(ruleSet, 'late_enrolment', startYear);
-  return lastDate !== null && date <= lastDate ? startYear : startYear + 1;
-}
-
 function selectStartYear(
   { kind, refusal }: LetterOrigin,
   { path, verdict, ruleSet }: StudentRecord,
@@ -39,7 +29,7 @@ function selectStartYear(
     case 'derogation':
       return Math.max(getStartYear(verdict.targetYear), getOpenStartYear(today, ruleSet));
     default:
-      return getOpenStartYear(addPlainDays(refusal?.decisionDate ?? today, -APPLICATION_LEAD_DAYS), ruleSet);
+      return getRefusedStartYear(refusal?.decisionDate ?? today, ruleSet);
   }
 }
 

@@ -72,7 +72,8 @@ export const letters: typeof french.letters = {
   },
   contest: {
     title: 'I contest being not eligible',
-    hint: 'Without this statement, the Commissioner gives no opinion.',
+    hint: 'If you think that the count is wrong. Without this statement, the Government Commissioner gives no opinion.',
+    supported: 'By your path, you are eligible: the letter quotes that count and its articles.',
     unsupported:
       'Jalon’s count does not find you eligible for this year and programme, so the letter does not quote it. Explain the error yourself.',
   },

@@ -74,6 +74,7 @@ export const plan: typeof french.plan = {
     },
   },
   openRefusal: 'See what to do',
+  openClosedRefusal: 'See my case',
   procedures: 'Your steps',
   trouble: 'If you are stuck',
   optionCount_one: '{{count}} option for your situation',

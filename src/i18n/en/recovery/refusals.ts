@@ -76,7 +76,7 @@ export const refusals: typeof french.refusals = {
     },
   },
   countingNote:
-    'Jalon takes the shortest count: from the day after the decision, Saturdays and public holidays included. If the decision states an earlier date or time, that one counts.',
+    'Jalon takes the shortest count: from the day after the decision, Saturdays and public holidays included, and Sundays too unless the limit is in working days. If the decision states an earlier date or time, that one counts.',
   waitingNote:
     'Jalon counts from the date that you entered. If the institution received your letter later, enter the date of receipt instead.',
   timeline: {

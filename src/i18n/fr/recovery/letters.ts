@@ -70,7 +70,8 @@ export const letters = {
   },
   contest: {
     title: 'Je conteste ma non-finançabilité',
-    hint: 'Sans cette mention, le Commissaire ne rend pas d’avis.',
+    hint: 'Si tu penses que le calcul est faux. Sans cette mention, le Commissaire du Gouvernement ne rend pas d’avis.',
+    supported: 'D’après ton parcours, tu es finançable : la lettre cite ce calcul et ses articles.',
     unsupported:
       'Jalon ne peut pas confirmer ta finançabilité pour cette année et ce cursus. La lettre ne cite donc pas son calcul : explique toi-même l’erreur.',
   },

@@ -72,6 +72,7 @@ export const plan = {
     },
   },
   openRefusal: 'Voir quoi faire',
+  openClosedRefusal: 'Voir mon suivi',
   procedures: 'Tes démarches',
   trouble: 'Si ça coince',
   optionCount_one: '{{count}} piste pour ta situation',

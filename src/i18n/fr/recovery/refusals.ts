@@ -74,7 +74,7 @@ export const refusals = {
     },
   },
   countingNote:
-    'Jalon compte au plus court : dès le lendemain de la décision, samedis et jours fériés compris. Si la décision indique une date ou une heure plus proche, c’est elle qui compte.',
+    'Jalon compte au plus court : dès le lendemain de la décision, samedis et jours fériés compris, et dimanches aussi sauf pour un délai en jours ouvrables. Si la décision indique une date ou une heure plus proche, c’est elle qui compte.',
   waitingNote:
     'Jalon compte depuis la date que tu as indiquée. Si l’établissement a reçu ton courrier plus tard, indique plutôt la date de réception.',
   timeline: {
