@@ -19,12 +19,15 @@ export function DeleteSubjectButton({ subject }: { subject: Subject }): ReactNod
   const { createId } = useServices();
   const deleteWithUndo = useDeleteWithUndo();
   const summary = usePathSummary().find(({ year }) => year.id === subject.yearId);
-  const otherSubjects = useRecords('subject').filter(({ id }) => id !== subject.id);
+  const subjects = useRecords('subject');
+  const otherSubjects = subjects.filter(({ id }) => id !== subject.id);
   const todos = useRecords('todo').filter(({ subjectId }) => subjectId === subject.id);
   const [isAskingCredits, setIsAskingCredits] = useState(false);
 
   function deleteSubject(keepsCredits: boolean): void {
     const changedYears = keepsCredits && summary ? [summary] : [];
+    // Undo keeps this id, since a subject that is passed in between refers to it.
+    const figuresId = createId();
     setIsAskingCredits(false);
     navigation.goBack();
     deleteWithUndo({
@@ -33,11 +36,14 @@ export function DeleteSubjectButton({ subject }: { subject: Subject }): ReactNod
       updatedRecords: keepsCredits
         ? changedYears.map((entry) => ({
             type: 'year',
-            entity: restateFigures(toStoredYear(entry, otherSubjects), otherSubjects, createId()),
+            entity: restateFigures(toStoredYear(entry, otherSubjects), otherSubjects, figuresId),
           }))
         : listDeductedYears(subject, summary ? [summary.year] : []),
       restoredRecords: [
-        ...changedYears.map(({ year }): TypedEntity => ({ type: 'year', entity: year })),
+        ...changedYears.map(({ year }): TypedEntity => ({
+          type: 'year',
+          entity: restateFigures(year, subjects, figuresId),
+        })),
         ...todos.map((entity): TypedEntity => ({ type: 'todo', entity })),
       ],
     });

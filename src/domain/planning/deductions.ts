@@ -19,6 +19,11 @@ export function findDeduction(subject: DeductibleSubject, year: AcademicYear): D
   return isPassedSubject(subject) ? toDeduction(subject) : null;
 }
 
+/** Whether the figures of `year` already leave out `subject`, so that it cannot be deducted again. */
+export function isDeductedSubject(subject: DeductibleSubject, year: AcademicYear): boolean {
+  return findDeduction(subject, year) !== null || !!year.excludedSubjectIds?.includes(subject.id);
+}
+
 function applyYearDeductions(year: AcademicYear, subjects: readonly DeductibleSubject[]): AcademicYear {
   if (year.creditsEarned === 0) return year;
   const { excludedSubjectIds = [] } = year;

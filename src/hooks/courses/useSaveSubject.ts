@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/contexts/ConfirmContext';
-import { findDeduction } from '@/domain/planning/deductions';
+import { isDeductedSubject } from '@/domain/planning/deductions';
 import { listSubjectRecords, mayBeStored } from '@/domain/planning/storedCredits';
 import { isPassedSubject } from '@/domain/planning/subjects';
 import type { AcademicYear, Subject } from '@/domain/records';
@@ -19,7 +19,7 @@ export function useSaveSubject(): (subject: Subject) => Promise<void> {
   async function isInStoredFigures(subject: Subject, year: AcademicYear): Promise<boolean> {
     const previous = subjects.find(({ id }) => id === subject.id);
     if (!previous) return true;
-    const isAccountedFor = isPassedSubject(previous) || findDeduction(previous, year) !== null;
+    const isAccountedFor = isPassedSubject(previous) || isDeductedSubject(previous, year);
     if (isAccountedFor || !mayBeStored(subject, year, subjects)) return false;
     // Dismissing the question takes the answer that cannot inflate the verdict.
     const isAdditional = await confirm({

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
 import { applyDeductions } from '@/domain/planning/deductions';
@@ -62,6 +64,18 @@ describe('result', () => {
     await app.user.press(getRadio('Passed'));
 
     expect(await screen.findByText('20 credits earned this year')).toBeOnTheScreen();
+  });
+
+  test('passing a subject that has moved back to a year that excludes it asks nothing', async () => {
+    const id = randomUUID();
+    const app = await openSubject({
+      yearFields: { creditsEarned: 20, excludedSubjectIds: [id] },
+      subjectFields: { id },
+    });
+
+    await app.user.press(getRadio('Passed'));
+
+    expect(await screen.findByText('28 credits earned this year')).toBeOnTheScreen();
   });
 
   test('failing asks for the resit and stores its date', async () => {
@@ -142,6 +156,28 @@ describe('deletion', () => {
     await app.user.press(getButton(answer));
 
     expect(await app.listServerRecords('year')).toMatchObject([{ creditsEarned }]);
+  });
+
+  test('undo keeps the new credits of a subject that was passed since the deletion', async () => {
+    const year = createAcademicYear({ creditsEarned: 12 });
+    const deletedSubject = createSubject({ yearId: year.id, credits: 8, status: 'passed' });
+    const passedSubject = createSubject({ yearId: year.id, name: 'Chimie', credits: 5 });
+    const app = await renderApp({
+      records: { year: [year], subject: [deletedSubject, passedSubject] },
+      path: `subjects/${deletedSubject.id}`,
+    });
+    await app.user.press(await screen.findByRole('button', { name: 'Delete this subject' }));
+    await app.user.press(getButton('Delete it and keep its credits'));
+    await app.user.press(screen.getByRole('tab', { name: 'Courses' }));
+    await app.user.press((await screen.findAllByText('Chimie')).at(-1));
+    await app.user.press(await screen.findByRole('radio', { name: 'Passed' }));
+    await app.user.press(await screen.findByRole('button', { name: 'Yes, add them' }));
+    await screen.findByText('25 credits earned this year');
+
+    await app.user.press(getButton('Undo'));
+
+    expect(await app.listServerRecords('subject')).toHaveLength(2);
+    expect(screen.getByText('25 credits earned this year')).toBeOnTheScreen();
   });
 
   describe.each([
