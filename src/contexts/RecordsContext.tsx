@@ -4,6 +4,7 @@ import {
   use,
   useDeferredValue,
   useMemo,
+  useState,
   useSyncExternalStore,
   type Context,
   type PropsWithChildren,
@@ -37,19 +38,27 @@ function createEntityContext(): EntityContext {
 
 /**
  * Provides a screen with one consistent version of the stored records. The focused screen shows a write by the
- * time that its save resolves. Hidden tabs and covered screens follow in an interruptible render.
+ * time that its save resolves. Hidden tabs and covered screens follow in an interruptible render, unless
+ * `isAlwaysCurrent` is set, which content that writes in an effect requires.
  */
-export function RecordsProvider({ children }: PropsWithChildren): ReactNode {
+export function RecordsProvider({
+  isAlwaysCurrent = false,
+  children,
+}: PropsWithChildren<{ isAlwaysCurrent?: boolean }>): ReactNode {
   const { store } = useAccount();
-  const isFocused = useIsFocused();
+  const isCurrent = useIsFocused() || isAlwaysCurrent;
   const revision = useSyncExternalStore(store.subscribe, store.revision.get);
   const latest = useMemo(
     () => ({ revision, lists: RECORD_TYPES.map((type) => ({ type, entities: store.list(type) })) }),
     [store, revision],
   );
   const deferred = useDeferredValue(latest);
+  // When focus is lost, `deferred` can be older than the version that is already displayed.
+  const [provided, setProvided] = useState(latest);
+  const candidate = isCurrent ? latest : deferred;
+  if (candidate.revision > provided.revision) setProvided(candidate);
 
-  return (isFocused ? latest : deferred).lists.reduce((content, { type, entities }) => {
+  return provided.lists.reduce((content, { type, entities }) => {
     const TypeContext = CONTEXTS[type];
     return <TypeContext value={entities}>{content}</TypeContext>;
   }, children);

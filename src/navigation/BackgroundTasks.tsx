@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import { RuleChangeAnnouncement } from '@/components/admin/RuleChangeAnnouncement';
+import { RecordsProvider } from '@/contexts/RecordsContext';
 import { useReminderScheduling } from '@/hooks/deadlines/useReminderScheduling';
 import { useReportSender } from '@/hooks/reports/useReportSender';
 import { useSessionNavigation } from '@/hooks/sessions/useSessionNavigation';
@@ -13,5 +14,9 @@ export const BackgroundTasks = memo(function BackgroundTasks(): ReactNode {
   useReminderScheduling();
   useSessionNavigation();
   useReportSender();
-  return <RuleChangeAnnouncement />;
+  return (
+    <RecordsProvider isAlwaysCurrent>
+      <RuleChangeAnnouncement />
+    </RecordsProvider>
+  );
 });

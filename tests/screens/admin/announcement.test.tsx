@@ -50,6 +50,17 @@ test('a publication is announced on any screen, with before, after and its note'
   expect(screen.getByText(CHANGE_NOTE.en)).toBeOnTheScreen();
 });
 
+test('a publication is evaluated on the records that arrive with it, under a covering screen', async () => {
+  const app = await renderApp({ records: { profile: [createProfile()] }, path: 'settings' });
+  await app.setOnline(false);
+  await app.receiveRecords({ year: createYears([20, 30]) });
+  await publishThreshold(app, 45);
+
+  await app.setOnline(true);
+
+  expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+});
+
 test('a dismissed announcement does not return after a restart', async () => {
   const app = await renderStudent();
   await publishThreshold(app, 45);
