@@ -2,7 +2,9 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { BackHandler } from 'react-native';
 
+import { DEFAULT_PREFERENCES, writePreferences } from '@/services/device/preferences';
 import { RecordStore } from '@/services/storage/recordStore';
+import { COLORS } from '@/theme/tokens';
 
 import { createStudySession } from '../../support/factories';
 import { advanceTime, STUDENT_EMAIL, waitForSync } from '../../support/renderApp';
@@ -31,6 +33,18 @@ test('the timer counts down and the screen stays awake', async () => {
   await advanceTime(3000);
   expect(screen.getByRole('timer')).toHaveTextContent('24:57');
   expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('the route is dark in the light theme, so that it is dark before its content mounts', async () => {
+  await startSession({
+    prepare: ({ services }) =>
+      writePreferences(services.storage, { ...DEFAULT_PREFERENCES, language: 'en', theme: 'light' }),
+  });
+
+  let container = screen.getByRole('timer');
+  while (container.type !== 'RNSScreenContentWrapper') container = container.parent;
+
+  expect(container).toHaveStyle({ backgroundColor: COLORS.dark.background });
 });
 
 test('phase ends are scheduled at the start, withdrawn on pause and delayed on resume', async () => {
