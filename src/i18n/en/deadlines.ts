@@ -6,9 +6,9 @@ export const deadlines: typeof french = {
   applicable: 'For you',
   others: 'For other situations',
   empty: 'No deadline is published',
-  today: 'Last day today',
-  inDays_one: 'Last day tomorrow',
-  inDays_other: 'Last day in {{count}} days',
+  today: 'Today',
+  inDays_one: 'Tomorrow',
+  inDays_other: '{{count}} days left',
   audience: {
     all: 'For everyone',
     first_year: 'Until block 1 is complete',

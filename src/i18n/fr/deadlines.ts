@@ -5,9 +5,9 @@ export const deadlines = {
   applicable: 'Pour toi',
   others: 'Pour d’autres situations',
   empty: 'Aucune échéance publiée',
-  today: 'Dernier jour aujourd’hui',
-  inDays_one: 'Dernier jour demain',
-  inDays_other: 'Dernier jour dans {{count}} jours',
+  today: 'C’est aujourd’hui',
+  inDays_one: 'C’est demain',
+  inDays_other: 'Encore {{count}} jours',
   audience: {
     all: 'Pour tout le monde',
     first_year: 'Tant que le bloc 1 n’est pas acquis',

@@ -107,7 +107,7 @@ test.each(['denied', 'granted'])(
 
 test('a deadline row says that its date is the last day', async () => {
   await renderWithPermission('granted');
-  expect(screen.getByText('Last day in 22 days')).toBeOnTheScreen();
+  expect(screen.getByText('22 days left')).toBeOnTheScreen();
 });
 
 test('a dismissed banner stays hidden after a restart', async () => {
