@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createYears } from '../fixtures/paths';
 import { createProfile } from '../support/factories';
-import { fillFields, pressButton, setSwitch } from '../support/pathActions';
+import { fillFields, pressButton, setSwitch } from '../support/formActions';
 import { renderApp } from '../support/renderApp';
 
 const DECREE_URL = 'https://www.ejustice.just.fgov.be/eli/decret/2014/04/11/2014029344/justel';

@@ -1,6 +1,7 @@
 import { createAtRiskRecords } from '../fixtures/courses';
 import { createAtRiskYears } from '../fixtures/paths';
 import { toTypedEntities } from '../support/factories';
+import { pressLastButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function listServerData(account, recordType) {
@@ -12,31 +13,30 @@ test('passing the pasted subjects gives the verdict that their simulation projec
   page,
   openApp,
 }) => {
-  const pressButton = (name) => page.getByRole('button', { name }).last().click();
   const account = await openApp({
     path: '/courses',
     records: toTypedEntities({ year: createAtRiskYears() }),
   });
-  await pressButton('Paste a list');
+  await pressLastButton(page, 'Paste a list');
   await page.getByLabel('Your subjects, one a line').fill('Cours;ECTS\nDroit romain;12\n\nÉconomie;10');
-  await pressButton('Add 2 subjects');
+  await pressLastButton(page, 'Add 2 subjects');
 
-  await pressButton('What if?');
+  await pressLastButton(page, 'What if?');
   await page.getByRole('textbox', { name: 'Grade: Droit romain' }).fill('10,5');
   await page.getByRole('textbox', { name: 'Grade: Économie' }).fill('14');
   await page.getByRole('textbox', { name: 'Grade: Other subjects' }).fill('3');
   await expect(page.getByLabel('Today: At risk. With these grades: Eligible.')).toBeVisible();
-  await pressButton('Save the simulation');
-  await pressButton(/^Save$/);
+  await pressLastButton(page, 'Save the simulation');
+  await pressLastButton(page, /^Save$/);
   await expect
     .poll(() => listServerData(account, 'simulation'))
     .toMatchObject([{ resultStatus: 'eligible' }]);
 
-  await pressButton('Back');
+  await pressLastButton(page, 'Back');
   for (const name of [/^Droit romain/, /^Économie/]) {
-    await pressButton(name);
+    await pressLastButton(page, name);
     await page.getByRole('radio', { name: 'Passed' }).click();
-    await pressButton('Back');
+    await pressLastButton(page, 'Back');
   }
   await expect
     .poll(async () => (await listServerData(account, 'verdict')).at(-1)?.status, { timeout: 30_000 })

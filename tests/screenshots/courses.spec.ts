@@ -1,3 +1,4 @@
+import { pressLastButton } from '../e2e/support/actions';
 import { createAtRiskRecords } from '../fixtures/courses';
 import { createAtRiskYears } from '../fixtures/paths';
 import {
@@ -8,8 +9,6 @@ import {
   toTypedEntities,
 } from '../support/factories';
 import { expect, test } from './fixtures';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('courses, a subject and the weekly target', async ({ page, openApp, capture, t }) => {
   const { year, subject } = createAtRiskRecords();
@@ -32,27 +31,27 @@ test('courses, a subject and the weekly target', async ({ page, openApp, capture
   await expect(page.getByText(t('courses:week.overloaded'))).toBeVisible();
   await capture('courses-overloaded');
 
-  await pressButton(page, t('courses:week.editTarget'));
+  await pressLastButton(page, t('courses:week.editTarget'));
   await capture('courses-target');
   await page.getByRole('textbox', { name: t('courses:target.label') }).fill('95');
   await capture('courses-target-invalid');
   await page.getByRole('textbox', { name: t('courses:target.label') }).fill('60');
-  await pressButton(page, t('actions.save'));
+  await pressLastButton(page, t('actions.save'));
   await expect(page.getByText(t('courses:week.title'))).toBeVisible();
   await capture('courses-on-target');
 
-  await pressButton(page, /^Droit romain/);
+  await pressLastButton(page, /^Droit romain/);
   await capture('courses-subject');
   await page.getByRole('radio', { name: t('courses:status.failed') }).click();
   await capture('courses-resit');
-  await pressButton(page, t('actions.save'));
+  await pressLastButton(page, t('actions.save'));
   await page.getByRole('radio', { name: t('courses:status.passed') }).click();
-  await pressButton(page, t('courses:todos.delete', { text: todo[1].text }));
+  await pressLastButton(page, t('courses:todos.delete', { text: todo[1].text }));
   await capture('courses-subject-passed');
-  await pressButton(page, t('courses:subject.edit'));
+  await pressLastButton(page, t('courses:subject.edit'));
   await capture('courses-editor');
-  await pressButton(page, t('actions.close'));
-  await pressButton(page, t('courses:subject.delete'));
+  await pressLastButton(page, t('actions.close'));
+  await pressLastButton(page, t('courses:subject.delete'));
   await capture('courses-delete-passed');
 });
 
@@ -73,7 +72,7 @@ test('every state of a subject in the list', async ({ page, openApp, capture, t 
   await openApp({ records: toTypedEntities({ year, subject }), path: '/courses' });
   await expect(page.getByText(t('courses:excess.title')).last()).toBeVisible();
   await capture('courses-states');
-  await pressButton(page, /^Introduction/);
+  await pressLastButton(page, /^Introduction/);
   await capture('courses-subject-long');
 });
 
@@ -81,14 +80,14 @@ test('the empty list, a new subject and a pasted list', async ({ page, openApp, 
   await openApp({ records: toTypedEntities({ year: createAtRiskYears() }), path: '/courses' });
   await expect(page.getByText(t('courses:empty.title'))).toBeVisible();
   await capture('courses-empty');
-  await pressButton(page, t('courses:add'));
-  await pressButton(page, t('actions.save'));
+  await pressLastButton(page, t('courses:add'));
+  await pressLastButton(page, t('actions.save'));
   await capture('courses-editor-invalid');
-  await pressButton(page, t('dateField.openCalendar', { label: t('courses:editor.examDate') }));
+  await pressLastButton(page, t('dateField.openCalendar', { label: t('courses:editor.examDate') }));
   await capture('courses-editor-calendar');
-  await pressButton(page, t('actions.close'));
-  await pressButton(page, t('actions.close'));
-  await pressButton(page, t('courses:paste'));
+  await pressLastButton(page, t('actions.close'));
+  await pressLastButton(page, t('actions.close'));
+  await pressLastButton(page, t('courses:paste'));
   await capture('courses-import-empty');
   const listField = page.getByLabel(t('courses:import.label'));
   await listField.fill(
@@ -115,7 +114,7 @@ test('a new academic year', async ({ page, openApp, capture, t }) => {
   });
   await page.getByText(t('courses:rollover.enterResults')).scrollIntoViewIfNeeded();
   await capture('courses-rollover-card');
-  await pressButton(page, t('courses:rollover.enterResults'));
+  await pressLastButton(page, t('courses:rollover.enterResults'));
   await page.getByRole('switch', { name: 'Droit romain' }).click();
   await page.getByRole('switch', { name: 'Droit constitutionnel' }).click();
   await capture('courses-rollover');

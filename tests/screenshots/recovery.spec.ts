@@ -1,14 +1,11 @@
 import { composeLetter } from '@/domain/recovery/letter/composeLetter';
 
 import ruleSet from '../../server/rulesets/2026-2027.json';
+import { pressLastButton } from '../e2e/support/actions';
 import { createAtRiskYears, createYears } from '../fixtures/paths';
 import { createStudentRecord, LETTER_FIELDS } from '../fixtures/recovery';
 import { createLetter, createProfile, createRefusal, toTypedEntities } from '../support/factories';
 import { test } from './fixtures';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 function goBack(page, t) {
   return page
@@ -25,19 +22,19 @@ test('plan, exemptions and contacts', async ({ page, openApp, capture, t, langua
   await openApp({ records: createRecords({}), path: '/plan' });
   await page.getByText(t('recovery:plan.nextStep')).waitFor();
   await capture('recovery-plan');
-  await pressButton(page, t('recovery:exemptions.title'));
+  await pressLastButton(page, t('recovery:exemptions.title'));
   await capture('recovery-exemptions');
   const derogation = ruleSet.exemptions.find(({ code }) => code === 'derogation');
-  await pressButton(page, derogation.title[language]);
+  await pressLastButton(page, derogation.title[language]);
   await page.getByRole('checkbox').first().click();
   await page.getByText(derogation.title[language]).last().scrollIntoViewIfNeeded();
   await capture('recovery-exemption');
   await goBack(page, t);
   await goBack(page, t);
-  await pressButton(page, t('recovery:contacts.title'));
+  await pressLastButton(page, t('recovery:contacts.title'));
   await capture('recovery-contacts');
   await goBack(page, t);
-  await pressButton(page, t('recovery:record.title'));
+  await pressLastButton(page, t('recovery:record.title'));
   await capture('recovery-record');
 });
 
@@ -45,7 +42,7 @@ test('aid', async ({ page, openApp, capture, t, language }) => {
   await openApp({ records: createRecords({}), path: '/plan/aid' });
   await page.getByText(t('recovery:aid.answer')).waitFor();
   await capture('recovery-aid-unanswered');
-  await pressButton(page, t('recovery:aid.answer'));
+  await pressLastButton(page, t('recovery:aid.answer'));
   for (const [questionIndex, optionIndex] of [
     [7, 0],
     [6, 1],
@@ -57,9 +54,9 @@ test('aid', async ({ page, openApp, capture, t, language }) => {
     await group.getByRole('radio').nth(optionIndex).click();
   }
   await capture('recovery-aid-questions');
-  await pressButton(page, t('actions.close'));
+  await pressLastButton(page, t('actions.close'));
   await capture('recovery-aid');
-  await pressButton(
+  await pressLastButton(
     page,
     ruleSet.aidEntries.find(({ code }) => code === 'family_allowance_wallonia').title[language],
   );
@@ -75,22 +72,22 @@ test('letters', async ({ page, openApp, capture, t }) => {
   });
   await page.getByText(t('recovery:letters.drafts')).waitFor();
   await capture('recovery-letters');
-  await pressButton(page, LETTER_FIELDS.institution);
+  await pressLastButton(page, LETTER_FIELDS.institution);
   await capture('recovery-letter');
-  await pressButton(page, t('recovery:letters.actions.editText'));
+  await pressLastButton(page, t('recovery:letters.actions.editText'));
   await capture('recovery-letter-text');
   await page.getByRole('textbox').fill(`${body}\n2. Lettre de soutien`);
-  await pressButton(page, t('actions.done'));
-  await pressButton(page, t('recovery:letters.actions.editAnswers'));
+  await pressLastButton(page, t('actions.done'));
+  await pressLastButton(page, t('recovery:letters.actions.editAnswers'));
   await page
     .getByRole('textbox', { name: t('recovery:letters.fields.senderName.label') })
     .fill('Inès Delvaux-Martin');
   for (const step of ['sender', 'request', 'circumstances', 'plan']) {
     await capture(`recovery-letter-step-${step}`);
-    await pressButton(page, t('actions.continue'));
+    await pressLastButton(page, t('actions.continue'));
   }
   await capture('recovery-letter-step-annexes');
-  await pressButton(page, t('recovery:letters.showLetter'));
+  await pressLastButton(page, t('recovery:letters.showLetter'));
   await capture('recovery-letter-rewrite');
 });
 
@@ -106,9 +103,9 @@ test('refusal stages', async ({ page, openApp, capture, t }) => {
     rejected: createRefusal({ ...waiting, outcome: 'rejected' }),
   };
   await openApp({ records: createRecords({ refusal: Object.values(refusalsByStage) }), path: '/plan' });
-  await page.getByText(t('recovery:plan.openRefusal')).waitFor();
+  await page.getByRole('button', { name: t('recovery:plan.openRefusal') }).waitFor();
   await capture('recovery-plan-refusal');
-  await pressButton(page, t('recovery:plan.refusalTitle'));
+  await pressLastButton(page, t('recovery:plan.refusalTitle'));
   await capture('recovery-refusals');
   const rows = page.getByRole('button', { name: t('recovery:refusals.decidedOn', { date: '' }) });
   for (const [index, stage] of Object.keys(refusalsByStage).entries()) {
@@ -117,14 +114,14 @@ test('refusal stages', async ({ page, openApp, capture, t }) => {
     await goBack(page, t);
   }
   await rows.first().click();
-  await pressButton(page, t('recovery:refusals.actions.appealSent'));
+  await pressLastButton(page, t('recovery:refusals.actions.appealSent'));
   await capture('recovery-refusal-progress');
-  await pressButton(page, t('actions.close'));
-  await pressButton(page, t('recovery:refusals.actions.writeAppeal'));
-  await pressButton(page, t('actions.continue'));
+  await pressLastButton(page, t('actions.close'));
+  await pressLastButton(page, t('recovery:refusals.actions.writeAppeal'));
+  await pressLastButton(page, t('actions.continue'));
   await capture('recovery-letter-step-challenge');
-  for (let stepIndex = 1; stepIndex < 4; stepIndex += 1) await pressButton(page, t('actions.continue'));
-  await pressButton(page, t('recovery:letters.showLetter'));
+  for (let stepIndex = 1; stepIndex < 4; stepIndex += 1) await pressLastButton(page, t('actions.continue'));
+  await pressLastButton(page, t('recovery:letters.showLetter'));
   await capture('recovery-letter-placeholders');
 });
 
@@ -132,18 +129,18 @@ test('empty states', async ({ page, openApp, capture, t }) => {
   await openApp({ path: '/plan/letters/deleted' });
   await page.getByText(t('recovery:missing.title')).waitFor();
   await capture('recovery-missing');
-  await pressButton(page, t('recovery:missing.action'));
+  await pressLastButton(page, t('recovery:missing.action'));
   await capture('recovery-plan-empty');
   for (const [name, key] of [
     ['letters', 'plan.letterTitle'],
     ['record', 'record.title'],
   ]) {
-    await pressButton(page, t(`recovery:${key}`));
+    await pressLastButton(page, t(`recovery:${key}`));
     await capture(`recovery-${name}-empty`);
     await goBack(page, t);
   }
-  await pressButton(page, t('recovery:plan.refusalTitle'));
-  await pressButton(page, t('actions.save'));
+  await pressLastButton(page, t('recovery:plan.refusalTitle'));
+  await pressLastButton(page, t('actions.save'));
   await capture('recovery-refusal-form-errors');
 });
 

@@ -1,4 +1,5 @@
 import { createAccount } from '../e2e/support/accounts';
+import { pressButton } from '../e2e/support/actions';
 import { createReportClient } from '../support/reports';
 import { expect, test } from './fixtures';
 
@@ -11,7 +12,6 @@ const ANSWER_TEXT = 'Merci ! Coche « promotion sociale » dans cette année : e
 test.use({ hasOwnStack: true });
 
 const connectAs = (stack, account) => createReportClient({ apiUrl: stack.apiUrl, fetch }, account.token);
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test("a student's reports", async ({ page, openApp, stack, capture, t }) => {
   const student = connectAs(stack, await openApp({ path: '/reports' }));

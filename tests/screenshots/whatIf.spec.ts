@@ -1,9 +1,8 @@
+import { pressLastButton } from '../e2e/support/actions';
 import { createAtRiskRecords } from '../fixtures/courses';
 import { createTwoCycleYears, createYears } from '../fixtures/paths';
 import { toTypedEntities } from '../support/factories';
 import { expect, test } from './fixtures';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('grades, the minimum, a saved simulation and the scenarios', async ({ page, openApp, capture, t }) => {
   const fillGrade = (name, text) =>
@@ -19,19 +18,19 @@ test('grades, the minimum, a saved simulation and the scenarios', async ({ page,
   await fillGrade('Droit constitutionnel', '13,5');
   await fillGrade('Droit des biens', '8');
   await capture('whatIf-eligible');
-  await pressButton(page, t('whatIf:simulations.save'));
+  await pressLastButton(page, t('whatIf:simulations.save'));
   await capture('whatIf-save');
   await page.getByRole('button', { name: t('actions.save'), exact: true }).click();
   await page.getByText(t('whatIf:simulations.title')).scrollIntoViewIfNeeded();
   await capture('whatIf-saved');
-  await pressButton(page, t('whatIf:minimum.open'));
+  await pressLastButton(page, t('whatIf:minimum.open'));
   await capture('whatIf-minimum');
-  await pressButton(page, t('actions.close'));
+  await pressLastButton(page, t('actions.close'));
 
-  await pressButton(page, t('whatIf:scenarios.open'));
+  await pressLastButton(page, t('whatIf:scenarios.open'));
   await capture('whatIf-scenarios');
   for (let count = 0; count < 7; count++) {
-    await pressButton(page, t('stepper.decrease', { label: t('whatIf:scenarios.lighten.credits') }));
+    await pressLastButton(page, t('stepper.decrease', { label: t('whatIf:scenarios.lighten.credits') }));
   }
   await page.getByText(t('whatIf:scenarios.lighten.allowanceTitle')).scrollIntoViewIfNeeded();
   await capture('whatIf-scenarios-allowance');
@@ -41,7 +40,7 @@ test('no result makes the student eligible', async ({ page, openApp, capture, t 
   const records = createAtRiskRecords();
   for (const subject of records.subject) Object.assign(subject, { status: 'failed', hasResit: false });
   await openApp({ records: toTypedEntities(records), path: '/what-if' });
-  await pressButton(page, t('whatIf:minimum.open'));
+  await pressLastButton(page, t('whatIf:minimum.open'));
   await capture('whatIf-minimum-unreachable');
 });
 
@@ -49,7 +48,7 @@ test('a bachelor and a master in one year', async ({ page, openApp, capture, t }
   await openApp({ records: toTypedEntities({ year: createTwoCycleYears() }), path: '/what-if' });
   await expect(page.getByText(t('whatIf:title')).last()).toBeVisible();
   await capture('whatIf-two-cycles');
-  await pressButton(page, t('whatIf:scenarios.open'));
+  await pressLastButton(page, t('whatIf:scenarios.open'));
   await capture('whatIf-two-cycles-scenarios');
 });
 
@@ -57,7 +56,7 @@ test('final results', async ({ page, openApp, capture, t }) => {
   await openApp({ records: toTypedEntities({ year: createYears([20, 15]) }), path: '/what-if' });
   await expect(page.getByText(t('whatIf:nothingOpen.title'))).toBeVisible();
   await capture('whatIf-final');
-  await pressButton(page, t('whatIf:scenarios.compare'));
+  await pressLastButton(page, t('whatIf:scenarios.compare'));
   await capture('whatIf-scenarios-closed');
 });
 

@@ -2,6 +2,7 @@ import { createEmail } from './accounts';
 import { expect } from './fixtures';
 
 export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+export const pressLastButton = (page, name) => page.getByRole('button', { name }).last().click();
 export const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
 export async function signUp(page, stack) {

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { CHANGE_NOTE, editBlockOneMilestone, findBlockOneMilestone } from '../../fixtures/rules';
+import { fillFields } from '../../support/formActions';
 import { advanceTime, renderApp } from '../../support/renderApp';
 
 function renderAdmin(options) {
@@ -12,11 +13,6 @@ async function pressButtons(app, ...names) {
     await app.user.press((await screen.findAllByRole('button', { name }))[0]);
     await advanceTime();
   }
-}
-
-async function fillFields(valuesByLabel) {
-  for (const [label, text] of Object.entries(valuesByLabel))
-    await fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 async function renderEditedDraft() {

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../support/formActions';
 import { advanceTime, renderApp, STUDENT_EMAIL } from '../../support/renderApp';
-
-function pressButton(app, name) {
-  return app.user.press(screen.getByRole('button', { name }));
-}
 
 /** Fake timers do not control Node's own `AbortSignal.timeout`. */
 function createTimeoutSignal(timeoutMs) {

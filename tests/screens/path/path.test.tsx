@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createYears } from '../../fixtures/paths';
 import { createAcademicYear, createProfile, createSubject } from '../../support/factories';
-import { fillFields, pressButton, setSwitch } from '../../support/pathActions';
+import { fillFields, pressButton, setSwitch } from '../../support/formActions';
 import { renderApp } from '../../support/renderApp';
 
 const chooseOption = (app, name) => app.user.press(screen.getByRole('radio', { name }));

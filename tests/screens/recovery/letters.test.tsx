@@ -3,13 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createAtRiskYears } from '../../fixtures/paths';
 import { LETTER_FIELDS } from '../../fixtures/recovery';
 import { createLetter } from '../../support/factories';
+import { pressButton } from '../../support/formActions';
 import { advanceTime, renderApp } from '../../support/renderApp';
 
 const EDITED_BODY = 'Mon propre texte.';
-
-function pressButton(app, name) {
-  return app.user.press(screen.getByRole('button', { name }));
-}
 
 async function renderEditedLetter() {
   const letter = createLetter({ fields: LETTER_FIELDS, body: EDITED_BODY, isEdited: true });

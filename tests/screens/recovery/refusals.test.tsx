@@ -4,13 +4,10 @@ import { toPlainDate } from '@/domain/calendar/plainDate';
 
 import { createYears } from '../../fixtures/paths';
 import { createLetter, createRefusal } from '../../support/factories';
+import { pressButton } from '../../support/formActions';
 import { advanceTime, renderApp } from '../../support/renderApp';
 
 const DAY_MS = 86_400_000;
-
-function pressButton(app, name) {
-  return app.user.press(screen.getByRole('button', { name }));
-}
 
 function listReminderDates({ services }) {
   return [...services.notifier.scheduled.values()]

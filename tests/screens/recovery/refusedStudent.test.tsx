@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createYears } from '../../fixtures/paths';
 import { createRefusal } from '../../support/factories';
-import { pressButton } from '../../support/pathActions';
+import { pressButton } from '../../support/formActions';
 import { renderApp } from '../../support/renderApp';
 
 const DECISION_DATE = '2026-09-22';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createAtRiskYears, createTwoCycleYears, createYears } from '../../fixtures/paths';
 import { createProfile } from '../../support/factories';
-import { fillFields, pressButton } from '../../support/pathActions';
+import { fillFields, pressButton } from '../../support/formActions';
 import { renderApp } from '../../support/renderApp';
 
 const renderPath = (year, options) =>
