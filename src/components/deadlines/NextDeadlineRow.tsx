@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ListGroup } from '@/components/ui/ListGroup';
-import type { PlannedReminder } from '@/domain/reminders/reminder';
+import { isDeadlineReminder, type PlannedReminder } from '@/domain/reminders/reminder';
 import { useDeadlines } from '@/hooks/deadlines/useDeadlines';
 
 import { DeadlineRow } from './DeadlineRow';
@@ -13,7 +13,7 @@ export function NextDeadlineRow({ banners }: { banners: PlannedReminder[] }): Re
   const deadlines = useDeadlines().filter(({ isApplicable }) => isApplicable);
   const nextDeadlines = deadlines.filter(
     ({ code, date }) =>
-      date === deadlines[0]?.date && !banners.some(({ id }) => id.startsWith(`deadline:${code}:`)),
+      date === deadlines[0]?.date && !banners.some((banner) => isDeadlineReminder(banner, code)),
   );
   if (nextDeadlines.length === 0) return null;
   return (

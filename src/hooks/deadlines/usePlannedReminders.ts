@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getSubjectOutcome } from '@/domain/eligibility';
 import { describeNeed } from '@/domain/eligibility/wording';
-import type { PlannedReminder } from '@/domain/reminders/reminder';
+import { getDeadlineReminderId, type PlannedReminder } from '@/domain/reminders/reminder';
 import {
   DEADLINE_LEAD_DAYS,
   EXAM_LEAD_DAYS,
@@ -29,7 +29,7 @@ function useDeadlineReminders(isEnabled: boolean): PlannedReminder[] {
       deadlines.flatMap(({ code, date, title, isApplicable }) => {
         if (!isEnabled || !isApplicable) return [];
         const content = {
-          id: `deadline:${code}`,
+          id: getDeadlineReminderId(code),
           title: localize(title),
           body: t('notifications.deadlineBody', { date: formatDate(date, 'weekday') }),
           path: '/deadlines',
