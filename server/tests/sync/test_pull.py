@@ -4,6 +4,7 @@ import pytest
 
 from dev.sample_changes import create_change, delete_change, edit_change
 from jalon import cli
+from jalon.schemas import MAX_TEXT_LENGTH
 from tests.support.records import create_family, index_by_id
 
 
@@ -88,3 +89,14 @@ def test_epoch_changes_only_when_rotated(student):
     cli.rotate_epoch()
 
     assert student.pull()["epoch"] != epoch
+
+
+def test_pull_resumes_once_an_invalid_row_is_corrected(student, run_sql):
+    letter = create_change("letter")
+    student.push(letter)
+    run_sql("UPDATE letters SET body = rpad(body, :length)", length=MAX_TEXT_LENGTH + 1)
+    assert student.get("/sync").status_code == 503
+
+    run_sql("UPDATE letters SET body = :body", body=letter["data"]["body"])
+
+    assert student.pull_all() == [letter]
