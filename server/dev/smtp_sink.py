@@ -42,7 +42,7 @@ def print_mail(mail: ReceivedMail) -> None:
 
 
 def run_sink(port: int) -> None:
-    async def serve() -> None:
+    async def serve_smtp() -> None:
         server = await asyncio.get_running_loop().create_server(
             lambda: SMTP(SinkHandler(print_mail), hostname="localhost", enable_SMTPUTF8=True),
             "127.0.0.1",
@@ -51,7 +51,7 @@ def run_sink(port: int) -> None:
         typer.echo(f"SMTP sink listening on 127.0.0.1:{port}")
         await server.serve_forever()
 
-    asyncio.run(serve())
+    asyncio.run(serve_smtp())
 
 
 if __name__ == "__main__":

@@ -29,12 +29,12 @@ app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 
 
 def run_with_session(function: Callable[[AsyncSession], Awaitable[Result]]) -> Result:
-    async def run() -> Result:
+    async def run_function() -> Result:
         engine = create_database_engine(DatabaseSettings(), is_pooled=False)
         async with AsyncSession(engine, expire_on_commit=False) as session:
             return await function(session)
 
-    return asyncio.run(run())
+    return asyncio.run(run_function())
 
 
 def _change_role(email: str, role: Role) -> None:

@@ -42,8 +42,8 @@ def freeze_imported_objects(**_: object) -> None:
 def run_with_resources(function: Callable[[Resources], Awaitable[Result]]) -> Result:
     """Runs an async service from a task."""
 
-    async def run() -> Result:
+    async def run_function() -> Result:
         async with open_resources(Settings(), is_pooled=False) as resources:
             return await function(resources)
 
-    return asyncio.run(run())
+    return asyncio.run(run_function())

@@ -55,14 +55,16 @@ def database_engine(settings):
 def run_sql(database_engine):
     """Empties the database, leaving the first rule set. Returns a function that returns rows."""
 
-    def run(statement, **parameters):
+    def execute_statement(statement, **parameters):
         with database_engine.connect() as connection:
             result = connection.execute(text(statement), parameters)
             return result.all() if result.returns_rows else None
 
-    run(";".join(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)))
+    execute_statement(
+        ";".join(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables))
+    )
     cli.run_with_session(load_first_rule_set)
-    return run
+    return execute_statement
 
 
 @pytest.fixture
@@ -76,10 +78,10 @@ def create_client(api_url, run_sql):
     """Creates a client: anonymous without `email`, and for the shared API without `url`."""
     with ExitStack() as stack:
 
-        def create(email=None, url=api_url):
+        def open_client(email=None, url=api_url):
             return stack.enter_context(ApiClient(url, email and create_sign_in(email)))
 
-        yield create
+        yield open_client
 
 
 @pytest.fixture

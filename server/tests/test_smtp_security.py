@@ -38,7 +38,7 @@ def start_relay(trusted_authority):
     """The relay accepts AUTH with or without TLS, so that it records a login sent in clear."""
     with ExitStack() as stack:
 
-        def start(security, authority=trusted_authority, hostname="127.0.0.1"):
+        def start_sink(security, authority=trusted_authority, hostname="127.0.0.1"):
             context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
             authority.issue_cert(hostname).configure_cert(context)
             tls_options = {"starttls": {"tls_context": context}, "tls": {"ssl_context": context}}
@@ -59,7 +59,7 @@ def start_relay(trusted_authority):
             )
             return SimpleNamespace(port=port, logins=logins, mails=stack.enter_context(sink))
 
-        yield start
+        yield start_sink
 
 
 @pytest.fixture
@@ -67,7 +67,7 @@ def create_relay_client(create_client):
     """Creates a client of an API that sends its mail through `relay`."""
     with ExitStack() as stack:
 
-        def create(relay, security, password=PASSWORD):
+        def open_client(relay, security, password=PASSWORD):
             settings = Settings(
                 smtp_port=relay.port,
                 smtp_security=security,
@@ -76,7 +76,7 @@ def create_relay_client(create_client):
             )
             return create_client(url=stack.enter_context(run_api_thread(settings)))
 
-        yield create
+        yield open_client
 
 
 def assert_nothing_sent(response, relay):

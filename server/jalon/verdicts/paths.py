@@ -20,7 +20,7 @@ from jalon.sync.records.year import AcademicYear, AcademicYearRow
 BATCH_SIZE = 1000
 STUDENT_TIME_ZONE = ZoneInfo("Europe/Brussels")
 # The fields of the engine's DeductibleSubject type. Subjects are most of a path's size.
-SUBJECT_RESULT_FIELDS = [
+DEDUCTIBLE_SUBJECT_FIELDS = [
     "id",
     "year_id",
     "credits",
@@ -58,7 +58,7 @@ _PATH_JSON = func.json_build_object(
     "years",
     _select_entities(AcademicYearRow, ["id", *AcademicYear.model_fields]),
     "subjects",
-    _select_entities(SubjectRow, SUBJECT_RESULT_FIELDS),
+    _select_entities(SubjectRow, DEDUCTIBLE_SUBJECT_FIELDS),
     "profile",
     _select_entities(ProfileRow, Profile.model_fields).op("->")(0),
 ).cast(Text)

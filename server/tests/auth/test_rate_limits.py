@@ -12,7 +12,7 @@ from tests.support.sign_in import (
 
 @pytest.fixture
 def insert_events(run_sql):
-    def insert(count, kind, email, ip_address):
+    def insert_rows(count, kind, email, ip_address):
         run_sql(
             "INSERT INTO sign_in_events (kind, email, ip_address)"
             " SELECT :kind, :email, :ip_address FROM generate_series(1, :count)",
@@ -22,7 +22,7 @@ def insert_events(run_sql):
             ip_address=ip_address,
         )
 
-    return insert
+    return insert_rows
 
 
 @pytest.fixture

@@ -27,7 +27,7 @@ def suspend_push(database_engine, run_sql):
     """Starts a push and yields its future once it has written all but its to-do."""
 
     @contextmanager
-    def suspend(client, changes):
+    def start_suspended_push(client, changes):
         engine = database_engine.execution_options(isolation_level="READ COMMITTED")
         with ThreadPoolExecutor() as executor, engine.begin() as connection:
             connection.execute(text("LOCK TABLE todos IN SHARE MODE"))
@@ -35,7 +35,7 @@ def suspend_push(database_engine, run_sql):
             wait_until(lambda: run_sql(f"SELECT 1 {API_CONNECTIONS} AND wait_event = 'relation'"))
             yield future
 
-    return suspend
+    return start_suspended_push
 
 
 def test_api_killed_during_a_push_keeps_acknowledged_records_and_no_partial_batch(

@@ -26,13 +26,13 @@ def run_jobs(enqueued_jobs):
     """Runs `jobs`, the enqueued tasks and those that they enqueue, as a worker would."""
     app.loader.import_default_modules()
 
-    def run(*jobs):
+    def run_tasks(*jobs):
         enqueued_jobs.extend(jobs)
         while enqueued_jobs:
             task_name, *arguments = enqueued_jobs.pop(0)
             app.tasks[task_name](*arguments)
 
-    return run
+    return run_tasks
 
 
 @pytest.fixture

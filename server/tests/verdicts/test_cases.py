@@ -25,14 +25,17 @@ def parametrize_cases(*, is_simulation):
 def convert_to_changes(case_input):
     year_ids = {year["id"]: str(uuid4()) for year in case_input["years"]}
 
-    def convert(type_name, entity):
+    def convert_entity(type_name, entity):
         return create_change(type_name, **{key: entity[key] for key in entity.keys() - {"id"}})
 
     return [
-        convert("profile", case_input["profile"]),
-        *(convert("year", year) | {"id": year_ids[year["id"]]} for year in case_input["years"]),
+        convert_entity("profile", case_input["profile"]),
         *(
-            convert("subject", subject | {"yearId": year_ids[subject["yearId"]]})
+            convert_entity("year", year) | {"id": year_ids[year["id"]]}
+            for year in case_input["years"]
+        ),
+        *(
+            convert_entity("subject", subject | {"yearId": year_ids[subject["yearId"]]})
             for subject in case_input["subjects"]
         ),
     ]

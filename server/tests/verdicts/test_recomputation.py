@@ -1,4 +1,5 @@
 import subprocess
+from unittest.mock import AsyncMock
 
 import pytest
 
@@ -103,8 +104,12 @@ def test_sweep_stores_a_verdict_that_changes_with_the_date(student, run_jobs, ru
 def test_sweep_does_not_run_the_engine_for_checked_users(student, run_jobs, run_sweep, monkeypatch):
     student.push(*create_path(45))
     run_jobs()
-    monkeypatch.setattr(service, "run_engine", lambda *_: pytest.fail("run_engine was called"))
+    run_engine = AsyncMock(wraps=service.run_engine)
+    monkeypatch.setattr(service, "run_engine", run_engine)
+
     run_sweep()
+
+    run_engine.assert_not_called()
 
 
 def test_invalid_path_does_not_fail_its_batch(

@@ -10,7 +10,7 @@ const SEGMENT_GAP = 2;
 const MIN_SEGMENT_HEIGHT = 2;
 const BAR_WIDTH_RATIO = 0.68;
 
-export interface Column {
+interface Column {
   /** Read by screen readers. */
   label: string;
   /** From the bottom up. */

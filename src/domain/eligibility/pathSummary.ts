@@ -145,15 +145,15 @@ function summarizeYear(
 /** Returns one summary per year, oldest first. */
 export function summarizePath(input: PathInput, rules: EligibilityRules): YearSummary[] {
   const currentStartYear = getCurrentStartYear(input.currentDate, rules);
-  const standings = new Map<Programme, { held: Credits; sizes: Credits }>();
+  const creditsByProgramme = new Map<Programme, { held: Credits; sizes: Credits }>();
   return listYearEntries(input).map((entry) => {
     const { programme } = entry;
-    const { held, sizes } = standings.get(programme) ?? {
+    const { held, sizes } = creditsByProgramme.get(programme) ?? {
       held: createEmptyCredits(),
       sizes: getProgrammeSizes(programme, rules),
     };
     const summary = summarizeYear(entry, held, sizes, currentStartYear, rules);
-    standings.set(programme, { held: summary.held, sizes });
+    creditsByProgramme.set(programme, { held: summary.held, sizes });
     return summary;
   });
 }

@@ -145,7 +145,7 @@ export interface PathGap {
   lastLabel: string;
 }
 
-export interface VerdictTrace {
+interface VerdictTrace {
   years: YearTrace[];
   gaps: PathGap[];
   extraEnrolments: ExtraEnrolment[];

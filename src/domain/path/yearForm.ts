@@ -47,7 +47,7 @@ interface YearFieldError {
   limit?: number;
 }
 
-export type YearFormErrors = Partial<Record<keyof YearFormValues, YearFieldError>>;
+type YearFormErrors = Partial<Record<keyof YearFormValues, YearFieldError>>;
 
 interface YearFormContext {
   yearId: string;

@@ -5,7 +5,7 @@ import type { Services } from '@/services/device/services';
 import { createObservable } from '@/services/observable';
 
 import { createAccountScope, type AccountScope } from './accountScope';
-import { eraseLocalAccount, handOverDevice, readLocalAccount, writeLocalAccount } from './localAccount';
+import { eraseLocalAccount, switchLocalAccount, readLocalAccount, writeLocalAccount } from './localAccount';
 import { toSignInFailure, type SignInFailure } from './signInFailure';
 
 interface SignedInState {
@@ -98,7 +98,7 @@ export class AuthService {
       this.publicApi.POST('/auth/verify', { body: { email, code, previousUserId: previousUser?.id } }),
     );
     if (previousUser && isPreviousAccountDeleted) await eraseLocalAccount(this.services, previousUser);
-    else if (previousUser) await handOverDevice(this.services, previousUser, user);
+    else if (previousUser) await switchLocalAccount(this.services, previousUser, user);
     // In this order, an interruption never pairs one user's token with another's records.
     await tokenStore.clear();
     await writeLocalAccount(storage, { user });

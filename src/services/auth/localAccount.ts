@@ -26,7 +26,7 @@ async function clearSharedDeviceState({ notifier, documents }: Services): Promis
 }
 
 /** Prepares a device on which the sign-in of `previousUser` has expired for the sign-in of `user`. */
-export async function handOverDevice(services: Services, previousUser: User, user: User): Promise<void> {
+export async function switchLocalAccount(services: Services, previousUser: User, user: User): Promise<void> {
   if (previousUser.id === user.id) return;
   if (previousUser.email !== user.email) return clearSharedDeviceState(services);
   // A database restore has lost the account. The new account's epoch makes the next cycle send every record.

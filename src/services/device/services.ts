@@ -58,7 +58,7 @@ export interface Documents {
   deleteExportedFiles(): Promise<void>;
 }
 
-export interface PickedImage {
+interface PickedImage {
   uri: string;
   mimeType: string;
   byteCount: number;

@@ -3,8 +3,12 @@ import { computeFor, MASTER } from './support';
 
 const listCodes = (years, options) => computeFor(years, options).notices.map(({ code }) => code);
 const flag = (...situations) => ({ creditsEarned: 10, situations });
-const inChemistry = (creditsEarned, fields) => ({ programme: 'Chimie', creditsEarned, ...fields });
-const inAgregation = (creditsEarned) => ({ cycle: 'agregation', programmeCredits: 30, creditsEarned });
+const createChemistryYear = (creditsEarned, fields) => ({ programme: 'Chimie', creditsEarned, ...fields });
+const createAgregationYear = (creditsEarned) => ({
+  cycle: 'agregation',
+  programmeCredits: 30,
+  creditsEarned,
+});
 const passAll = (credits) => ({ creditsEarned: credits, creditsEnrolled: credits });
 
 test('an ordinary path has no notice', () => {
@@ -16,8 +20,8 @@ describe.each([
   ['ruling_80_2026', [flag('cc80_2026')], [10]],
   [
     'ruling_80_2026',
-    [10, inChemistry(60), inChemistry(30), inChemistry(30)],
-    [10, inChemistry(60), inChemistry(30)],
+    [10, createChemistryYear(60), createChemistryYear(30), createChemistryYear(30)],
+    [10, createChemistryYear(60), createChemistryYear(30)],
   ],
   ['promo_sociale', [flag('promo_sociale'), 10], [10, 10]],
   ['abroad', [flag('abroad'), 10], [10, 10]],
@@ -25,12 +29,12 @@ describe.each([
   ['short_annual_programme', [10, passAll(44)], [10, passAll(45)]],
   ['decisive_extra_enrolment', [flag('allegement'), 49], [flag('allegement'), 50]],
   ['decisive_extra_enrolment', [flag('allegement'), 10, 30], [flag('allegement'), 10, 29]],
-  ['agregation_ending', [inAgregation(29)], [inAgregation(30)]],
-  ['combined_late_reorientation', [10, 10, 10, inChemistry(60)], [10, 10, inChemistry(60)]],
+  ['agregation_ending', [createAgregationYear(29)], [createAgregationYear(30)]],
+  ['combined_late_reorientation', [10, 10, 10, createChemistryYear(60)], [10, 10, createChemistryYear(60)]],
   [
     'combined_late_reorientation',
-    [flag('allegement'), 10, inChemistry(60)],
-    [flag('allegement'), inChemistry(60)],
+    [flag('allegement'), 10, createChemistryYear(60)],
+    [flag('allegement'), createChemistryYear(60)],
   ],
   ['final_balance', [60, 30, 30, 30, 15], [60, 30, 30, 30, 14]],
   ['gap_year', [10, null, 10], [10, 10]],
@@ -53,8 +57,8 @@ test.each([
 
 test.each([
   ['a year abroad in that programme', 2, flag('abroad'), true],
-  ['a programme of another name', 2, inChemistry(10), true],
-  ['a programme of another name', 1, inChemistry(10), false],
+  ['a programme of another name', 2, createChemistryYear(10), true],
+  ['a programme of another name', 1, createChemistryYear(10), false],
   ['that programme', 2, 10, false],
 ])('with %s and %i failed entrance exams', (_, failedEntranceExamCount, entry, isRaised) => {
   const profile = { failedEntranceExamCount, entranceExamProgramme: 'Droit' };

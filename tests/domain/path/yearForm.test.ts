@@ -7,7 +7,7 @@ import { createInput, MASTER, ruleSet } from '../eligibility/support';
 
 const YEAR_ID = 'new-year';
 
-function evaluate(values, years = [], subjects = []) {
+function evaluateValues(values, years = [], subjects = []) {
   const path = createInput(years, { subjects });
   const defaults = { ...createYearFormValues(2026, path, ruleSet), programme: 'Droit', creditsEarned: '20' };
   return evaluateYearForm({ ...defaults, ...values }, { yearId: YEAR_ID, path, rules: ruleSet });
@@ -46,13 +46,15 @@ describe('defaults', () => {
 
 describe('typed input', () => {
   test.each([' 42 ', '42,0', '042'])('reads %j as 42 credits', (creditsEarned) => {
-    expect(evaluate({ creditsEarned })).toEqual(
+    expect(evaluateValues({ creditsEarned })).toEqual(
       expect.objectContaining({ errors: {}, year: expect.objectContaining({ creditsEarned: 42 }) }),
     );
   });
 
   test('cleans the programme name', () => {
-    expect(evaluate({ programme: '  Sciences\n économiques ' }).year.programme).toBe('Sciences économiques');
+    expect(evaluateValues({ programme: '  Sciences\n économiques ' }).year.programme).toBe(
+      'Sciences économiques',
+    );
   });
 
   test.each([
@@ -65,7 +67,7 @@ describe('typed input', () => {
     ['creditsEnrolled', '600', 'aboveMaximum'],
     ['programme', '  ', 'programmeRequired'],
   ])('refuses %s %j with %s only', (name, text, code) => {
-    expect(evaluate({ [name]: text }).errors).toEqual({ [name]: expect.objectContaining({ code }) });
+    expect(evaluateValues({ [name]: text }).errors).toEqual({ [name]: expect.objectContaining({ code }) });
   });
 });
 
@@ -75,7 +77,7 @@ describe('rules that span fields', () => {
     ['agregation', 30, { code: 'duplicateYear' }],
     ['master', 120, undefined],
   ])('a %s beside a bachelor of the same year', (cycle, programmeCredits, expected) => {
-    expect(evaluate({ cycle, programmeCredits }, createYears([10])).errors.startYear).toEqual(expected);
+    expect(evaluateValues({ cycle, programmeCredits }, createYears([10])).errors.startYear).toEqual(expected);
   });
 
   test.each([
@@ -85,12 +87,12 @@ describe('rules that span fields', () => {
     ['15', undefined],
   ])('a block 1 share of %j after 45 credits gives %s', (blockOneCreditsEarned, code) => {
     expect(
-      evaluate({ blockOneCreditsEarned }, createEarlierYears([45])).errors.blockOneCreditsEarned?.code,
+      evaluateValues({ blockOneCreditsEarned }, createEarlierYears([45])).errors.blockOneCreditsEarned?.code,
     ).toBe(code);
   });
 
   test('drops the answers to questions that no longer apply', () => {
-    const { year } = evaluate({
+    const { year } = evaluateValues({
       blockOneCreditsEarned: '5',
       creditsRecognised: '9',
       bridgingCreditsRequired: '30',
@@ -107,7 +109,7 @@ describe('rules that span fields', () => {
   });
 
   test('asks the basis of a reduced load that comes with a reorientation', () => {
-    expect(evaluate({ situations: ['allegement', 'reorientation'] }).errors).toEqual({
+    expect(evaluateValues({ situations: ['allegement', 'reorientation'] }).errors).toEqual({
       reducedLoadBasis: { code: 'basisRequired' },
     });
   });
@@ -117,7 +119,8 @@ describe('rules that span fields', () => {
     [2020, undefined],
   ])('a return after a year that began in %i gives %s', (lastStartYear, code) => {
     expect(
-      evaluate({ situations: ['return5y'] }, createYears([10], { lastStartYear })).errors.situations?.code,
+      evaluateValues({ situations: ['return5y'] }, createYears([10], { lastStartYear })).errors.situations
+        ?.code,
     ).toBe(code);
   });
 
@@ -125,13 +128,13 @@ describe('rules that span fields', () => {
     ['44', 'veterinaryCredits'],
     ['45', undefined],
   ])('the veterinary extension with %s credits gives %s', (creditsEarned, code) => {
-    expect(evaluate({ creditsEarned, situations: ['veterinary_extension'] }).errors.situations?.code).toBe(
-      code,
-    );
+    expect(
+      evaluateValues({ creditsEarned, situations: ['veterinary_extension'] }).errors.situations?.code,
+    ).toBe(code);
   });
 
   test('a past year has no exams remaining', () => {
-    expect(evaluate({ startYear: 2025, hasExamsRemaining: true }).year.hasExamsRemaining).toBe(false);
+    expect(evaluateValues({ startYear: 2025, hasExamsRemaining: true }).year.hasExamsRemaining).toBe(false);
   });
 });
 
@@ -139,7 +142,7 @@ describe('passed subjects', () => {
   const subjects = [createSubject({ yearId: YEAR_ID, credits: 8, status: 'passed' })];
 
   test('are taken out of the stored figures, and shown in the totals again', () => {
-    const { year } = evaluate({ blockOneCreditsEarned: '10' }, createEarlierYears([45]), subjects);
+    const { year } = evaluateValues({ blockOneCreditsEarned: '10' }, createEarlierYears([45]), subjects);
     expect(year).toMatchObject({ creditsEarned: 12, blockOneCreditsEarned: 2 });
     expect(toYearFormValues(year, createInput([year], { subjects }))).toMatchObject({
       creditsEarned: '20',
@@ -148,7 +151,7 @@ describe('passed subjects', () => {
   });
 
   test('set the least total that can be typed', () => {
-    expect(evaluate({ creditsEarned: '7' }, [], subjects).errors.creditsEarned).toEqual({
+    expect(evaluateValues({ creditsEarned: '7' }, [], subjects).errors.creditsEarned).toEqual({
       code: 'belowSubjects',
       limit: 8,
     });
@@ -160,5 +163,5 @@ test.each([
   [['promo_sociale'], ['promo_sociale']],
   [['allegement'], []],
 ])('after a year flagged %j, the situations asked with the programme are %j', (situations, expected) => {
-  expect(evaluate({}, createEarlierYears([{ situations }])).programmeSituations).toEqual(expected);
+  expect(evaluateValues({}, createEarlierYears([{ situations }])).programmeSituations).toEqual(expected);
 });

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { parseCourseList } from '@/domain/planning/courseList/parseCourseList';
 
 const TODAY = '2027-01-10';
-const parse = (text, existingNames) => parseCourseList(text, TODAY, existingNames);
+const parseText = (text, existingNames) => parseCourseList(text, TODAY, existingNames);
 
 describe('parseCourseList', () => {
   test.each([
@@ -36,7 +36,7 @@ describe('parseCourseList', () => {
     '"Droit\nromain"\t8',
     'ECTS\tCourse name\n8\tDroit romain',
   ])('reads %j', (text) => {
-    expect(parse(text)).toEqual({
+    expect(parseText(text)).toEqual({
       courses: [{ name: 'Droit romain', credits: 8, examDate: null }],
       skippedLines: [],
       isTooLong: false,
@@ -55,7 +55,7 @@ describe('parseCourseList', () => {
     ['"Lire ""Candide""; commenter";5', 'Lire "Candide"; commenter'],
     ['Cours,ECTS\nDroit, économie,5', 'Droit, économie'],
   ])('keeps the whole name of %j', (text, name) => {
-    expect(parse(text).courses).toEqual([{ name, credits: 5, examDate: null }]);
+    expect(parseText(text).courses).toEqual([{ name, credits: 5, examDate: null }]);
   });
 
   test.each([
@@ -66,7 +66,7 @@ describe('parseCourseList', () => {
     'Cours;ECTS;Examen\nDroit romain;8;22 janv.',
     'Cours;ECTS;Date\nDroit romain;8;22/01/2027 08:30',
   ])('reads the exam date of %j', (text) => {
-    expect(parse(text).courses).toEqual([{ name: 'Droit romain', credits: 8, examDate: '2027-01-22' }]);
+    expect(parseText(text).courses).toEqual([{ name: 'Droit romain', credits: 8, examDate: '2027-01-22' }]);
   });
 
   test.each([
@@ -84,27 +84,27 @@ describe('parseCourseList', () => {
     ['DROIT  ROMAIN;8', 'duplicate'],
     ['Total : 28 crédits', 'total'],
   ])('names the line number and the cause for %j', (line, reason) => {
-    const { courses, skippedLines } = parse(`Droit romain – 8 ECTS\n\n${line}`);
+    const { courses, skippedLines } = parseText(`Droit romain – 8 ECTS\n\n${line}`);
 
     expect(courses).toHaveLength(1);
     expect(skippedLines).toEqual([expect.objectContaining({ lineNumber: 3, reason })]);
   });
 
   test('reads no numeric date from a list that writes the month first', () => {
-    const { skippedLines } = parse('Droit;8;1/22/2027\nChimie;5;6/9/2027');
+    const { skippedLines } = parseText('Droit;8;1/22/2027\nChimie;5;6/9/2027');
 
     expect(skippedLines.map(({ reason }) => reason)).toEqual(['invalid_date', 'invalid_date']);
   });
 
   test('skips a course that the student already has, ignoring case and accents', () => {
-    expect(parse('ECONOMIE – 6 ECTS', ['Économie']).skippedLines[0].reason).toBe('duplicate');
+    expect(parseText('ECONOMIE – 6 ECTS', ['Économie']).skippedLines[0].reason).toBe('duplicate');
   });
 
   test.each([
     ['201 lines', 'Droit;5\n'.repeat(201)],
     ['over 40,000 characters', 'a'.repeat(40_001)],
   ])('refuses a list of %s', (_, text) => {
-    expect(parse(text)).toEqual({ courses: [], skippedLines: [], isTooLong: true });
+    expect(parseText(text)).toEqual({ courses: [], skippedLines: [], isTooLong: true });
   });
 
   test('returns only courses within the record limits for arbitrary text', () => {
@@ -114,7 +114,7 @@ describe('parseCourseList', () => {
     );
     fc.assert(
       fc.property(fc.array(token, { maxLength: 40 }), (tokens) => {
-        for (const { name, credits } of parse(tokens.join('')).courses) {
+        for (const { name, credits } of parseText(tokens.join('')).courses) {
           expect(name).toMatch(/^[^\p{Cc}\p{Cs}]{1,120}$/u);
           expect(Number.isInteger(credits) && credits >= 1 && credits <= 30).toBe(true);
         }

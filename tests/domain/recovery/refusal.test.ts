@@ -23,7 +23,7 @@ function createRefusal(overrides) {
   };
 }
 
-function track(overrides, today = FRIDAY) {
+function createTrackedRefusal(overrides, today = FRIDAY) {
   return trackRefusal(createRefusal(overrides), ruleSet, today);
 }
 
@@ -45,11 +45,14 @@ describe('trackRefusal', () => {
     ['the printed limit when it is shorter', { kind: 'non_payment', timeLimitDays: 5 }, '2027-01-13'],
     ['the printed limit of an unlisted kind', { kind: 'removed_kind' }, '2027-01-13'],
   ])('computes dueDate from %s', (_name, overrides, dueDate) => {
-    expect(track(overrides).stage).toEqual({ code: 'appeal_due', dueDate });
+    expect(createTrackedRefusal(overrides).stage).toEqual({ code: 'appeal_due', dueDate });
   });
 
   test('invents no dueDate for an internal appeal without a printed limit', () => {
-    expect(track({ timeLimitDays: null }).stage).toEqual({ code: 'time_limit_unknown', dueDate: null });
+    expect(createTrackedRefusal({ timeLimitDays: null }).stage).toEqual({
+      code: 'time_limit_unknown',
+      dueDate: null,
+    });
   });
 
   test('a working-day dueDate equals a day-by-day count that skips Sundays only', () => {
@@ -59,7 +62,7 @@ describe('trackRefusal', () => {
         const workingDays = Array.from({ length: 100 }, (_, index) =>
           addPlainDays(decisionDate, index + 1),
         ).filter((date) => new Date(date).getUTCDay() !== 0);
-        const { dueDate } = track({ decisionDate, timeLimitDays, isWorkingDays: true }).stage;
+        const { dueDate } = createTrackedRefusal({ decisionDate, timeLimitDays, isWorkingDays: true }).stage;
         return dueDate === workingDays[timeLimitDays - 1];
       }),
     );
@@ -78,7 +81,7 @@ describe('trackRefusal', () => {
     [{ ...noticed, outcome: 'rejected' }, '2027-02-28', 'rejected'],
     [{ ...noticed, kind: 'non_payment' }, '2027-02-28', 'appeal_sent'],
   ])('%j on %s is at stage %s', (overrides, today, expected) => {
-    expect(track(overrides, today).stage.code).toBe(expected);
+    expect(createTrackedRefusal(overrides, today).stage.code).toBe(expected);
   });
 });
 
@@ -114,22 +117,24 @@ describe('getRefusalAlert', () => {
   }
 
   test('the last alert of a running time limit fires on dueDate', () => {
-    expect(listAlertDates(track({})).at(-1)).toBe('2027-01-13');
+    expect(listAlertDates(createTrackedRefusal({})).at(-1)).toBe('2027-01-13');
   });
 
   test('an unknown time limit first fires on the local day after createdAt', () => {
-    expect(listAlertDates(track({ timeLimitDays: null }))[0]).toBe('2027-01-10');
+    expect(listAlertDates(createTrackedRefusal({ timeLimitDays: null }))[0]).toBe('2027-01-10');
   });
 
   test.each(['2027-01-20', '2027-02-11'])(
     'on %s, the formal notice alert starts after responseDays',
     (today) => {
-      expect(listAlertDates(track({ appealSentDate: '2027-01-11' }, today))[0]).toBe('2027-02-11');
+      expect(listAlertDates(createTrackedRefusal({ appealSentDate: '2027-01-11' }, today))[0]).toBe(
+        '2027-02-11',
+      );
     },
   );
 
   test('a refusal with an outcome has no alert', () => {
-    expect(getRefusalAlert(track({ outcome: 'accepted' }))).toBeNull();
+    expect(getRefusalAlert(createTrackedRefusal({ outcome: 'accepted' }))).toBeNull();
   });
 });
 
@@ -137,5 +142,5 @@ test.each([
   ['2027-01-27', true],
   ['2027-01-28', false],
 ])('on %s, a case overdue since 13 January has isOpen %s', (today, expected) => {
-  expect(track({}, today).isOpen).toBe(expected);
+  expect(createTrackedRefusal({}, today).isOpen).toBe(expected);
 });

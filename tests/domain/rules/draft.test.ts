@@ -13,7 +13,7 @@ function editBlockOne(fields) {
   return { ...BASE, milestones: editBlockOneMilestone(fields) };
 }
 
-function rebase(content, published) {
+function rebaseContent(content, published) {
   return rebaseDraft(createDraft(BASE, content), { ...published, version: 2 });
 }
 
@@ -55,7 +55,10 @@ describe('rebaseDraft', () => {
   });
 
   test('keeps the changes that both sides made to different fields', () => {
-    const draft = rebase(editBlockOne({ minCumulativeCredits: 45 }), editBlockOne({ afterEnrolments: 3 }));
+    const draft = rebaseContent(
+      editBlockOne({ minCumulativeCredits: 45 }),
+      editBlockOne({ afterEnrolments: 3 }),
+    );
     expect(findBlockOneMilestone(draft.content)).toMatchObject({
       minCumulativeCredits: 45,
       afterEnrolments: 3,
@@ -64,7 +67,7 @@ describe('rebaseDraft', () => {
   });
 
   test('keeps the drafted value of a field that both sides changed, as a conflict', () => {
-    const draft = rebase(
+    const draft = rebaseContent(
       editBlockOne({ minCumulativeCredits: 45 }),
       editBlockOne({ minCumulativeCredits: 50 }),
     );
@@ -73,20 +76,20 @@ describe('rebaseDraft', () => {
   });
 
   test('keeps an edited entry that the new version deleted, as a conflict', () => {
-    const draft = rebase(editBlockOne({ minCumulativeCredits: 45 }), WITHOUT_BLOCK_ONE);
+    const draft = rebaseContent(editBlockOne({ minCumulativeCredits: 45 }), WITHOUT_BLOCK_ONE);
     expect(findBlockOneMilestone(draft.content).minCumulativeCredits).toBe(45);
     expect(draft.conflicts).toEqual([BLOCK_ONE]);
   });
 
   test('keeps the deletion of an entry that the new version edited, as a conflict', () => {
-    const draft = rebase(WITHOUT_BLOCK_ONE, editBlockOne({ afterEnrolments: 3 }));
+    const draft = rebaseContent(WITHOUT_BLOCK_ONE, editBlockOne({ afterEnrolments: 3 }));
     expect(findBlockOneMilestone(draft.content)).toBeUndefined();
     expect(draft.conflicts).toEqual([BLOCK_ONE]);
   });
 
   test('empties a draft that the new version already contains', () => {
     const content = editBlockOne({ minCumulativeCredits: 45 });
-    expect(rebase(content, content)).toEqual(createDraft({ ...content, version: 2 }));
+    expect(rebaseContent(content, content)).toEqual(createDraft({ ...content, version: 2 }));
   });
 });
 

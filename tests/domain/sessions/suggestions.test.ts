@@ -7,7 +7,7 @@ function createTodo(id, overrides = {}) {
   return { id, subjectId: 'law', text: id, done: false, createdAt: 0, ...overrides };
 }
 
-function suggest(overrides) {
+function listSuggestions(overrides) {
   return suggestTasks({
     subject: LAW,
     rankedSubjects: [HISTORY, LAW],
@@ -27,7 +27,7 @@ test('the two oldest open to-dos of the subject come before an idea', () => {
     createTodo('done', { done: true }),
     createTodo('other', { subjectId: 'history' }),
   ];
-  expect(suggest({ todos })).toEqual([
+  expect(listSuggestions({ todos })).toEqual([
     { text: 'first', todoId: 'first' },
     { text: 'second', todoId: 'second' },
     { text: 'cleanNotes', todoId: null },
@@ -44,12 +44,12 @@ test.each([
   ['2027-02-07', 'planRevision'],
   ['2027-02-08', 'cleanNotes'],
 ])('with an exam on %s, the first idea is %s', (examDate, expected) => {
-  expect(suggest({ subject: { ...LAW, examDate } })[0].text).toBe(expected);
+  expect(listSuggestions({ subject: { ...LAW, examDate } })[0].text).toBe(expected);
 });
 
 test('without a subject, to-dos follow the ranking of their subjects', () => {
   const todos = [createTodo('law'), createTodo('history', { subjectId: 'history' })];
-  expect(suggest({ subject: undefined, todos }).map(({ text }) => text)).toEqual([
+  expect(listSuggestions({ subject: undefined, todos }).map(({ text }) => text)).toEqual([
     'history',
     'law',
     'planWeek',
@@ -57,7 +57,7 @@ test('without a subject, to-dos follow the ranking of their subjects', () => {
 });
 
 test('without any course, there are three general ideas', () => {
-  expect(suggest({ subject: undefined, rankedSubjects: [] }).map(({ text }) => text)).toEqual([
+  expect(listSuggestions({ subject: undefined, rankedSubjects: [] }).map(({ text }) => text)).toEqual([
     'planWeek',
     'recall',
     'cleanNotes',
@@ -67,7 +67,7 @@ test('without any course, there are three general ideas', () => {
 test('repeated requests offer each to-do and idea once, then nothing', () => {
   const todos = Array.from({ length: 20 }, (_, index) => createTodo(`todo ${index}`));
   const tasks = [];
-  for (let request = 0; request < 12; request += 1) tasks.push(...suggest({ todos, tasks }));
+  for (let request = 0; request < 12; request += 1) tasks.push(...listSuggestions({ todos, tasks }));
   expect(tasks).toHaveLength(27);
   expect(new Set(tasks.map(({ text }) => text)).size).toBe(27);
 });

@@ -15,7 +15,7 @@ let server;
 let services;
 let auth;
 
-async function launch() {
+async function launchService() {
   auth?.dispose();
   auth = new AuthService(services);
   await auth.restore();
@@ -57,7 +57,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: DEFAULT_NOW, doNotFake: ['nextTick', 'queueMicrotask'] });
   server = new MemoryServer();
   services = createDeviceServices(server);
-  await launch();
+  await launchService();
 });
 
 describe('sign-in', () => {
@@ -82,14 +82,14 @@ describe('sign-in', () => {
   test('a launch restores the account without a request', async () => {
     await signIn();
     server.requestLog.length = 0;
-    await launch();
+    await launchService();
     expect(auth.state.get()).toMatchObject({ status: 'signedIn', user: { email: EMAIL } });
     expect(server.requestLog).toEqual([]);
   });
 
   test('a token without a local account is discarded', async () => {
     await services.tokenStore.write(server.signIn(EMAIL).token);
-    await launch();
+    await launchService();
     expect(await services.tokenStore.read()).toBeNull();
   });
 });
@@ -99,7 +99,7 @@ describe('401', () => {
     const scope = await signIn();
     server.state.userIdsByToken.clear();
     await sendRequest(scope);
-    await launch();
+    await launchService();
     expect(auth.state.get()).toEqual({ status: 'signedOut', reason: 'expired', email: EMAIL });
   });
 
@@ -208,7 +208,7 @@ describe('sign-out and deletion', () => {
     await signInWithData();
     jest.spyOn(services.storage, 'multiRemove').mockRejectedValueOnce(new Error('Database locked'));
     await auth.signOut();
-    await launch();
+    await launchService();
     expect(await listDeviceContent()).toEqual([]);
   });
 

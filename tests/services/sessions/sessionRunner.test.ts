@@ -14,7 +14,7 @@ function createDevice() {
     remainingWriteCount: Infinity,
     idCount: 0,
   };
-  const write = (apply) => async (value) => {
+  const createWriter = (apply) => async (value) => {
     if (device.remainingWriteCount === 0) throw new Error('storage is full');
     device.remainingWriteCount -= 1;
     apply(JSON.parse(JSON.stringify(value)));
@@ -27,8 +27,8 @@ function createDevice() {
       appState,
       createId: () => `session-${(device.idCount += 1)}`,
       storedSession: device.storedSession,
-      persistSession: write((session) => (device.storedSession = session)),
-      saveRecord: write((record) => {
+      persistSession: createWriter((session) => (device.storedSession = session)),
+      saveRecord: createWriter((record) => {
         device.records.set(record.id, record);
         device.recordWriteCount += 1;
       }),

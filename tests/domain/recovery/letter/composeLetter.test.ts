@@ -11,7 +11,7 @@ import {
 } from '../../../fixtures/recovery';
 import { createLetter } from '../../../support/factories';
 
-function compose(kind, fields, record = createStudentRecord(createAtRiskYears())) {
+function composeText(kind, fields, record = createStudentRecord(createAtRiskYears())) {
   return composeLetter(kind, { ...record, fields }).replace(/\u00A0/g, ' ');
 }
 
@@ -20,11 +20,11 @@ test.each([
   ['masculine', 'Inscrit au bachelier « Droit »'],
   [undefined, 'Dans le cadre de mon inscription au bachelier « Droit »'],
 ])('agreement %s gives "%s"', (agreement, expected) => {
-  expect(compose('programme_change', { ...LETTER_FIELDS, agreement })).toContain(expected);
+  expect(composeText('programme_change', { ...LETTER_FIELDS, agreement })).toContain(expected);
 });
 
 test('a circumstance has its period, effect and annex number', () => {
-  const body = compose('derogation', LETTER_FIELDS);
+  const body = composeText('derogation', LETTER_FIELDS);
   expect(body).toContain('D’avril 2026 à août 2026, j’ai dû travailler (annexe 2).');
   expect(body).toContain('des cours. Je n’ai pas pu présenter la session de janvier.');
   expect(body).toMatch(
@@ -33,19 +33,19 @@ test('a circumstance has its period, effect and annex number', () => {
 });
 
 test('a deselected ground leaves no text and renumbers the annexes', () => {
-  const body = compose('derogation', { ...LETTER_FIELDS, grounds: 'work' });
+  const body = composeText('derogation', { ...LETTER_FIELDS, grounds: 'work' });
   expect(body).not.toMatch(/santé|mononucléose|médical/);
   expect(body).toContain('j’ai dû travailler (annexe 1).');
 });
 
 test.each(LETTER_KINDS)('%s without input states no circumstance, annex, credit or commitment', (kind) => {
-  const body = compose(kind, {}, createStudentRecord([]));
+  const body = composeText(kind, {}, createStudentRecord([]));
   expect(body).not.toMatch(/annexe|crédit|heure|santé|conteste|undefined|null/i);
   expect(listPlaceholders(body)).toEqual(expect.arrayContaining(['[prénom et nom]', '[cursus]']));
 });
 
 test.each(LETTER_KINDS)('%s with every field has no placeholder and a recognised layout', (kind) => {
-  const body = compose(kind, LETTER_FIELDS);
+  const body = composeText(kind, LETTER_FIELDS);
   const roles = splitLetterBlocks(body).map(({ role }) => role);
   expect(listPlaceholders(body)).toEqual([]);
   expect(roles.filter((role) => role !== 'paragraph')).toEqual([
@@ -59,7 +59,7 @@ test.each(LETTER_KINDS)('%s with every field has no placeholder and a recognised
 
 test('the plan lists the subjects that are not passed', () => {
   const years = createAtRiskYears();
-  const body = compose(
+  const body = composeText(
     'derogation',
     LETTER_FIELDS,
     createStudentRecord(years, { subjects: createYearSubjects(years[1]) }),
@@ -75,14 +75,14 @@ test.each([
 ])('the plan does not list %s', (_name, creditsEarned, subjectName) => {
   const years = createYears([creditsEarned]);
   const record = createStudentRecord(years, { subjects: createYearSubjects(years[0]) });
-  expect(compose('derogation', LETTER_FIELDS, record)).not.toContain(subjectName);
+  expect(composeText('derogation', LETTER_FIELDS, record)).not.toContain(subjectName);
 });
 
 test.each([
   ['hiver 2025', 'mars 2026'],
   ['mars 2026', 'février 2026'],
 ])('the invalid period from %j to %j is a placeholder', (start, end) => {
-  const body = compose('derogation', { ...LETTER_FIELDS, 'work.start': start, 'work.end': end });
+  const body = composeText('derogation', { ...LETTER_FIELDS, 'work.start': start, 'work.end': end });
   expect(listPlaceholders(body)).toEqual(['[période]']);
 });
 
@@ -90,7 +90,7 @@ test.each([
   ['2027-09-30', false],
   ['2027-10-01', true],
 ])('a dérogation dated %s asks for a late enrolment: %s', (letterDate, expected) => {
-  const body = compose('derogation', { ...LETTER_FIELDS, letterDate });
+  const body = composeText('derogation', { ...LETTER_FIELDS, letterDate });
   expect(/inscription tardive .*art\. 101, al\. 1er/.test(body)).toBe(expected);
 });
 
@@ -100,14 +100,14 @@ test.each([
   ['2027-11-01', /demande de réorientation[^]*art\. 102, § 8/],
 ])('a change of programme dated %s matches %s', (letterDate, expected) => {
   const fields = { ...LETTER_FIELDS, changeKind: 'reorient', letterDate };
-  expect(compose('programme_change', fields)).toMatch(expected);
+  expect(composeText('programme_change', fields)).toMatch(expected);
 });
 
 test.each([
   ['yes', true],
   [undefined, false],
 ])('a formal notice with isUnanswered %s states the silence: %s', (isUnanswered, expected) => {
-  const body = compose('formal_notice', { ...LETTER_FIELDS, isUnanswered });
+  const body = composeText('formal_notice', { ...LETTER_FIELDS, isUnanswered });
   expect(body.includes('aucune décision ne m’a été notifiée')).toBe(expected);
 });
 
@@ -118,7 +118,7 @@ describe('an internal appeal', () => {
   );
 
   test('contests formally, citing art. 96 §2, with the count of an eligible verdict', () => {
-    const body = compose('internal_appeal', contested, eligibleRecord);
+    const body = composeText('internal_appeal', contested, eligibleRecord);
     expect(body).toMatch(/Je conteste formellement ma non-finançabilité\..*art\. 96, § 2/);
     expect(body).toContain('2 inscriptions entrent en ligne de compte');
     expect(body).toContain(
@@ -128,13 +128,13 @@ describe('an internal appeal', () => {
 
   test('counts the earlier years only when the path already holds the refused year', () => {
     const record = createStudentRecord(createAtRiskYears());
-    const body = compose('internal_appeal', { ...contested, academicYear: '2026-2027' }, record);
+    const body = composeText('internal_appeal', { ...contested, academicYear: '2026-2027' }, record);
     expect(body).toContain('une seule inscription entre en ligne de compte');
   });
 
   test('cites the paragraph of each kind of extra enrolment', () => {
     const fields = { ...contested, programme: 'Sciences du travail' };
-    const body = compose('internal_appeal', fields, createStudentRecord(createTenYears()));
+    const body = composeText('internal_appeal', fields, createStudentRecord(createTenYears()));
     expect(body).toMatch(/2 inscriptions supplémentaires \([^)]*§ 5, al\. 1er[^)]*§ 5, al\. 3\)/);
   });
 
@@ -153,14 +153,14 @@ describe('an internal appeal', () => {
     ],
     ['the verdict is for another programme', { ...contested, programme: 'Histoire' }, eligibleRecord],
   ])('claims no eligibility when %s', (_name, fields, record) => {
-    expect(compose('internal_appeal', fields, record)).not.toMatch(/décompte|être finançable/);
+    expect(composeText('internal_appeal', fields, record)).not.toMatch(/décompte|être finançable/);
   });
 });
 
 test('a formal notice takes both time limits from the rule set', () => {
   const record = createStudentRecord([]);
   const internalAppeal = { ...record.ruleSet.internalAppeal, responseDays: 40, formalNoticeDays: 20 };
-  const body = compose('formal_notice', LETTER_FIELDS, {
+  const body = composeText('formal_notice', LETTER_FIELDS, {
     ...record,
     ruleSet: { ...record.ruleSet, internalAppeal },
   });
