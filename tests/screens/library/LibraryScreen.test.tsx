@@ -74,7 +74,8 @@ test('a tile opens its session with the times of the zone where it took place', 
 });
 
 test('a replay ends by itself', async () => {
-  const session = createStudySession();
+  // Fake timers run every animation frame, and a cup has far fewer animated layers than a cube.
+  const session = createStudySession({ theme: 'tea', styleCode: 'classic' });
   const { user } = await renderApp({
     records: { session: [session] },
     path: `library/sessions/${session.id}`,
