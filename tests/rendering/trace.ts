@@ -1,6 +1,8 @@
 import { getMedian, reportResult } from '../../benchmarks/measure';
 
 const SETTLE_MS = 600;
+/** Without a delay, Chromium handles the press and the release in one task, which no finger can cause. */
+const PRESS_DURATION_MS = 80;
 const FRAME_BUDGET_MS = 16;
 export const REPEAT_COUNT = 5;
 
@@ -26,7 +28,9 @@ export async function traceTasks(page, interact) {
 export async function traceTap(page, control) {
   await control.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await control.boundingBox();
-  return traceTasks(page, () => page.mouse.click(x + width / 2, y + height / 2));
+  return traceTasks(page, () =>
+    page.mouse.click(x + width / 2, y + height / 2, { delay: PRESS_DURATION_MS }),
+  );
 }
 
 /** Prints the medians of the longest task and of the sum, which includes deferred renders and animations. */
